@@ -1,0 +1,10 @@
+import { accountEndpoints } from './features/account.ts';
+import { authEndpoints } from './features/auth.ts';
+import { profileEndpoints } from './features/profiles.ts';
+
+/** Feeds the server's routes, the OpenAPI document and the typed client. */
+export const endpoints = {
+  ...accountEndpoints,
+  ...authEndpoints,
+  ...profileEndpoints,
+};

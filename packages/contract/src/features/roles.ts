@@ -1,0 +1,8 @@
+import { z } from 'zod';
+
+/** What a user does in music, and what a track can be looking for. */
+export const roles = ['vocalist', 'producer', 'songwriter', 'instrumentalist', 'engineer'] as const;
+
+export const roleSchema = z.enum(roles);
+
+export type Role = z.output<typeof roleSchema>;

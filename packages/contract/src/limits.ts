@@ -1,0 +1,35 @@
+const kibibyte = 1024;
+const mebibyte = 1024 * kibibyte;
+
+/** Text lengths are in Unicode code points. */
+export const limits = {
+  maxJsonBytes: 64 * kibibyte,
+  defaultPageSize: 20,
+  maxPageSize: 100,
+
+  maxEmailLength: 254,
+  emailCodeLength: 6,
+  emailCodeLifetimeMinutes: 10,
+  maxEmailCodeAttemptCount: 5,
+  sessionLifetimeDays: 30,
+
+  minHandleLength: 3,
+  maxHandleLength: 24,
+  maxDisplayNameLength: 50,
+  maxBioLength: 160,
+  maxProfileGenreCount: 3,
+  maxProfileLinkCount: 10,
+  maxProfileLinkLength: 500,
+
+  maxFileNameLength: 255,
+  maxAudioBytes: 50 * mebibyte,
+  minAudioDurationMs: 30_000,
+  maxAudioDurationMs: 15 * 60_000,
+  maxImageBytes: 25 * mebibyte,
+  maxImagePixelCount: 110_000_000,
+  minCoverSizePx: 500,
+
+  maxTitleLength: 80,
+  burstDurationMs: 15_000,
+  maxTop8Count: 8,
+} as const;
