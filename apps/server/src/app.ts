@@ -1,0 +1,48 @@
+import swagger from '@fastify/swagger';
+import { apiPathPrefix, limits } from '@music-discovery/contract';
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import type { Dependencies } from './dependencies.ts';
+import { findViewer } from './features/auth/sessions.ts';
+import { handleError, handleUnknownRoute } from './http/errors.ts';
+import { logRequest } from './http/request-log.ts';
+import { createRouter } from './http/router.ts';
+import { registerRoutes } from './routes.ts';
+
+export async function createApp(dependencies: Dependencies): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = dependencies.logger;
+  const app = fastify({
+    loggerInstance,
+    // Fastify's request log includes URLs, which carry signatures. `logRequest` replaces it.
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: dependencies.config.TRUSTED_PROXIES,
+    bodyLimit: limits.maxJsonBytes,
+    frameworkErrors: handleError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleUnknownRoute);
+  app.addHook('onResponse', logRequest);
+
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Music Discovery Social', version: '1' },
+      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get(`${apiPathPrefix}/openapi.json`, () => app.swagger());
+  app.get('/health', async () => {
+    await sql`SELECT 1`.execute(dependencies.database);
+    return { status: 'ok' };
+  });
+
+  const router = createRouter(app, (accessToken) => findViewer(dependencies, accessToken));
+  registerRoutes(router, dependencies);
+  return app;
+}

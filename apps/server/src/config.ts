@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+/** A start-up failure that the operator can fix. Entry points print its message without a stack trace. */
+export class StartupError extends Error {}
+
+const databaseEnvironmentSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+});
+
+const originSchema = z
+  .url({ protocol: /^https?$/, error: 'must be an http or https origin' })
+  .transform((text) => new URL(text))
+  .refine((url) => url.href === `${url.origin}/`, 'must be an origin without a path')
+  .transform((url) => url.origin);
+
+const addressListSchema = z
+  .string()
+  .transform((text) => text.split(',').map((address) => address.trim()))
+  .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges')));
+
+const environmentSchema = databaseEnvironmentSchema.extend({
+  PUBLIC_BASE_URL: originSchema,
+  SECRET_KEY: z.string().min(32, 'must have at least 32 characters'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string(),
+  MEDIA_DIRECTORY: z.string(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
+  TRUSTED_PROXIES: addressListSchema.default([]),
+});
+
+export type Config = z.output<typeof environmentSchema>;
+
+function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: NodeJS.ProcessEnv): Output {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(variables);
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return name in variables ? `${name} ${message}` : `${name} is required`;
+  });
+  throw new StartupError(`Invalid configuration: ${problems.join('; ')}`);
+}
+
+export function readConfig(environment: NodeJS.ProcessEnv): Config {
+  return parseEnvironment(environmentSchema, environment);
+}
+
+/** For commands that need no other configuration. */
+export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return parseEnvironment(databaseEnvironmentSchema, environment).DATABASE_URL;
+}

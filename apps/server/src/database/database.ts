@@ -1,0 +1,62 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { StartupError } from '../config.ts';
+import type { Tables } from './tables.ts';
+
+/** A connection pool or a transaction. */
+export type Database = Kysely<Tables>;
+
+export type ProcessRole = 'api' | 'worker';
+
+const connectionTimeoutMs = 5000;
+const statementTimeoutsMs: Record<ProcessRole, number> = { api: 7000, worker: 300_000 };
+
+export function createConnectionPool(processRole: ProcessRole, databaseUrl: string, logger: Logger): pg.Pool {
+  const connectionPool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: connectionTimeoutMs,
+    statement_timeout: statementTimeoutsMs[processRole],
+    // JIT compilation takes longer than any of these queries, and the default page cost assumes a hard disk.
+    options: '-c jit=off -c random_page_cost=1.1',
+  });
+  // A lost connection emits `error` on the pool while idle and on the client while in use.
+  // Either one ends the process if it has no listener.
+  const logError = (error: Error): void => logger.warn({ reason: error.message }, 'Database connection lost');
+  connectionPool.on('error', logError);
+  connectionPool.on('connect', (client) => client.on('error', logError));
+  return connectionPool;
+}
+
+export function createDatabase(connectionPool: pg.Pool): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: connectionPool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+/** Runs `useDatabase` on a short-lived connection. Throws `StartupError` if the server is unreachable. */
+export async function runWithDatabase<Result>(
+  databaseUrl: string,
+  useDatabase: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const connectionPool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: connectionTimeoutMs,
+  });
+  try {
+    await connectionPool.query('SELECT 1').catch((error: NodeJS.ErrnoException) => {
+      const { host, port } = new pg.Client(databaseUrl);
+      throw new StartupError(
+        `Cannot connect to PostgreSQL at ${host}:${port}: ${error.message || error.code}`,
+      );
+    });
+    return await useDatabase(createDatabase(connectionPool));
+  } finally {
+    await connectionPool.end();
+  }
+}
+
+export function isUniqueViolation(error: unknown, constraintName: string): boolean {
+  return error instanceof pg.DatabaseError && error.code === '23505' && error.constraint === constraintName;
+}

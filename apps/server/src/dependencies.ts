@@ -1,0 +1,59 @@
+import type { Logger } from 'pino';
+import type { Clock } from './clock.ts';
+import type { Config } from './config.ts';
+import {
+  createConnectionPool,
+  createDatabase,
+  type Database,
+  type ProcessRole,
+} from './database/database.ts';
+import type { Mailer } from './features/auth/mailer.ts';
+import type { MediaStore } from './features/media/media-store.ts';
+import { createRateLimiter, type RateLimiter } from './http/rate-limiter.ts';
+import { JobQueue } from './jobs/job-queue.ts';
+import { deriveSigningKeys, type SigningKeys } from './signing-keys.ts';
+
+/** What an entry point hands in. Production, development and tests each have their own. */
+export interface Adapters {
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  mediaStore: MediaStore;
+}
+
+export type ServerConfig = Pick<
+  Config,
+  'DATABASE_URL' | 'PUBLIC_BASE_URL' | 'SECRET_KEY' | 'TRUSTED_PROXIES'
+>;
+
+export interface Dependencies extends Adapters {
+  config: ServerConfig;
+  database: Database;
+  jobQueue: JobQueue;
+  rateLimiter: RateLimiter;
+  signingKeys: SigningKeys;
+}
+
+export async function openDependencies(
+  processRole: ProcessRole,
+  config: ServerConfig,
+  adapters: Adapters,
+): Promise<Dependencies> {
+  const signingKeys = await deriveSigningKeys(config.SECRET_KEY);
+  const connectionPool = createConnectionPool(processRole, config.DATABASE_URL, adapters.logger);
+  const jobQueue = new JobQueue(processRole, config.DATABASE_URL, adapters.logger);
+  await jobQueue.start();
+  return {
+    ...adapters,
+    config,
+    database: createDatabase(connectionPool),
+    jobQueue,
+    rateLimiter: createRateLimiter(connectionPool, signingKeys.rateLimit),
+    signingKeys,
+  };
+}
+
+export async function closeDependencies({ database, jobQueue }: Dependencies): Promise<void> {
+  await jobQueue.stop();
+  await database.destroy();
+}

@@ -1,0 +1,38 @@
+import { ApiError, type CurrentUser, type Settings } from '@music-discovery/contract';
+import type { NotNull } from 'kysely';
+import type { Dependencies } from '../../dependencies.ts';
+import { findProfile, type UserDependencies } from '../profiles/load-users.ts';
+
+export async function findOrCreateUserId(
+  { clock, database }: Pick<Dependencies, 'clock' | 'database'>,
+  email: string,
+): Promise<string> {
+  const user = await database
+    .insertInto('users')
+    .values({ email, createdAt: clock.getNow() })
+    // DO NOTHING would return no row for an existing user.
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return user.id;
+}
+
+export async function getCurrentUser(dependencies: UserDependencies, viewerId: string): Promise<CurrentUser> {
+  const { email, isCurator, ...settings } = await dependencies.database
+    .selectFrom('users')
+    .select(['email', 'isCurator', 'isExplicitHidden', 'isAnalyticsEnabled', 'disabledPushEvents'])
+    .where('id', '=', viewerId)
+    .where('deletedAt', 'is', null)
+    .$narrowType<{ email: NotNull }>()
+    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated', `User ${viewerId} is deleted`));
+  const profile = await findProfile(dependencies, { viewerId, userId: viewerId });
+  return { id: viewerId, email, isCurator, profile, settings };
+}
+
+export async function updateSettings(
+  dependencies: UserDependencies,
+  { viewerId, settings }: { viewerId: string; settings: Partial<Settings> },
+): Promise<CurrentUser> {
+  await dependencies.database.updateTable('users').set(settings).where('id', '=', viewerId).execute();
+  return getCurrentUser(dependencies, viewerId);
+}

@@ -1,0 +1,11 @@
+import { endpoints } from '@music-discovery/contract';
+import type { Router } from '../../http/router.ts';
+import type { UserDependencies } from '../profiles/load-users.ts';
+import { getCurrentUser, updateSettings } from './account.ts';
+
+export function registerAccountRoutes(router: Router, dependencies: UserDependencies): void {
+  router.addRoute(endpoints.getCurrentUser, ({ viewerId }) => getCurrentUser(dependencies, viewerId));
+  router.addRoute(endpoints.updateSettings, ({ viewerId, body }) =>
+    updateSettings(dependencies, { viewerId, settings: body }),
+  );
+}

@@ -1,0 +1,73 @@
+import type { Track } from '@music-discovery/contract';
+import { sql, type NotNull } from 'kysely';
+import { matchAnyId, orderByIds } from '../../database/id-lists.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { buildTrackMediaUrls } from '../media/media-urls.ts';
+import { selectIsFollowed, serializeUserSummary, userSummaryColumns } from '../profiles/load-users.ts';
+import {
+  createTrackNotFoundError,
+  selectVisibleUsers,
+  type ViewerAndTrack,
+} from '../visibility/visibility.ts';
+
+export type TrackDependencies = Pick<Dependencies, 'clock' | 'config' | 'database' | 'signingKeys'>;
+
+const isFeatured = sql<boolean>`EXISTS (
+  SELECT FROM featured_entries
+  WHERE track_id = tracks.id AND playlist_id = (SELECT id FROM featured_playlists WHERE active)
+)`;
+
+/**
+ * Returns tracks in the order of `trackIds`, whatever their state.
+ * The caller takes the ids from `selectVisibleTracks` or from the viewer's own tracks.
+ */
+export async function loadTracks(
+  dependencies: TrackDependencies,
+  viewerId: string,
+  trackIds: readonly string[],
+): Promise<Track[]> {
+  if (trackIds.length === 0) return [];
+  const isLiked = sql<boolean>`EXISTS (SELECT FROM likes WHERE user_id = ${viewerId} AND track_id = tracks.id)`;
+  const rows = await selectVisibleUsers(dependencies.database, viewerId)
+    .innerJoin('tracks', 'tracks.artistId', 'users.id')
+    .selectAll('tracks')
+    .select([...userSummaryColumns, selectIsFollowed(viewerId)])
+    .select([isLiked.as('isLiked'), isFeatured.as('isFeatured')])
+    .where('tracks.id', '=', matchAnyId(trackIds))
+    .$narrowType<{ handle: NotNull }>()
+    .execute();
+
+  return orderByIds(rows, trackIds).map((row) => ({
+    id: row.id,
+    artist: serializeUserSummary(dependencies, row),
+    title: row.title,
+    genre: row.genre,
+    explicit: row.explicit,
+    lookingFor: row.lookingFor,
+    isShareVideoEnabled: row.isShareVideoEnabled,
+    durationMs: row.durationMs,
+    burstStartMs: row.burstStartMs,
+    state: row.state,
+    playCount: row.playCount,
+    likeCount: row.likeCount,
+    top8Count: row.top8Count,
+    score: row.score,
+    publishedAt: row.publishedAt?.toISOString() ?? null,
+    isLiked: row.isLiked,
+    isFeatured: row.isFeatured,
+    waveformPeaks: Array.from(row.waveformPeaks),
+    burstPeaks: Array.from(row.burstPeaks),
+    shareUrl: `${dependencies.config.PUBLIC_BASE_URL}/t/${row.id}`,
+    ...buildTrackMediaUrls(dependencies, row),
+  }));
+}
+
+/** `loadTracks` for one id, with the same requirement on the caller. */
+export async function loadTrack(
+  dependencies: TrackDependencies,
+  { viewerId, trackId }: ViewerAndTrack,
+): Promise<Track> {
+  const [track] = await loadTracks(dependencies, viewerId, [trackId]);
+  if (!track) throw createTrackNotFoundError(trackId);
+  return track;
+}

@@ -1,0 +1,83 @@
+import { ApiError } from '@music-discovery/contract';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import type { Tables } from '../../database/tables.ts';
+
+/** A subquery for the ids of the users who have a block to or from `viewerId`. */
+export function selectBlockedUserIds(viewerId: string): RawBuilder<string> {
+  return sql<string>`(
+    SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
+    UNION ALL
+    SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}
+  )`;
+}
+
+/** Active users who have no block to or from `viewerId`. */
+export function selectVisibleUsers(
+  database: Database,
+  viewerId: string,
+): SelectQueryBuilder<Tables, 'users', object> {
+  return database
+    .selectFrom('users')
+    .where((eb) => eb.ref('users.isActive'))
+    .where('users.id', 'not in', selectBlockedUserIds(viewerId));
+}
+
+/**
+ * Published tracks by visible artists, without other artists' explicit tracks if `viewerId` hides those.
+ * The artist's row is joined as `users`.
+ */
+export function selectVisibleTracks(
+  database: Database,
+  viewerId: string,
+): SelectQueryBuilder<Tables, 'tracks' | 'users', object> {
+  return selectVisibleUsers(database, viewerId)
+    .innerJoin('tracks', 'tracks.artistId', 'users.id')
+    .where('tracks.state', '=', sql.lit('published'))
+    .where(
+      sql<boolean>`(
+        NOT tracks.explicit
+        OR tracks.artist_id = ${viewerId}
+        OR NOT (SELECT viewer.is_explicit_hidden FROM users AS viewer WHERE viewer.id = ${viewerId})
+      )`,
+    );
+}
+
+/** A hidden user gets the same error as a missing one, so that a block is not disclosed. */
+export function createUserNotFoundError(userIdOrHandle: string): ApiError {
+  return new ApiError('not_found', `User ${userIdOrHandle} was not found`);
+}
+
+export function createTrackNotFoundError(trackId: string): ApiError {
+  return new ApiError('not_found', `Track ${trackId} was not found`);
+}
+
+export interface ViewerAndUser {
+  viewerId: string;
+  userId: string;
+}
+
+export interface ViewerAndTrack {
+  viewerId: string;
+  trackId: string;
+}
+
+export async function requireVisibleUser(
+  database: Database,
+  { viewerId, userId }: ViewerAndUser,
+): Promise<void> {
+  await selectVisibleUsers(database, viewerId)
+    .select('users.id')
+    .where('users.id', '=', userId)
+    .executeTakeFirstOrThrow(() => createUserNotFoundError(userId));
+}
+
+export async function requireVisibleTrack(
+  database: Database,
+  { viewerId, trackId }: ViewerAndTrack,
+): Promise<void> {
+  await selectVisibleTracks(database, viewerId)
+    .select('tracks.id')
+    .where('tracks.id', '=', trackId)
+    .executeTakeFirstOrThrow(() => createTrackNotFoundError(trackId));
+}

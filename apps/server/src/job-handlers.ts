@@ -1,0 +1,9 @@
+import type { Dependencies } from './dependencies.ts';
+import { deleteExpiredCredentials } from './features/auth/delete-expired-credentials.ts';
+import type { JobHandlers } from './jobs/queues.ts';
+
+export function createJobHandlers(dependencies: Dependencies): JobHandlers {
+  return {
+    'delete-expired-credentials': () => deleteExpiredCredentials(dependencies),
+  };
+}

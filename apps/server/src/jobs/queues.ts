@@ -1,0 +1,30 @@
+import type { Queue, WorkOptions } from 'pg-boss';
+
+type NoPayload = Record<string, never>;
+
+/** A payload holds ids. Its handler reloads the rows, rechecks their state, and is safe to repeat. */
+export interface JobPayloads {
+  'delete-expired-credentials': NoPayload;
+}
+
+export type QueueName = keyof JobPayloads;
+
+export type JobHandlers = { [Name in QueueName]: (payload: JobPayloads[Name]) => Promise<void> };
+
+interface QueueDefinition {
+  /** Overrides `defaultQueueOptions`. `npm run migrate` stores them in the database. */
+  queueOptions?: Omit<Queue, 'name'>;
+  workOptions?: WorkOptions;
+  /** In UTC. Each occurrence creates one job, however many workers there are. */
+  cronSchedule?: string;
+}
+
+/** With a heartbeat, the job of a killed worker is retried within seconds instead of after its expiry. */
+export const defaultQueueOptions = { heartbeatSeconds: 10, retryLimit: 2, retryDelay: 1, retryBackoff: true };
+
+/** Each queue has its own workers, so a backlog in one never delays another. */
+export const queues: Record<QueueName, QueueDefinition> = {
+  'delete-expired-credentials': { cronSchedule: '20 * * * *' },
+};
+
+export const queueNames = Object.keys(queues) as QueueName[];

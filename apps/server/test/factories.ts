@@ -1,0 +1,61 @@
+import { randomBytes } from 'node:crypto';
+import { initialTime } from './fake-clock.ts';
+
+// Factories insert rows directly, so they leave counters such as `likeCount` unchanged.
+
+export function insertRow(database, table, values) {
+  return database
+    .insertInto(table)
+    .values({ createdAt: initialTime, ...values })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function createUser(database, overrides = {}) {
+  const handle = `user_${randomBytes(6).toString('hex')}`;
+  return insertRow(database, 'users', {
+    email: `${handle}@example.com`,
+    handle,
+    displayName: handle,
+    ...overrides,
+  });
+}
+
+export function createUpload(database, overrides) {
+  return insertRow(database, 'uploads', { state: 'ready', fileName: 'file', sizeBytes: 1, ...overrides });
+}
+
+/** A published track without media files, by a new artist unless `artistId` is given. */
+export async function createTrack(database, overrides = {}) {
+  const artistId = overrides.artistId ?? (await createUser(database)).id;
+  const audioUpload = await createUpload(database, { ownerId: artistId, kind: 'audio' });
+  const coverUpload = await createUpload(database, { ownerId: artistId, kind: 'cover' });
+  return insertRow(database, 'tracks', {
+    artistId,
+    title: 'Untitled',
+    genre: 'pop',
+    explicit: false,
+    audioUploadId: audioUpload.id,
+    coverUploadId: coverUpload.id,
+    durationMs: 180_000,
+    burstStartMs: 60_000,
+    servedBurstStartMs: 60_000,
+    waveformPeaks: Buffer.alloc(64, 128),
+    burstPeaks: Buffer.alloc(60, 128),
+    state: 'published',
+    publishedAt: initialTime,
+    ...overrides,
+  });
+}
+
+export function createLike(database, values) {
+  return insertRow(database, 'likes', values);
+}
+
+export function createFollow(database, values) {
+  return insertRow(database, 'follows', values);
+}
+
+export function createBlock(database, values) {
+  return insertRow(database, 'blocks', values);
+}
