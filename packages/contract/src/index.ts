@@ -8,6 +8,7 @@ export * from './text.ts';
 
 export * from './features/account.ts';
 export * from './features/auth.ts';
+export * from './features/feed.ts';
 export * from './features/genres.ts';
 export * from './features/profile-links.ts';
 export * from './features/profiles.ts';

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import type { EndpointTable } from '../endpoint.ts';
+import { createPageSchema, pageQuerySchema } from '../pagination.ts';
+import { genreSchema } from './genres.ts';
+import { userParamsSchema, userSummarySchema } from './profiles.ts';
+import { trackParamsSchema, trackSchema } from './tracks.ts';
+
+const feedReasonSchema = z.discriminatedUnion('kind', [
+  /** "Because you liked …". `track` is always visible to the caller. */
+  z.object({
+    kind: z.literal('liked_track'),
+    track: trackSchema.pick({ id: true, title: true, thumbnailUrl: true }),
+  }),
+  /** "From an artist you follow" */
+  z.object({ kind: z.literal('followed_artist') }),
+  /** "Liked by people you follow" */
+  z.object({ kind: z.literal('liked_by_followees') }),
+  /** "New release" */
+  z.object({ kind: z.literal('new_track') }),
+  /** "Popular in …" */
+  z.object({ kind: z.literal('popular_in_genre'), genre: genreSchema }),
+  /** "Heard before" */
+  z.object({ kind: z.literal('heard_before') }),
+]);
+
+export type FeedReason = z.output<typeof feedReasonSchema>;
+
+export const feedCardSchema = z.object({ track: trackSchema, reason: feedReasonSchema });
+
+export type FeedCard = z.output<typeof feedCardSchema>;
+
+export const feedEndpoints = {
+  getFeed: {
+    method: 'GET',
+    path: '/feed',
+    summary: 'Returns the next Discover cards. nextCursor is null only when no track is eligible',
+    access: 'profile',
+    query: pageQuerySchema,
+    response: createPageSchema(feedCardSchema),
+  },
+  dislikeTrack: {
+    method: 'PUT',
+    path: '/tracks/:trackId/dislike',
+    summary: '"Less like this": takes a track out of the feed and ranks similar tracks lower',
+    access: 'profile',
+    params: trackParamsSchema,
+  },
+  undoTrackDislike: {
+    method: 'DELETE',
+    path: '/tracks/:trackId/dislike',
+    summary: 'Undoes "Less like this"',
+    access: 'profile',
+    params: trackParamsSchema,
+  },
+  hideArtist: {
+    method: 'PUT',
+    path: '/me/hidden-artists/:userId',
+    summary: "Takes an artist's tracks out of the caller's feed",
+    access: 'profile',
+    params: userParamsSchema,
+  },
+  unhideArtist: {
+    method: 'DELETE',
+    path: '/me/hidden-artists/:userId',
+    summary: "Returns an artist's tracks to the caller's feed",
+    access: 'profile',
+    params: userParamsSchema,
+  },
+  listHiddenArtists: {
+    method: 'GET',
+    path: '/me/hidden-artists',
+    summary: 'Lists the artists that the caller has hidden, most recent first',
+    access: 'profile',
+    query: pageQuerySchema,
+    response: createPageSchema(userSummarySchema),
+  },
+} as const satisfies EndpointTable;
