@@ -8,6 +8,7 @@ export * from './text.ts';
 
 export * from './features/account.ts';
 export * from './features/auth.ts';
+export * from './features/bursts.ts';
 export * from './features/feed.ts';
 export * from './features/genres.ts';
 export * from './features/profile-links.ts';
@@ -15,4 +16,5 @@ export * from './features/profiles.ts';
 export * from './features/push.ts';
 export * from './features/roles.ts';
 export * from './features/tracks.ts';
+export * from './features/uploads.ts';
 export * from './features/waveform.ts';

@@ -9,6 +9,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       state text NOT NULL CHECK (state IN ('pending', 'processing', 'ready', 'rejected')),
       file_name text NOT NULL,
       size_bytes integer NOT NULL,
+      original_key text,
+      error_code text,
+      duration_ms integer,
+      waveform_peaks bytea,
+      suggested_burst_start_ms integer,
+      loudness_profile bytea,
       created_at timestamptz(3) NOT NULL
     );
     CREATE INDEX ON uploads (owner_id);
@@ -40,6 +46,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz(3) NOT NULL,
       published_at timestamptz(3),
       removed_at timestamptz(3),
+      removal_reason text CHECK (removal_reason IN ('copyright', 'offensive', 'spam')),
       deleted_at timestamptz(3)
     );
     CREATE INDEX ON tracks (artist_id, created_at, id);

@@ -1,14 +1,30 @@
-import type { Genre, Role, TrackState } from '@music-discovery/contract';
-import type { Generated } from 'kysely';
+import type {
+  Genre,
+  RemovalReason,
+  Role,
+  TrackState,
+  UploadErrorCode,
+  UploadKind,
+  UploadState,
+} from '@music-discovery/contract';
+import type { Generated, Selectable } from 'kysely';
 
 export interface TrackTables {
   uploads: {
     id: Generated<string>;
     ownerId: string;
-    kind: 'audio' | 'cover' | 'avatar';
-    state: 'pending' | 'processing' | 'ready' | 'rejected';
+    kind: UploadKind;
+    state: UploadState;
     fileName: string;
     sizeBytes: number;
+    /** The `MediaStore` key of the received bytes. Null while `pending`. */
+    originalKey: string | null;
+    errorCode: UploadErrorCode | null;
+    /** This and the next three are null unless the upload is ready audio. */
+    durationMs: number | null;
+    waveformPeaks: Buffer | null;
+    suggestedBurstStartMs: number | null;
+    loudnessProfile: Buffer | null;
     createdAt: Date;
   };
   tracks: {
@@ -39,7 +55,13 @@ export interface TrackTables {
     publishedAt: Date | null;
     /** When `state` became `removed`, by the owner or by a curator. */
     removedAt: Date | null;
+    /** Null unless a curator removed the track. */
+    removalReason: RemovalReason | null;
     /** When the owner deleted the track. */
     deletedAt: Date | null;
   };
 }
+
+export type UploadRow = Selectable<TrackTables['uploads']>;
+
+export type TrackRow = Selectable<TrackTables['tracks']>;

@@ -48,6 +48,7 @@ export async function loadTracks(
     durationMs: row.durationMs,
     burstStartMs: row.burstStartMs,
     state: row.state,
+    removalReason: row.removalReason,
     playCount: row.playCount,
     likeCount: row.likeCount,
     top8Count: row.top8Count,
