@@ -1,16 +1,34 @@
 import { accountEndpoints } from './features/account.ts';
 import { authEndpoints } from './features/auth.ts';
+import { blockEndpoints } from './features/blocks.ts';
+import { chartEndpoints } from './features/charts.ts';
+import { exploreEndpoints } from './features/explore.ts';
 import { feedEndpoints } from './features/feed.ts';
+import { followEndpoints } from './features/follows.ts';
+import { insightEndpoints } from './features/insights.ts';
+import { likeEndpoints } from './features/likes.ts';
+import { playEndpoints } from './features/plays.ts';
 import { profileEndpoints } from './features/profiles.ts';
+import { top8Endpoints } from './features/top8.ts';
 import { trackEndpoints } from './features/tracks.ts';
 import { uploadEndpoints } from './features/uploads.ts';
+import { userTrackEndpoints } from './features/user-tracks.ts';
 
 /** Feeds the server's routes, the OpenAPI document and the typed client. */
 export const endpoints = {
   ...accountEndpoints,
   ...authEndpoints,
+  ...blockEndpoints,
+  ...chartEndpoints,
+  ...exploreEndpoints,
   ...feedEndpoints,
+  ...followEndpoints,
+  ...insightEndpoints,
+  ...likeEndpoints,
+  ...playEndpoints,
   ...profileEndpoints,
+  ...top8Endpoints,
   ...trackEndpoints,
   ...uploadEndpoints,
+  ...userTrackEndpoints,
 };

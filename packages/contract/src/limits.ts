@@ -32,4 +32,13 @@ export const limits = {
   maxTitleLength: 80,
   burstDurationMs: 15_000,
   maxTop8Count: 8,
+
+  burstPlayThresholdMs: 5000,
+  fullPlayThresholdMs: 30_000,
+  /** A player that reaches the end of its audio can report this much less than the duration. */
+  playbackEndToleranceMs: 500,
+  maxChartTrackCount: 100,
+  maxSearchQueryLength: 200,
+  targetListenerCount: 50,
+  minRetentionListenerCount: 10,
 } as const;

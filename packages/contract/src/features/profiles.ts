@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../endpoint.ts';
 import { limits } from '../limits.ts';
+import { createPageSchema } from '../pagination.ts';
 import { createNameSchema, createTextSchema, idSchema } from '../text.ts';
 import { genreSchema } from './genres.ts';
 import { profileLinkInputSchema, profileLinkSchema } from './profile-links.ts';
@@ -29,6 +30,8 @@ export const userSummarySchema = z.object({
 });
 
 export type UserSummary = z.output<typeof userSummarySchema>;
+
+export const userPageSchema = createPageSchema(userSummarySchema);
 
 export const profileSchema = userSummarySchema.extend({
   bio: z.string(),
