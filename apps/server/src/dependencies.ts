@@ -9,6 +9,7 @@ import {
 } from './database/database.ts';
 import type { Mailer } from './features/auth/mailer.ts';
 import type { MediaStore } from './features/media/media-store.ts';
+import type { PushSenders } from './features/push/push-sender.ts';
 import { createRateLimiter, type RateLimiter } from './http/rate-limiter.ts';
 import { JobQueue } from './jobs/job-queue.ts';
 import { deriveSigningKeys, type SigningKeys } from './signing-keys.ts';
@@ -19,6 +20,7 @@ export interface Adapters {
   logger: Logger;
   mailer: Mailer;
   mediaStore: MediaStore;
+  pushSenders: PushSenders;
 }
 
 export type ServerConfig = Pick<

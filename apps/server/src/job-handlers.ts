@@ -1,9 +1,11 @@
 import type { Dependencies } from './dependencies.ts';
 import { deleteExpiredCredentials } from './features/auth/delete-expired-credentials.ts';
+import { sendPush } from './features/push/send-push.ts';
 import type { JobHandlers } from './jobs/queues.ts';
 
 export function createJobHandlers(dependencies: Dependencies): JobHandlers {
   return {
     'delete-expired-credentials': () => deleteExpiredCredentials(dependencies),
+    'send-push': (job) => sendPush(dependencies, job),
   };
 }

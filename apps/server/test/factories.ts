@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { randomBytes } from 'node:crypto';
 import { initialTime } from './fake-clock.ts';
 
@@ -58,4 +59,16 @@ export function createFollow(database, values) {
 
 export function createBlock(database, values) {
   return insertRow(database, 'blocks', values);
+}
+
+/** Gives `userId` a new session with a registered device, and returns the device's push token. */
+export async function createPushToken(database, userId) {
+  const session = await database
+    .insertInto('sessions')
+    .values({ userId, expiresAt: addDays(initialTime, 30) })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const token = randomBytes(32).toString('hex');
+  await database.insertInto('pushTokens').values({ token, platform: 'ios', sessionId: session.id }).execute();
+  return token;
 }

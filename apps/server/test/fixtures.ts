@@ -30,6 +30,7 @@ export const test = baseTest.extend({
   database: ({ dependencies }, use) => use(dependencies.database),
   mailer: ({ dependencies }, use) => use(dependencies.mailer),
   mediaStore: ({ dependencies }, use) => use(dependencies.mediaStore),
+  pushSender: ({ dependencies }, use) => use(dependencies.pushSenders.ios),
 
   jobHandlers: ({ dependencies }, use) => use(createJobHandlers(dependencies)),
   runJobs: ({ database, jobHandlers }, use) => use(() => runQueuedJobs(database, jobHandlers)),

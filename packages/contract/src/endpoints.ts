@@ -3,12 +3,16 @@ import { authEndpoints } from './features/auth.ts';
 import { blockEndpoints } from './features/blocks.ts';
 import { chartEndpoints } from './features/charts.ts';
 import { exploreEndpoints } from './features/explore.ts';
+import { featuredEndpoints } from './features/featured.ts';
 import { feedEndpoints } from './features/feed.ts';
 import { followEndpoints } from './features/follows.ts';
 import { insightEndpoints } from './features/insights.ts';
 import { likeEndpoints } from './features/likes.ts';
 import { playEndpoints } from './features/plays.ts';
 import { profileEndpoints } from './features/profiles.ts';
+import { pushEndpoints } from './features/push.ts';
+import { reportEndpoints } from './features/reports.ts';
+import { socialSignInEndpoints } from './features/social-sign-in.ts';
 import { top8Endpoints } from './features/top8.ts';
 import { trackEndpoints } from './features/tracks.ts';
 import { uploadEndpoints } from './features/uploads.ts';
@@ -31,4 +35,8 @@ export const endpoints = {
   ...trackEndpoints,
   ...uploadEndpoints,
   ...userTrackEndpoints,
+  ...featuredEndpoints,
+  ...pushEndpoints,
+  ...reportEndpoints,
+  ...socialSignInEndpoints,
 };

@@ -4,6 +4,7 @@ import { z } from 'zod';
 const errorStatuses = {
   invalid_input: 400,
   invalid_code: 400,
+  social_sign_in_failed: 400,
   unauthenticated: 401,
   forbidden: 403,
   profile_required: 403,
@@ -11,6 +12,7 @@ const errorStatuses = {
   invalid_signature: 403,
   not_found: 404,
   handle_taken: 409,
+  undo_unavailable: 409,
   upload_not_ready: 409,
   upload_not_pending: 409,
   track_removed: 409,

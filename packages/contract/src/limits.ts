@@ -12,6 +12,7 @@ export const limits = {
   emailCodeLifetimeMinutes: 10,
   maxEmailCodeAttemptCount: 5,
   sessionLifetimeDays: 30,
+  maxPushTokenLength: 1024,
 
   minHandleLength: 3,
   maxHandleLength: 24,

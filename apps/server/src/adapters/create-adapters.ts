@@ -11,5 +11,6 @@ export function createAdapters(config: Config): Adapters {
     logger: pino(),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     mediaStore: createFileMediaStore(config.MEDIA_DIRECTORY),
+    pushSenders: {},
   };
 }

@@ -1,4 +1,4 @@
-import { fromKysely, PgBoss, type Job } from 'pg-boss';
+import { fromKysely, PgBoss, type Job, type SendOptions } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Database, ProcessRole } from '../database/database.ts';
 import {
@@ -46,8 +46,9 @@ export class JobQueue {
     transaction: Database,
     queueName: Name,
     payload: JobPayloads[Name],
+    options?: SendOptions,
   ): Promise<void> {
-    await this.#boss.send(queueName, payload, { db: fromKysely(transaction) });
+    await this.#boss.send(queueName, payload, { ...options, db: fromKysely(transaction) });
   }
 
   /** Runs the jobs of each queue that `handlers` names, and registers that queue's schedule. */

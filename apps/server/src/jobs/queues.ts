@@ -1,10 +1,12 @@
 import type { Queue, WorkOptions } from 'pg-boss';
+import type { PushJob } from '../features/push/push-event.ts';
 
 type NoPayload = Record<string, never>;
 
 /** A payload holds ids. Its handler reloads the rows, rechecks their state, and is safe to repeat. */
 export interface JobPayloads {
   'delete-expired-credentials': NoPayload;
+  'send-push': PushJob;
 }
 
 export type QueueName = keyof JobPayloads;
@@ -25,6 +27,11 @@ export const defaultQueueOptions = { heartbeatSeconds: 10, retryLimit: 2, retryD
 /** Each queue has its own workers, so a backlog in one never delays another. */
 export const queues: Record<QueueName, QueueDefinition> = {
   'delete-expired-credentials': { cronSchedule: '20 * * * *' },
+  'send-push': {
+    // Repeating a job would notify its devices again, so the handler enqueues its own retries.
+    queueOptions: { retryLimit: 0, deleteAfterSeconds: 3600 },
+    workOptions: { pollingIntervalSeconds: 0.5, batchSize: 50 },
+  },
 };
 
 export const queueNames = Object.keys(queues) as QueueName[];

@@ -18,6 +18,8 @@ export const currentUserSchema = z.object({
   isCurator: z.boolean(),
   /** Null until Profile setup is finished. */
   profile: profileSchema.nullable(),
+  /** The name from a social sign-in, as the initial value for Profile setup. */
+  suggestedDisplayName: z.string().optional(),
   settings: settingsSchema,
 });
 
@@ -38,5 +40,11 @@ export const accountEndpoints = {
     access: 'session',
     body: settingsSchema.partial().refine((body) => Object.keys(body).length > 0, 'must contain a setting'),
     response: currentUserSchema,
+  },
+  deleteAccount: {
+    method: 'DELETE',
+    path: '/me',
+    summary: "Deletes the caller's account, with its tracks, messages and personal data",
+    access: 'session',
   },
 } as const satisfies EndpointTable;
