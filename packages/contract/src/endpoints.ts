@@ -2,6 +2,8 @@ import { accountEndpoints } from './features/account.ts';
 import { authEndpoints } from './features/auth.ts';
 import { blockEndpoints } from './features/blocks.ts';
 import { chartEndpoints } from './features/charts.ts';
+import { connectionEndpoints } from './features/connections.ts';
+import { conversationEndpoints } from './features/conversations.ts';
 import { exploreEndpoints } from './features/explore.ts';
 import { featuredEndpoints } from './features/featured.ts';
 import { feedEndpoints } from './features/feed.ts';
@@ -24,6 +26,8 @@ export const endpoints = {
   ...authEndpoints,
   ...blockEndpoints,
   ...chartEndpoints,
+  ...connectionEndpoints,
+  ...conversationEndpoints,
   ...exploreEndpoints,
   ...feedEndpoints,
   ...followEndpoints,

@@ -42,4 +42,14 @@ export const limits = {
   maxSearchQueryLength: 200,
   targetListenerCount: 50,
   minRetentionListenerCount: 10,
+
+  maxConnectionNoteLength: 140,
+  declinedRequestWaitDays: 7,
+  maxMessageLength: 2000,
+  maxGroupNameLength: 50,
+  /** At creation. Both member counts include the creator. */
+  minGroupMemberCount: 3,
+  maxGroupMemberCount: 32,
+  /** Counting stops here, for one conversation's unread messages and for incoming requests. */
+  maxUnreadCount: 100,
 } as const;

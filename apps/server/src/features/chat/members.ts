@@ -1,0 +1,36 @@
+import { formatRoom } from '@music-discovery/contract';
+import type { Database } from '../../database/database.ts';
+import { publishUpdate } from '../socket/events.ts';
+
+/** Longest-standing first, so a group's owner is the first. */
+export async function listMemberIds(database: Database, conversationId: string): Promise<string[]> {
+  const members = await database
+    .selectFrom('members')
+    .select('userId')
+    .where('conversationId', '=', conversationId)
+    .orderBy('joinOrder')
+    .execute();
+  return members.map((member) => member.userId);
+}
+
+export function publishConversationUpdate(
+  database: Database,
+  conversationId: string,
+  userIds: string[],
+): Promise<void> {
+  return publishUpdate(database, userIds, { type: 'conversation.updated', room: formatRoom(conversationId) });
+}
+
+/** The caller holds the conversation's row lock. */
+export async function deleteGroupMember(
+  transaction: Database,
+  { conversationId, userId }: { conversationId: string; userId: string },
+): Promise<void> {
+  const memberIds = await listMemberIds(transaction, conversationId);
+  await transaction
+    .deleteFrom('members')
+    .where('conversationId', '=', conversationId)
+    .where('userId', '=', userId)
+    .execute();
+  await publishConversationUpdate(transaction, conversationId, memberIds);
+}
