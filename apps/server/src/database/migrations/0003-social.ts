@@ -19,7 +19,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       PRIMARY KEY (user_id, track_id),
       UNIQUE (user_id, position) DEFERRABLE
     );
-    CREATE INDEX ON top8_entries (track_id);
+    CREATE INDEX ON top8_entries (track_id, created_at, user_id);
 
     CREATE TABLE follows (
       follower_id uuid NOT NULL REFERENCES users,

@@ -24,23 +24,30 @@ export function selectVisibleUsers(
 }
 
 /**
- * Published tracks by visible artists, without other artists' explicit tracks if `viewerId` hides those.
+ * Published tracks by visible artists: those that `viewerId` may play, like or put in a Top 8.
  * The artist's row is joined as `users`.
  */
-export function selectVisibleTracks(
+export function selectAvailableTracks(
   database: Database,
   viewerId: string,
 ): SelectQueryBuilder<Tables, 'tracks' | 'users', object> {
   return selectVisibleUsers(database, viewerId)
     .innerJoin('tracks', 'tracks.artistId', 'users.id')
-    .where('tracks.state', '=', sql.lit('published'))
-    .where(
-      sql<boolean>`(
+    .where('tracks.state', '=', sql.lit('published'));
+}
+
+/** What lists show: the available tracks, without other artists' explicit ones if `viewerId` hides those. */
+export function selectVisibleTracks(
+  database: Database,
+  viewerId: string,
+): SelectQueryBuilder<Tables, 'tracks' | 'users', object> {
+  return selectAvailableTracks(database, viewerId).where(
+    sql<boolean>`(
         NOT tracks.explicit
         OR tracks.artist_id = ${viewerId}
         OR NOT (SELECT viewer.is_explicit_hidden FROM users AS viewer WHERE viewer.id = ${viewerId})
       )`,
-    );
+  );
 }
 
 /** A hidden user gets the same error as a missing one, so that a block is not disclosed. */
