@@ -1,0 +1,92 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Pressable, type PressableProps } from './pressable.tsx';
+import { Text } from './text.tsx';
+import { color, type ColorName, opacity, radius, size, spacing } from './tokens.ts';
+
+type ButtonVariant = 'primary' | 'secondary' | 'outline' | 'inverse' | 'danger' | 'text';
+
+const contentColors: Record<ButtonVariant, ColorName> = {
+  primary: 'onAccent',
+  secondary: 'textPrimary',
+  outline: 'textPrimary',
+  inverse: 'onAccent',
+  danger: 'onAccent',
+  text: 'textPrimary',
+};
+
+type ButtonProps = Omit<PressableProps, 'accessibilityLabel' | 'children'> & {
+  label: string;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
+  variant?: ButtonVariant;
+  size?: 'medium' | 'large';
+  icon?: LucideIcon;
+  isIconFilled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+};
+
+export function Button({
+  label,
+  accessibilityLabel,
+  variant = 'primary',
+  size: buttonSize = 'medium',
+  icon: Icon,
+  isIconFilled = false,
+  isLoading = false,
+  disabled,
+  style,
+  ...pressableProps
+}: ButtonProps): ReactNode {
+  const isLarge = buttonSize === 'large';
+  const contentColor = color[contentColors[variant]];
+
+  return (
+    <Pressable
+      {...pressableProps}
+      accessibilityLabel={accessibilityLabel ?? label}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      style={[styles.button, isLarge && styles.large, styles[variant], disabled && styles.disabled, style]}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={contentColor} />}
+      {Icon && !isLoading && (
+        <Icon size={size.iconSmall} color={contentColor} fill={isIconFilled ? contentColor : 'none'} />
+      )}
+      <Text
+        variant={isLarge ? 'bodyStrong' : 'label'}
+        color={contentColors[variant]}
+        align="center"
+        numberOfLines={2}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minWidth: size.touchTarget,
+    minHeight: size.touchTarget,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.full,
+  },
+  large: { minHeight: size.buttonLarge },
+  primary: { backgroundColor: color.accent },
+  secondary: { backgroundColor: color.controlFill },
+  outline: { borderWidth: 1.5, borderColor: color.outline },
+  inverse: { backgroundColor: color.surfaceInverse },
+  danger: { backgroundColor: color.danger },
+  text: { paddingHorizontal: 0 },
+  disabled: { opacity: opacity.disabled },
+  label: { flexShrink: 1 },
+});

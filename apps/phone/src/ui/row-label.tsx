@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './text.tsx';
+import type { ColorName } from './tokens.ts';
+
+interface RowLabelProps {
+  label: string;
+  description?: string;
+  color?: ColorName;
+}
+
+/** The text of a `MenuRow` or a `SwitchRow`. */
+export function RowLabel({ label, description, color }: RowLabelProps): ReactNode {
+  return (
+    <View style={styles.column}>
+      <Text variant="bodyStrong" color={color}>
+        {label}
+      </Text>
+      {description !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {description}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+});

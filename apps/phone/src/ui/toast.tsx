@@ -1,0 +1,110 @@
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import Animated, { css } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { Pressable } from './pressable.tsx';
+import { Text } from './text.tsx';
+import { color, durationMs, radius, size, spacing } from './tokens.ts';
+
+const messageTimeoutMs = 4000;
+const actionTimeoutMs = 8000;
+const screenHeaderHeight = 60;
+
+interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+type ShowToast = (toast: Toast) => void;
+
+const ShowToastContext = createContext<ShowToast | null>(null);
+
+/** Returns a stable function. A new toast replaces the visible one. */
+export function useShowToast(): ShowToast {
+  const showToast = use(ShowToastContext);
+  if (!showToast) throw new Error('useShowToast must be called inside ToastProvider');
+  return showToast;
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(() => setToast(null), toast.action ? actionTimeoutMs : messageTimeoutMs);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return (
+    <ShowToastContext value={setToast}>
+      {children}
+      {toast && (
+        <ToastOverlay>
+          <ToastCard {...toast} onDismiss={() => setToast(null)} />
+        </ToastOverlay>
+      )}
+    </ShowToastContext>
+  );
+}
+
+/** iOS draws modal screens and sheets above the root view, so a toast needs its own overlay there. */
+function ToastOverlay({ children }: { children: ReactNode }): ReactNode {
+  if (Platform.OS !== 'ios') return children;
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
+}
+
+/** Placed below the header, where it covers neither the keyboard nor a screen's main action. */
+function ToastCard({ message, action, onDismiss }: Toast & { onDismiss: () => void }): ReactNode {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.position, { top: insets.top + screenHeaderHeight }, !action && styles.untouchable]}>
+      <Animated.View style={[styles.card, animations.fadeIn]}>
+        <Text role="alert" variant="label" color="onAccent" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Pressable
+            accessibilityLabel={action.label}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <Text variant="label">{action.label}</Text>
+          </Pressable>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  position: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
+  untouchable: { pointerEvents: 'none' },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.buttonLarge,
+    padding: spacing.xs,
+    borderRadius: radius.card,
+    backgroundColor: color.surfaceInverse,
+    boxShadow: `0 8px 24px ${color.scrim}`,
+  },
+  message: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  action: {
+    justifyContent: 'center',
+    maxWidth: '50%',
+    minHeight: size.touchTarget,
+    paddingHorizontal: spacing.gutter,
+    borderRadius: radius.field,
+    backgroundColor: color.background,
+  },
+});
+
+const animations = css.create({
+  fadeIn: { animationName: { from: { opacity: 0 } }, animationDuration: durationMs.shift },
+});
