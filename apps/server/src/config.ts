@@ -31,7 +31,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
 
 export type Config = z.output<typeof environmentSchema>;
 
-function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: NodeJS.ProcessEnv): Output {
+export function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: NodeJS.ProcessEnv): Output {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const result = schema.safeParse(variables);
   if (result.success) return result.data;
