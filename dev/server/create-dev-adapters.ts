@@ -12,5 +12,6 @@ export function createDevAdapters(dataDirectory: string): Adapters {
     logger: pino({ level: 'warn' }, PinoPretty({ ignore: 'pid,hostname', sync: true })),
     mailer: consoleMailer,
     mediaStore: createFileMediaStore(path.join(dataDirectory, 'media')),
+    pushSenders: {},
   };
 }
