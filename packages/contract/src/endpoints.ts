@@ -16,6 +16,7 @@ import { pushEndpoints } from './features/push.ts';
 import { reportEndpoints } from './features/reports.ts';
 import { socialSignInEndpoints } from './features/social-sign-in.ts';
 import { top8Endpoints } from './features/top8.ts';
+import { shareVideoEndpoints } from './features/share-videos.ts';
 import { trackEndpoints } from './features/tracks.ts';
 import { uploadEndpoints } from './features/uploads.ts';
 import { userTrackEndpoints } from './features/user-tracks.ts';
@@ -36,6 +37,7 @@ export const endpoints = {
   ...playEndpoints,
   ...profileEndpoints,
   ...top8Endpoints,
+  ...shareVideoEndpoints,
   ...trackEndpoints,
   ...uploadEndpoints,
   ...userTrackEndpoints,
