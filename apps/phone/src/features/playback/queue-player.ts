@@ -1,0 +1,153 @@
+import type { PlayKind, Track } from '@music-discovery/contract';
+import type { AudioPlayer, PlayerState, Playlist, PlaylistEvent } from './audio-player.ts';
+import type { BurstCache } from './burst-cache.ts';
+import type { QueueItem } from './playback-queue.ts';
+
+/** The playlist holds this many items after the current one, so that two quick presses of Next work. */
+const lookaheadItemCount = 2;
+/** Played sources cannot be removed from a playlist, so a skip past this index starts a new one. */
+const maxPlaylistIndex = 50;
+
+export interface QueuePlayerDependencies {
+  audioPlayer: Pick<AudioPlayer, 'createPlaylist'>;
+  burstCache: BurstCache;
+  isOnline: () => boolean;
+}
+
+export interface ItemStatus {
+  itemKey: string;
+  positionMs: number;
+  state: PlayerState;
+}
+
+interface QueuePlayerListener {
+  onStatus: (status: ItemStatus) => void;
+  onEnded: () => void;
+  onError: () => void;
+}
+
+interface PlaylistSource {
+  itemKey: string;
+  uri: string;
+}
+
+/** Mirrors the current and next queue items into the system's playlist and onto the lock screen. */
+export class QueuePlayer {
+  private readonly dependencies: QueuePlayerDependencies;
+  private readonly listener: QueuePlayerListener;
+  private playlist: Playlist | null = null;
+  /** The sources of `playlist`. Empty after an error, so that the next item gets a new playlist. */
+  private sources: PlaylistSource[] = [];
+  private index = 0;
+
+  constructor(dependencies: QueuePlayerDependencies, listener: QueuePlayerListener) {
+    this.dependencies = dependencies;
+    this.listener = listener;
+  }
+
+  /**
+   * Plays `item` from `positionMs`, or resumes it if the playlist is already there.
+   * Returns false when its audio is neither cached nor reachable.
+   */
+  playItem({ key, track }: QueueItem, kind: PlayKind, positionMs: number): boolean {
+    if (this.sources[this.index]?.itemKey !== key) {
+      const uri = this.resolveUri(track, kind);
+      if (uri === null) return false;
+      this.moveToSource({ itemKey: key, uri });
+      if (positionMs > 0) this.seekTo(positionMs);
+    }
+    this.playlist?.play();
+    this.playlist?.showOnLockScreen({
+      title: track.title,
+      artist: track.artist.displayName,
+      artworkUrl: track.coverUrl,
+    });
+    return true;
+  }
+
+  /** Sets what follows the current item. A source whose Burst has been downloaded since is replaced. */
+  setUpcomingItems(items: QueueItem[], kind: PlayKind): void {
+    if (this.sources.length === 0) return;
+
+    let index = this.index + 1;
+    for (const { key, track } of items.slice(0, lookaheadItemCount)) {
+      const uri = this.resolveUri(track, kind);
+      if (uri === null) break;
+      const source = { itemKey: key, uri };
+      if (this.findIndex(source) !== index) {
+        this.truncateSources(index);
+        this.sources.push(source);
+        this.playlist?.append(uri);
+      }
+      index += 1;
+    }
+    this.truncateSources(index);
+  }
+
+  pause(): void {
+    this.playlist?.pause();
+  }
+
+  seekTo(positionMs: number): void {
+    this.playlist?.seekTo(positionMs);
+  }
+
+  release(): void {
+    this.playlist?.release();
+    this.playlist = null;
+    this.sources = [];
+  }
+
+  private resolveUri(track: Track, kind: PlayKind): string | null {
+    const { burstCache, isOnline } = this.dependencies;
+    if (kind === 'full') return isOnline() ? track.audioUrl : null;
+    return burstCache.getUri(track) ?? (isOnline() ? track.burstUrl : null);
+  }
+
+  private findIndex({ itemKey, uri }: PlaylistSource): number {
+    return this.sources.findIndex((source) => source.itemKey === itemKey && source.uri === uri);
+  }
+
+  private moveToSource(source: PlaylistSource): void {
+    const index = this.findIndex(source);
+    if (index >= 0 && index <= maxPlaylistIndex) {
+      this.index = index;
+      this.playlist?.skipTo(index);
+      return;
+    }
+    this.release();
+    this.sources = [source];
+    this.index = 0;
+    this.playlist = this.dependencies.audioPlayer.createPlaylist(source.uri, (event) =>
+      this.handleEvent(event),
+    );
+  }
+
+  private truncateSources(sourceCount: number): void {
+    if (this.sources.length <= sourceCount) return;
+    this.sources = this.sources.slice(0, sourceCount);
+    this.playlist?.truncate(sourceCount);
+  }
+
+  private handleEvent(event: PlaylistEvent): void {
+    const source = this.sources[event.type === 'status' ? event.index : this.index];
+    if (!source) return;
+
+    switch (event.type) {
+      case 'status':
+        this.index = event.index;
+        return this.listener.onStatus({
+          itemKey: source.itemKey,
+          positionMs: event.positionMs,
+          state: event.state,
+        });
+      case 'ended':
+        return this.listener.onEnded();
+      case 'error':
+        // Releasing the playlist here would end Android's foreground service during the recovery.
+        this.sources = [];
+        this.pause();
+        return this.listener.onError();
+    }
+  }
+}
