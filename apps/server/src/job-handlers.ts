@@ -1,5 +1,6 @@
 import type { Dependencies } from './dependencies.ts';
 import { deleteExpiredCredentials } from './features/auth/delete-expired-credentials.ts';
+import { updateGenreScores } from './features/genres/update-genre-scores.ts';
 import { sendPush } from './features/push/send-push.ts';
 import type { JobHandlers } from './jobs/queues.ts';
 
@@ -7,5 +8,6 @@ export function createJobHandlers(dependencies: Dependencies): JobHandlers {
   return {
     'delete-expired-credentials': () => deleteExpiredCredentials(dependencies),
     'send-push': (job) => sendPush(dependencies, job),
+    'update-genre-scores': () => updateGenreScores(dependencies),
   };
 }

@@ -23,27 +23,46 @@ interface IdPageOptions<Schema, Table extends keyof Schema> extends PageQuery {
   idColumn: StringReference<Schema, Table>;
 }
 
-/** Runs `query`, which selects nothing yet, and returns a page of `idColumn` values, newest first. */
-export async function selectIdPage<Schema, Table extends keyof Schema>(
+/** Limits `query`, which selects nothing yet, to one page and one more row, newest first. */
+export function buildIdPageQuery<Schema, Table extends keyof Schema>(
   query: SelectQueryBuilder<Schema, Table, object>,
   { timeColumn, idColumn, limit, cursor }: IdPageOptions<Schema, Table>,
-): Promise<Page<string>> {
+): SelectQueryBuilder<Schema, Table, TimePosition> {
   const time = sql.ref<Date>(timeColumn);
   const id = sql.ref<string>(idColumn);
-  let pageQuery = query
+  const pageQuery = query
     .select([time.as('time'), id.as('id')])
     .$castTo<TimePosition>()
     .orderBy(time, 'desc')
     .orderBy(id, 'desc')
     .limit(limit + 1);
-  if (cursor !== undefined) {
-    const position = decodeCursor(timePositionSchema, cursor);
-    pageQuery = pageQuery.where(sql<boolean>`(${time}, ${id}) < (${position.time}, ${position.id})`);
-  }
+  if (cursor === undefined) return pageQuery;
 
-  const rows = await pageQuery.execute();
+  const position = decodeCursor(timePositionSchema, cursor);
+  return pageQuery.where(sql<boolean>`(${time}, ${id}) < (${position.time}, ${position.id})`);
+}
+
+/** Runs `query`, which selects nothing yet, and returns a page of `idColumn` values, newest first. */
+export async function selectIdPage<Schema, Table extends keyof Schema>(
+  query: SelectQueryBuilder<Schema, Table, object>,
+  options: IdPageOptions<Schema, Table>,
+): Promise<Page<string>> {
+  const { limit } = options;
+  const rows = await buildIdPageQuery(query, options).execute();
   return {
     items: rows.slice(0, limit).map((row) => row.id),
     nextCursor: rows.length > limit ? encodeCursor(rows[limit - 1]) : null,
+  };
+}
+
+const offsetSchema = z.int().nonnegative();
+
+/** Returns a page of a short list that is ranked as a whole for each request. */
+export function slicePage<Item>(items: Item[], { limit, cursor }: PageQuery): Page<Item> {
+  const startIndex = cursor === undefined ? 0 : decodeCursor(offsetSchema, cursor);
+  const endIndex = startIndex + limit;
+  return {
+    items: items.slice(startIndex, endIndex),
+    nextCursor: endIndex < items.length ? encodeCursor(endIndex) : null,
   };
 }

@@ -7,6 +7,7 @@ type NoPayload = Record<string, never>;
 export interface JobPayloads {
   'delete-expired-credentials': NoPayload;
   'send-push': PushJob;
+  'update-genre-scores': NoPayload;
 }
 
 export type QueueName = keyof JobPayloads;
@@ -32,6 +33,7 @@ export const queues: Record<QueueName, QueueDefinition> = {
     queueOptions: { retryLimit: 0, deleteAfterSeconds: 3600 },
     workOptions: { pollingIntervalSeconds: 0.5, batchSize: 50 },
   },
+  'update-genre-scores': { queueOptions: { policy: 'exclusive' }, cronSchedule: '0 * * * *' },
 };
 
 export const queueNames = Object.keys(queues) as QueueName[];

@@ -19,9 +19,12 @@ const suggestionReasonSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('shared_likes'), trackCount: z.int() }),
   /** The caller follows `follower`, who follows this user. */
   z.object({ kind: z.literal('followed_by'), follower: userSummarySchema }),
+  /** This user has a track near the top of the `genre` chart. */
+  z.object({ kind: z.literal('chart_artist'), genre: genreSchema }),
   /** `genre` is a favourite of both users. */
   z.object({ kind: z.literal('same_genre'), genre: genreSchema }),
-  z.object({ kind: z.literal('popular'), followerCount: z.int() }),
+  /** This user has the `role` that the caller filters by. */
+  z.object({ kind: z.literal('role'), role: roleSchema }),
   /** One of the newest accounts. */
   z.object({ kind: z.literal('new_user') }),
 ]);

@@ -1,4 +1,4 @@
-import type { Profile, Role, UserSummary } from '@music-discovery/contract';
+import type { Page, Profile, Role, UserSummary } from '@music-discovery/contract';
 import { sql, type AliasedRawBuilder, type NotNull } from 'kysely';
 import { matchAnyId, orderByIds } from '../../database/id-lists.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -41,20 +41,29 @@ export function serializeUserSummary(dependencies: UserDependencies, row: UserSu
   };
 }
 
-/** Returns the users that `viewerId` can see, in the order of `userIds`. */
+/** Returns the users that `viewerId` can see, or those of `userQuery`, in the order of `userIds`. */
 export async function loadUserSummaries(
   dependencies: UserDependencies,
   viewerId: string,
   userIds: readonly string[],
+  userQuery = selectVisibleUsers(dependencies.database, viewerId),
 ): Promise<UserSummary[]> {
   if (userIds.length === 0) return [];
-  const rows = await selectVisibleUsers(dependencies.database, viewerId)
+  const rows = await userQuery
     .select([...userSummaryColumns, selectIsFollowed(viewerId)])
     .where('users.id', '=', matchAnyId(userIds))
     .$narrowType<{ handle: NotNull }>()
     .execute();
   const users = rows.map((row) => serializeUserSummary(dependencies, row));
   return orderByIds(users, userIds);
+}
+
+export async function loadUserPage(
+  dependencies: UserDependencies,
+  viewerId: string,
+  idPage: Page<string>,
+): Promise<Page<UserSummary>> {
+  return { ...idPage, items: await loadUserSummaries(dependencies, viewerId, idPage.items) };
 }
 
 export async function findProfile(

@@ -1,10 +1,12 @@
 import { endpoints } from '@music-discovery/contract';
 import type { Router } from '../../http/router.ts';
+import type { TrackDependencies } from '../tracks/load-tracks.ts';
 import { getProfileByHandle, isHandleAvailable } from './handles.ts';
-import { getProfile, type UserDependencies } from './load-users.ts';
+import { listUserTracks } from './list-user-tracks.ts';
+import { getProfile } from './load-users.ts';
 import { setProfile } from './set-profile.ts';
 
-export function registerProfileRoutes(router: Router, dependencies: UserDependencies): void {
+export function registerProfileRoutes(router: Router, dependencies: TrackDependencies): void {
   router.addRoute(endpoints.setProfile, ({ viewerId, body }) =>
     setProfile(dependencies, { viewerId, profile: body }),
   );
@@ -16,5 +18,8 @@ export function registerProfileRoutes(router: Router, dependencies: UserDependen
   );
   router.addRoute(endpoints.getProfileByHandle, ({ viewerId, params }) =>
     getProfileByHandle(dependencies, { viewerId, ...params }),
+  );
+  router.addRoute(endpoints.listUserTracks, ({ viewerId, params, query }) =>
+    listUserTracks(dependencies, { viewerId, ...params, ...query }),
   );
 }

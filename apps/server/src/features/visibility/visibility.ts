@@ -36,18 +36,21 @@ export function selectAvailableTracks(
     .where('tracks.state', '=', sql.lit('published'));
 }
 
-/** What lists show: the available tracks, without other artists' explicit ones if `viewerId` hides those. */
+/** False for another artist's explicit track if `viewerId` hides those. */
+export function isAllowedByExplicitSetting(viewerId: string): RawBuilder<boolean> {
+  return sql<boolean>`(
+    NOT tracks.explicit
+    OR tracks.artist_id = ${viewerId}
+    OR NOT (SELECT viewer.is_explicit_hidden FROM users AS viewer WHERE viewer.id = ${viewerId})
+  )`;
+}
+
+/** The available tracks that feeds, lists and search show to `viewerId`. */
 export function selectVisibleTracks(
   database: Database,
   viewerId: string,
 ): SelectQueryBuilder<Tables, 'tracks' | 'users', object> {
-  return selectAvailableTracks(database, viewerId).where(
-    sql<boolean>`(
-        NOT tracks.explicit
-        OR tracks.artist_id = ${viewerId}
-        OR NOT (SELECT viewer.is_explicit_hidden FROM users AS viewer WHERE viewer.id = ${viewerId})
-      )`,
-  );
+  return selectAvailableTracks(database, viewerId).where(isAllowedByExplicitSetting(viewerId));
 }
 
 /** A hidden user gets the same error as a missing one, so that a block is not disclosed. */

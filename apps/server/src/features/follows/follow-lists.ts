@@ -1,0 +1,72 @@
+import type { Page, PageQuery, Track, UserSummary } from '@music-discovery/contract';
+import { sql } from 'kysely';
+import { buildIdPageQuery, selectIdPage } from '../../database/pagination.ts';
+import { loadUserPage, type UserDependencies } from '../profiles/load-users.ts';
+import { loadTrackPage } from '../tracks/load-track-page.ts';
+import type { TrackDependencies } from '../tracks/load-tracks.ts';
+import {
+  requireVisibleUser,
+  selectVisibleTracks,
+  selectVisibleUsers,
+  type ViewerAndUser,
+} from '../visibility/visibility.ts';
+
+export async function listFollowers(
+  dependencies: UserDependencies,
+  { viewerId, userId, ...pageQuery }: ViewerAndUser & PageQuery,
+): Promise<Page<UserSummary>> {
+  const { database } = dependencies;
+  await requireVisibleUser(database, { viewerId, userId });
+  const followers = selectVisibleUsers(database, viewerId)
+    .innerJoin('follows', 'follows.followerId', 'users.id')
+    .where('follows.followeeId', '=', userId);
+  const idPage = await selectIdPage(followers, {
+    timeColumn: 'follows.createdAt',
+    idColumn: 'follows.followerId',
+    ...pageQuery,
+  });
+  return loadUserPage(dependencies, viewerId, idPage);
+}
+
+export async function listFollowees(
+  dependencies: UserDependencies,
+  { viewerId, userId, ...pageQuery }: ViewerAndUser & PageQuery,
+): Promise<Page<UserSummary>> {
+  const { database } = dependencies;
+  await requireVisibleUser(database, { viewerId, userId });
+  const followees = selectVisibleUsers(database, viewerId)
+    .innerJoin('follows', 'follows.followeeId', 'users.id')
+    .where('follows.followerId', '=', userId);
+  const idPage = await selectIdPage(followees, {
+    timeColumn: 'follows.createdAt',
+    idColumn: 'follows.followeeId',
+    ...pageQuery,
+  });
+  return loadUserPage(dependencies, viewerId, idPage);
+}
+
+export async function listFollowingTracks(
+  dependencies: TrackDependencies,
+  { viewerId, ...pageQuery }: { viewerId: string } & PageQuery,
+): Promise<Page<Track>> {
+  const { database } = dependencies;
+  // Reading at most one page per followee keeps the cost independent of the size of `tracks`.
+  const followeePage = buildIdPageQuery(
+    selectVisibleTracks(database, viewerId).where(
+      'tracks.artistId',
+      '=',
+      sql.ref<string>('follows.followeeId'),
+    ),
+    { timeColumn: 'tracks.publishedAt', idColumn: 'tracks.id', ...pageQuery },
+  );
+  const tracks = database
+    .selectFrom('follows')
+    .crossJoinLateral(followeePage.as('followeePage'))
+    .where('follows.followerId', '=', viewerId);
+  const idPage = await selectIdPage(tracks, {
+    timeColumn: 'followeePage.time',
+    idColumn: 'followeePage.id',
+    ...pageQuery,
+  });
+  return loadTrackPage(dependencies, viewerId, idPage);
+}

@@ -1,0 +1,58 @@
+import { getPlayThresholdMs, limits, type PlayReport } from '@music-discovery/contract';
+import { subMinutes } from 'date-fns/subMinutes';
+import type { Selectable } from 'kysely';
+import type { Tables } from '../../database/tables.ts';
+
+/** One play is counted per user and track in this interval, whatever its kind. */
+const countIntervalMinutes = 10;
+
+export type Play = Omit<Selectable<Tables['plays']>, 'sequenceNumber'>;
+
+export type History = Omit<Selectable<Tables['listeningHistory']>, 'userId' | 'trackId'>;
+
+/** The stored state before a report. A play without an earlier report has a `listenedMs` of 0. */
+interface PlayContext {
+  play: Play;
+  history: History;
+  trackDurationMs: number;
+  now: Date;
+}
+
+export interface PlayOutcome {
+  play: Play;
+  history: History;
+  /** Raises the track's `playCount`. */
+  isCounted: boolean;
+  /** Raises the track's `impressionCount`. */
+  isFirstBurst: boolean;
+}
+
+export function applyPlayReport(
+  report: PlayReport,
+  { play, history, trackDurationMs, now }: PlayContext,
+): PlayOutcome {
+  const isBurst = play.kind === 'burst';
+  const thresholdMs = getPlayThresholdMs(play.kind, trackDurationMs);
+  const audioDurationMs = isBurst ? limits.burstDurationMs : trackDurationMs;
+  const listenedMs = Math.min(Math.max(play.listenedMs, report.listenedMs), audioDurationMs);
+  const skipped = (play.skipped || report.skipped) && listenedMs < thresholdMs;
+
+  // Only the report that crosses the threshold can count, however late a repeat arrives.
+  const isThresholdCrossed = play.listenedMs < thresholdMs && listenedMs >= thresholdMs;
+  const isIntervalOver =
+    history.lastCountedAt === null || history.lastCountedAt <= subMinutes(now, countIntervalMinutes);
+  const isCounted = isThresholdCrossed && isIntervalOver;
+  const isLatestBurst = isBurst && (history.lastBurstAt === null || history.lastBurstAt <= play.createdAt);
+
+  return {
+    play: { ...play, listenedMs, skipped },
+    history: {
+      lastCountedAt: isCounted ? now : history.lastCountedAt,
+      lastBurstAt: isLatestBurst ? play.createdAt : history.lastBurstAt,
+      isLastBurstSkipped: isLatestBurst ? skipped : history.isLastBurstSkipped,
+      hasFullPlay: history.hasFullPlay || (!isBurst && isThresholdCrossed),
+    },
+    isCounted,
+    isFirstBurst: isBurst && history.lastBurstAt === null,
+  };
+}

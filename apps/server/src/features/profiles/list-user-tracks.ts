@@ -1,0 +1,20 @@
+import type { Page, PageQuery, Track } from '@music-discovery/contract';
+import { selectIdPage } from '../../database/pagination.ts';
+import { loadTrackPage } from '../tracks/load-track-page.ts';
+import type { TrackDependencies } from '../tracks/load-tracks.ts';
+import { requireVisibleUser, selectVisibleTracks, type ViewerAndUser } from '../visibility/visibility.ts';
+
+export async function listUserTracks(
+  dependencies: TrackDependencies,
+  { viewerId, userId, ...pageQuery }: ViewerAndUser & PageQuery,
+): Promise<Page<Track>> {
+  const { database } = dependencies;
+  await requireVisibleUser(database, { viewerId, userId });
+  const tracks = selectVisibleTracks(database, viewerId).where('tracks.artistId', '=', userId);
+  const idPage = await selectIdPage(tracks, {
+    timeColumn: 'tracks.publishedAt',
+    idColumn: 'tracks.id',
+    ...pageQuery,
+  });
+  return loadTrackPage(dependencies, viewerId, idPage);
+}
