@@ -3,7 +3,12 @@ import { sql, type AliasedRawBuilder, type NotNull } from 'kysely';
 import { matchAnyId, orderByIds } from '../../database/id-lists.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { buildAvatarUrl } from '../media/media-urls.ts';
-import { createUserNotFoundError, selectVisibleUsers, type ViewerAndUser } from '../visibility/visibility.ts';
+import {
+  createUserNotFoundError,
+  selectVisibleUsers,
+  type ViewerAndUser,
+  type ViewerId,
+} from '../visibility/visibility.ts';
 
 export type UserDependencies = Pick<Dependencies, 'config' | 'database'>;
 
@@ -24,7 +29,7 @@ export const userSummaryColumns = [
   'users.roles',
 ] as const;
 
-export function selectIsFollowed(viewerId: string): AliasedRawBuilder<boolean, 'isFollowed'> {
+export function selectIsFollowed(viewerId: ViewerId): AliasedRawBuilder<boolean, 'isFollowed'> {
   return sql<boolean>`EXISTS (
     SELECT FROM follows WHERE follower_id = ${viewerId} AND followee_id = users.id
   )`.as('isFollowed');

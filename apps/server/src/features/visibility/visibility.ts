@@ -1,10 +1,13 @@
 import { ApiError } from '@music-discovery/contract';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 
+/** A user id, or a column of an outer query that holds one. */
+export type ViewerId = string | Expression<string>;
+
 /** A subquery for the ids of the users who have a block to or from `viewerId`. */
-export function selectBlockedUserIds(viewerId: string): RawBuilder<string> {
+export function selectBlockedUserIds(viewerId: ViewerId): RawBuilder<string> {
   return sql<string>`(
     SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
     UNION ALL
@@ -15,7 +18,7 @@ export function selectBlockedUserIds(viewerId: string): RawBuilder<string> {
 /** Active users who have no block to or from `viewerId`. */
 export function selectVisibleUsers(
   database: Database,
-  viewerId: string,
+  viewerId: ViewerId,
 ): SelectQueryBuilder<Tables, 'users', object> {
   return database
     .selectFrom('users')
@@ -48,7 +51,7 @@ export function isAllowedByExplicitSetting(viewerId: string): RawBuilder<boolean
 /** The available tracks that feeds, lists and search show to `viewerId`. */
 export function selectVisibleTracks(
   database: Database,
-  viewerId: string,
+  viewerId: ViewerId,
 ): SelectQueryBuilder<Tables, 'tracks' | 'users', object> {
   return selectAvailableTracks(database, viewerId).where(isAllowedByExplicitSetting(viewerId));
 }
