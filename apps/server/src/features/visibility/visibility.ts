@@ -32,7 +32,7 @@ export function selectVisibleUsers(
  */
 export function selectAvailableTracks(
   database: Database,
-  viewerId: string,
+  viewerId: ViewerId,
 ): SelectQueryBuilder<Tables, 'tracks' | 'users', object> {
   return selectVisibleUsers(database, viewerId)
     .innerJoin('tracks', 'tracks.artistId', 'users.id')
@@ -40,7 +40,7 @@ export function selectAvailableTracks(
 }
 
 /** False for another artist's explicit track if `viewerId` hides those. */
-export function isAllowedByExplicitSetting(viewerId: string): RawBuilder<boolean> {
+export function isAllowedByExplicitSetting(viewerId: ViewerId): RawBuilder<boolean> {
   return sql<boolean>`(
     NOT tracks.explicit
     OR tracks.artist_id = ${viewerId}
