@@ -5,6 +5,8 @@ import path from 'node:path';
 import { pino } from 'pino';
 import { PinoPretty } from 'pino-pretty';
 import { consoleMailer } from './console-mailer.ts';
+import { consolePushSender } from './console-push-sender.ts';
+import { fakeSocialSignIn } from './fake-social-sign-in.ts';
 
 export function createDevAdapters(dataDirectory: string): Adapters {
   return {
@@ -12,6 +14,7 @@ export function createDevAdapters(dataDirectory: string): Adapters {
     logger: pino({ level: 'warn' }, PinoPretty({ ignore: 'pid,hostname', sync: true })),
     mailer: consoleMailer,
     mediaStore: createFileMediaStore(path.join(dataDirectory, 'media')),
-    pushSenders: {},
+    pushSenders: { android: consolePushSender, ios: consolePushSender },
+    socialSignIn: fakeSocialSignIn,
   };
 }

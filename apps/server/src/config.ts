@@ -1,4 +1,14 @@
 import { z } from 'zod';
+import {
+  apnsConfigSchema,
+  appleConfigSchema,
+  fcmConfigSchema,
+  googleConfigSchema,
+  type ApnsConfig,
+  type AppleConfig,
+  type FcmConfig,
+  type GoogleConfig,
+} from './service-configs.ts';
 
 /** A start-up failure that the operator can fix. Entry points print its message without a stack trace. */
 export class StartupError extends Error {}
@@ -29,9 +39,17 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   TRUSTED_PROXIES: addressListSchema.default([]),
 });
 
-export type Config = z.output<typeof environmentSchema>;
+export interface Config extends z.output<typeof environmentSchema> {
+  apns?: ApnsConfig;
+  apple?: AppleConfig;
+  fcm?: FcmConfig;
+  google?: GoogleConfig;
+}
 
-export function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: NodeJS.ProcessEnv): Output {
+export function parseEnvironment<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): z.output<Schema> {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const result = schema.safeParse(variables);
   if (result.success) return result.data;
@@ -43,8 +61,23 @@ export function parseEnvironment<Output>(schema: z.ZodType<Output>, environment:
   throw new StartupError(`Invalid configuration: ${problems.join('; ')}`);
 }
 
+/** Returns undefined if none of the group's variables is set. Setting one makes the others required. */
+function parseOptionalGroup<Schema extends z.ZodObject>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): z.output<Schema> | undefined {
+  const isEnabled = Object.keys(schema.shape).some((name) => environment[name]);
+  return isEnabled ? parseEnvironment(schema, environment) : undefined;
+}
+
 export function readConfig(environment: NodeJS.ProcessEnv): Config {
-  return parseEnvironment(environmentSchema, environment);
+  return {
+    ...parseEnvironment(environmentSchema, environment),
+    apns: parseOptionalGroup(apnsConfigSchema, environment),
+    apple: parseOptionalGroup(appleConfigSchema, environment),
+    fcm: parseOptionalGroup(fcmConfigSchema, environment),
+    google: parseOptionalGroup(googleConfigSchema, environment),
+  };
 }
 
 /** For commands that need no other configuration. */

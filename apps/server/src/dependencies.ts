@@ -10,6 +10,7 @@ import {
 import type { Mailer } from './features/auth/mailer.ts';
 import type { MediaStore } from './features/media/media-store.ts';
 import type { PushSenders } from './features/push/push-sender.ts';
+import type { SocialSignIn } from './features/social-sign-in/identity-provider.ts';
 import { createRateLimiter, type RateLimiter } from './http/rate-limiter.ts';
 import { JobQueue } from './jobs/job-queue.ts';
 import { deriveSigningKeys, type SigningKeys } from './signing-keys.ts';
@@ -21,6 +22,7 @@ export interface Adapters {
   mailer: Mailer;
   mediaStore: MediaStore;
   pushSenders: PushSenders;
+  socialSignIn: SocialSignIn;
 }
 
 export type ServerConfig = Pick<

@@ -1,3 +1,4 @@
+import { appSignInUrl } from '@music-discovery/contract';
 import { pino } from 'pino';
 import { FakeClock } from './fake-clock.ts';
 import { InMemoryMailer } from './in-memory-mailer.ts';
@@ -12,6 +13,7 @@ export function createTestAdapters() {
     mailer: new InMemoryMailer(),
     mediaStore: new InMemoryMediaStore(),
     pushSenders: { ios: pushSender, android: pushSender },
+    socialSignIn: { providers: {}, isAppRedirectUrl: (url: string) => url === appSignInUrl },
   };
 }
 

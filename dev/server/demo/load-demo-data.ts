@@ -2,6 +2,7 @@ import { runWithDatabase, type Database } from '@music-discovery/server/src/data
 import { sql } from 'kysely';
 import { findFreePort, loopbackAddress } from '../network.ts';
 import { startDevServer, type DevStorage } from '../start-dev-server.ts';
+import { addCuration } from './add-curation.ts';
 import { addListeningActivity } from './add-listening-activity.ts';
 import { DemoClock } from './demo-clock.ts';
 import { publishCatalogue } from './publish-catalogue.ts';
@@ -43,6 +44,7 @@ export async function loadDemoData(storage: DevStorage): Promise<void> {
   try {
     const context = await publishCatalogue(dependencies, clock);
     await addListeningActivity(context);
+    await addCuration(context);
     await dependencies.database.schema.dropSchema(markerSchemaName).execute();
   } finally {
     await close();

@@ -1,8 +1,13 @@
+import { appSignInUrl } from '@music-discovery/contract';
 import { pino } from 'pino';
 import { systemClock } from '../clock.ts';
 import type { Config } from '../config.ts';
 import type { Adapters } from '../dependencies.ts';
+import { createApnsPushSender } from './apns-push-sender.ts';
+import { createAppleIdentityProvider } from './apple-identity-provider.ts';
+import { createFcmPushSender } from './fcm-push-sender.ts';
 import { createFileMediaStore } from './file-media-store.ts';
+import { createGoogleIdentityProvider } from './google-identity-provider.ts';
 import { createSmtpMailer } from './smtp-mailer.ts';
 
 export function createAdapters(config: Config): Adapters {
@@ -11,6 +16,16 @@ export function createAdapters(config: Config): Adapters {
     logger: pino(),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     mediaStore: createFileMediaStore(config.MEDIA_DIRECTORY),
-    pushSenders: {},
+    pushSenders: {
+      android: config.fcm && createFcmPushSender(config.fcm, systemClock),
+      ios: config.apns && createApnsPushSender(config.apns),
+    },
+    socialSignIn: {
+      providers: {
+        apple: config.apple && createAppleIdentityProvider(config.apple),
+        google: config.google && createGoogleIdentityProvider(config.google),
+      },
+      isAppRedirectUrl: (url) => url === appSignInUrl,
+    },
   };
 }

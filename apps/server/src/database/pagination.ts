@@ -21,28 +21,34 @@ type TimePosition = z.output<typeof timePositionSchema>;
 interface IdPageOptions<Schema, Table extends keyof Schema> extends PageQuery {
   timeColumn: StringReference<Schema, Table>;
   idColumn: StringReference<Schema, Table>;
+  /** Defaults to `desc`: newest first. */
+  direction?: 'asc' | 'desc';
 }
 
 /** Limits `query`, which selects nothing yet, to one page and one more row, newest first. */
 export function buildIdPageQuery<Schema, Table extends keyof Schema>(
   query: SelectQueryBuilder<Schema, Table, object>,
-  { timeColumn, idColumn, limit, cursor }: IdPageOptions<Schema, Table>,
+  { timeColumn, idColumn, direction = 'desc', limit, cursor }: IdPageOptions<Schema, Table>,
 ): SelectQueryBuilder<Schema, Table, TimePosition> {
   const time = sql.ref<Date>(timeColumn);
   const id = sql.ref<string>(idColumn);
   const pageQuery = query
     .select([time.as('time'), id.as('id')])
     .$castTo<TimePosition>()
-    .orderBy(time, 'desc')
-    .orderBy(id, 'desc')
+    .orderBy(time, direction)
+    .orderBy(id, direction)
     .limit(limit + 1);
   if (cursor === undefined) return pageQuery;
 
   const position = decodeCursor(timePositionSchema, cursor);
-  return pageQuery.where(sql<boolean>`(${time}, ${id}) < (${position.time}, ${position.id})`);
+  return pageQuery.where(
+    sql`(${time}, ${id})`,
+    direction === 'desc' ? '<' : '>',
+    sql`(${position.time}, ${position.id})`,
+  );
 }
 
-/** Runs `query`, which selects nothing yet, and returns a page of `idColumn` values, newest first. */
+/** Runs `query`, which selects nothing yet, and returns a page of `idColumn` values in time order. */
 export async function selectIdPage<Schema, Table extends keyof Schema>(
   query: SelectQueryBuilder<Schema, Table, object>,
   options: IdPageOptions<Schema, Table>,

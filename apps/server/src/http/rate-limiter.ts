@@ -16,6 +16,7 @@ const rateLimits = {
   emailCodesPerAddressHour: { maxCount: 5, windowSeconds: secondsInHour, storage: 'database' },
   emailCodesPerAddressDay: { maxCount: 20, windowSeconds: secondsInDay, storage: 'database' },
   emailCodesPerIpAddress: { maxCount: 200, windowSeconds: secondsInHour, storage: 'database' },
+  socialSignInsPerIpAddress: { maxCount: 200, windowSeconds: secondsInHour, storage: 'database' },
   uploads: { maxCount: 200, windowSeconds: secondsInDay, storage: 'database' },
   connectionRequests: { maxCount: 50, windowSeconds: secondsInDay, storage: 'database' },
   reports: { maxCount: 50, windowSeconds: secondsInDay, storage: 'database' },

@@ -1,3 +1,4 @@
+import type { IdentityProviderName } from '@music-discovery/contract';
 import type { Queue, WorkOptions } from 'pg-boss';
 import type { PushJob } from '../features/push/push-event.ts';
 
@@ -6,6 +7,8 @@ type NoPayload = Record<string, never>;
 /** A payload holds ids. Its handler reloads the rows, rechecks their state, and is safe to repeat. */
 export interface JobPayloads {
   'delete-expired-credentials': NoPayload;
+  /** Holds the token itself, because the identity's row is deleted with the account. */
+  'revoke-refresh-token': { provider: IdentityProviderName; refreshToken: string };
   'send-push': PushJob;
   'update-genre-scores': NoPayload;
 }
@@ -28,6 +31,7 @@ export const defaultQueueOptions = { heartbeatSeconds: 10, retryLimit: 2, retryD
 /** Each queue has its own workers, so a backlog in one never delays another. */
 export const queues: Record<QueueName, QueueDefinition> = {
   'delete-expired-credentials': { cronSchedule: '20 * * * *' },
+  'revoke-refresh-token': { queueOptions: { retryLimit: 10, retryDelay: 60, deleteAfterSeconds: 3600 } },
   'send-push': {
     // Repeating a job would notify its devices again, so the handler enqueues its own retries.
     queueOptions: { retryLimit: 0, deleteAfterSeconds: 3600 },

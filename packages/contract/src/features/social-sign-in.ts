@@ -8,6 +8,9 @@ export const identityProviderNameSchema = z.enum(identityProviderNames);
 
 export type IdentityProviderName = z.output<typeof identityProviderNameSchema>;
 
+/** Where a social sign-in returns to the installed app. */
+export const appSignInUrl = 'musicdiscovery://sign-in';
+
 export const authorizationQuerySchema = z.object({
   /** The base64url SHA-256 of the app's PKCE verifier. */
   codeChallenge: z.base64url().length(43),

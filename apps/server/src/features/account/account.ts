@@ -3,13 +3,15 @@ import type { NotNull } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import { findProfile, type UserDependencies } from '../profiles/load-users.ts';
 
+/** `displayName` applies only to a new user. */
 export async function findOrCreateUserId(
   { clock, database }: Pick<Dependencies, 'clock' | 'database'>,
   email: string,
+  displayName = '',
 ): Promise<string> {
   const user = await database
     .insertInto('users')
-    .values({ email, createdAt: clock.getNow() })
+    .values({ email, displayName, createdAt: clock.getNow() })
     // DO NOTHING would return no row for an existing user.
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
     .returning('id')
@@ -18,15 +20,17 @@ export async function findOrCreateUserId(
 }
 
 export async function getCurrentUser(dependencies: UserDependencies, viewerId: string): Promise<CurrentUser> {
-  const { email, isCurator, ...settings } = await dependencies.database
+  const { email, displayName, isCurator, ...settings } = await dependencies.database
     .selectFrom('users')
-    .select(['email', 'isCurator', 'isExplicitHidden', 'isAnalyticsEnabled', 'disabledPushEvents'])
+    .select(['email', 'displayName', 'isCurator'])
+    .select(['isExplicitHidden', 'isAnalyticsEnabled', 'disabledPushEvents'])
     .where('id', '=', viewerId)
     .where('deletedAt', 'is', null)
     .$narrowType<{ email: NotNull }>()
     .executeTakeFirstOrThrow(() => new ApiError('unauthenticated', `User ${viewerId} is deleted`));
   const profile = await findProfile(dependencies, { viewerId, userId: viewerId });
-  return { id: viewerId, email, isCurator, profile, settings };
+  const suggestedDisplayName = !profile && displayName !== '' ? displayName : undefined;
+  return { id: viewerId, email, isCurator, profile, suggestedDisplayName, settings };
 }
 
 export async function updateSettings(

@@ -4,6 +4,7 @@ export async function deleteExpiredCredentials({
   clock,
   database,
 }: Pick<Dependencies, 'clock' | 'database'>): Promise<void> {
-  await database.deleteFrom('emailCodes').where('expiresAt', '<=', clock.getNow()).execute();
-  await database.deleteFrom('sessions').where('expiresAt', '<=', clock.getNow()).execute();
+  for (const table of ['authorizationRequests', 'emailCodes', 'sessions', 'socialCodes'] as const) {
+    await database.deleteFrom(table).where('expiresAt', '<=', clock.getNow()).execute();
+  }
 }

@@ -24,7 +24,7 @@ export function registerAuthRoutes(router: Router, dependencies: Dependencies): 
     user: await getCurrentUser(dependencies, viewerId),
   }));
 
-  router.addRoute(endpoints.deleteSession, ({ sessionId }) =>
-    deleteSession(dependencies.database, sessionId),
+  router.addRoute(endpoints.deleteSession, ({ viewerId, sessionId }) =>
+    deleteSession(dependencies.database, { userId: viewerId, sessionId }),
   );
 }

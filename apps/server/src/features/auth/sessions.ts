@@ -4,6 +4,7 @@ import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Viewer } from '../../http/router.ts';
+import { closeSockets } from '../socket/events.ts';
 
 type SessionDependencies = Pick<Dependencies, 'clock' | 'database' | 'signingKeys'>;
 
@@ -71,8 +72,21 @@ export async function renewSession(dependencies: SessionDependencies, sessionId:
   return signAccessToken(dependencies, session);
 }
 
-export async function deleteSession(database: Database, sessionId: string): Promise<void> {
-  await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+/** Also deletes the session's push token and closes its sockets. */
+export async function deleteSession(
+  database: Database,
+  { userId, sessionId }: { userId: string; sessionId: string },
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    await transaction.deleteFrom('sessions').where('id', '=', sessionId).execute();
+    await closeSockets(transaction, { userId, sessionId });
+  });
+}
+
+/** Signs `userId` out on every device. */
+export async function deleteUserSessions(transaction: Database, userId: string): Promise<void> {
+  await transaction.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await closeSockets(transaction, { userId });
 }
 
 /** Reads the session and user rows, so that sign-out, suspension and deletion take effect at once. */

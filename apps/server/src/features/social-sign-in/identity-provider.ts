@@ -1,4 +1,4 @@
-import type { IdentityProviderName } from '@music-discovery/contract';
+import { ApiError, type IdentityProviderName } from '@music-discovery/contract';
 
 /** The values that tie a provider's response to the request that the server made. */
 export interface AuthorizationRequest {
@@ -29,4 +29,13 @@ export interface SocialSignIn {
   providers: Partial<Record<IdentityProviderName, IdentityProvider>>;
   /** Whether `url` opens the app. A sign-in never redirects anywhere else. */
   isAppRedirectUrl: (url: string) => boolean;
+}
+
+export function getIdentityProvider(
+  { providers }: SocialSignIn,
+  name: IdentityProviderName,
+): IdentityProvider {
+  const identityProvider = providers[name];
+  if (!identityProvider) throw new ApiError('not_found', `Identity provider ${name} is not configured`);
+  return identityProvider;
 }

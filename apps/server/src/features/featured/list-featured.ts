@@ -1,0 +1,125 @@
+import {
+  ApiError,
+  type FeaturedPlaylist,
+  type Page,
+  type PageQuery,
+  type Track,
+} from '@music-discovery/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Database } from '../../database/database.ts';
+import { matchAnyId, orderByIds } from '../../database/id-lists.ts';
+import { selectIdPage } from '../../database/pagination.ts';
+import type { Tables } from '../../database/tables.ts';
+import { buildTrackMediaUrls } from '../media/media-urls.ts';
+import { loadTracks, type TrackDependencies } from '../tracks/load-tracks.ts';
+import { selectVisibleTracks } from '../visibility/visibility.ts';
+
+export interface ViewerAndPlaylist {
+  viewerId: string;
+  playlistId: string;
+}
+
+const thumbnailCount = 4;
+
+export function createPlaylistNotFoundError(playlistId: string): ApiError {
+  return new ApiError('not_found', `Featured playlist ${playlistId} was not found`);
+}
+
+function selectVisibleEntries(
+  database: Database,
+  viewerId: string,
+): SelectQueryBuilder<Tables, 'featuredEntries' | 'tracks' | 'users', object> {
+  return selectVisibleTracks(database, viewerId).innerJoin(
+    'featuredEntries',
+    'featuredEntries.trackId',
+    'tracks.id',
+  );
+}
+
+async function loadPlaylists(
+  dependencies: TrackDependencies,
+  viewerId: string,
+  playlistIds: string[],
+): Promise<FeaturedPlaylist[]> {
+  const entries = selectVisibleEntries(dependencies.database, viewerId).where(
+    'featuredEntries.playlistId',
+    '=',
+    sql.ref<string>('featuredPlaylists.id'),
+  );
+  const newestTracks = entries
+    .select(['tracks.id', 'tracks.coverUploadId', 'tracks.servedBurstStartMs'])
+    .orderBy('featuredEntries.addedAt', 'desc')
+    .orderBy('featuredEntries.trackId', 'desc')
+    .limit(thumbnailCount);
+  const rows = await dependencies.database
+    .selectFrom('featuredPlaylists')
+    .select(['id', 'title', 'active', jsonArrayFrom(newestTracks).as('newestTracks')])
+    .select(
+      entries
+        .select(sql<number>`count(*)::integer`.as('count'))
+        .$asScalar()
+        .as('trackCount'),
+    )
+    .where('id', '=', matchAnyId(playlistIds))
+    .execute();
+
+  return orderByIds(rows, playlistIds).map(({ newestTracks, ...playlist }) => ({
+    ...playlist,
+    thumbnailUrls: newestTracks.map((track) => buildTrackMediaUrls(dependencies, track).thumbnailUrl),
+  }));
+}
+
+export async function getFeaturedPlaylist(
+  dependencies: TrackDependencies,
+  { viewerId, playlistId }: ViewerAndPlaylist,
+): Promise<FeaturedPlaylist> {
+  const [playlist] = await loadPlaylists(dependencies, viewerId, [playlistId]);
+  if (!playlist) throw createPlaylistNotFoundError(playlistId);
+  return playlist;
+}
+
+export async function findActivePlaylist(
+  dependencies: TrackDependencies,
+  viewerId: string,
+): Promise<FeaturedPlaylist | null> {
+  const playlist = await dependencies.database
+    .selectFrom('featuredPlaylists')
+    .select('id')
+    .where('active', '=', true)
+    .executeTakeFirst();
+  return playlist ? getFeaturedPlaylist(dependencies, { viewerId, playlistId: playlist.id }) : null;
+}
+
+export async function listFeaturedPlaylists(
+  dependencies: TrackDependencies,
+  viewerId: string,
+  pageQuery: PageQuery,
+): Promise<Page<FeaturedPlaylist>> {
+  const page = await selectIdPage(dependencies.database.selectFrom('featuredPlaylists'), {
+    ...pageQuery,
+    timeColumn: 'createdAt',
+    idColumn: 'id',
+  });
+  return { ...page, items: await loadPlaylists(dependencies, viewerId, page.items) };
+}
+
+export async function listFeaturedTracks(
+  dependencies: TrackDependencies,
+  { viewerId, playlistId, isCurator }: ViewerAndPlaylist & { isCurator: boolean },
+  pageQuery: PageQuery,
+): Promise<Page<Track>> {
+  const { database } = dependencies;
+  const playlist = await database
+    .selectFrom('featuredPlaylists')
+    .select('active')
+    .where('id', '=', playlistId)
+    .executeTakeFirst();
+  if (!playlist || !(playlist.active || isCurator)) throw createPlaylistNotFoundError(playlistId);
+
+  const page = await selectIdPage(
+    selectVisibleEntries(database, viewerId).where('featuredEntries.playlistId', '=', playlistId),
+    { ...pageQuery, timeColumn: 'featuredEntries.addedAt', idColumn: 'featuredEntries.trackId' },
+  );
+  return { ...page, items: await loadTracks(dependencies, viewerId, page.items) };
+}

@@ -1,0 +1,66 @@
+import { createPrivateKey, type KeyObject } from 'node:crypto';
+import { z } from 'zod';
+
+// The optional groups of environment variables. Each enables the adapter of one outside service.
+
+const httpsOriginSchema = z
+  .url({ protocol: /^https$/, error: 'must be an https origin' })
+  .transform((text) => new URL(text).origin);
+
+function parsePrivateKey(text: string): KeyObject | undefined {
+  try {
+    // Service-account files and many .env files write a line break as `\n`.
+    return createPrivateKey(text.replaceAll('\\n', '\n'));
+  } catch {
+    return undefined;
+  }
+}
+
+function createPrivateKeySchema(keyType: 'ec' | 'rsa'): z.ZodType<KeyObject, string> {
+  return z.string().transform((text, context) => {
+    const privateKey = parsePrivateKey(text);
+    if (privateKey?.asymmetricKeyType === keyType) return privateKey;
+    context.addIssue(`must be the PEM text of an ${keyType.toUpperCase()} private key`);
+    return z.NEVER;
+  });
+}
+
+export const apnsConfigSchema = z.object({
+  APNS_BUNDLE_ID: z.string(),
+  APNS_TEAM_ID: z.string(),
+  APNS_KEY_ID: z.string(),
+  APNS_PRIVATE_KEY: createPrivateKeySchema('ec'),
+  APNS_URL: httpsOriginSchema.default('https://api.push.apple.com'),
+});
+
+export type ApnsConfig = z.output<typeof apnsConfigSchema>;
+
+export const fcmConfigSchema = z.object({
+  FCM_PROJECT_ID: z.string(),
+  FCM_CLIENT_EMAIL: z.string(),
+  FCM_PRIVATE_KEY: createPrivateKeySchema('rsa'),
+  FCM_URL: httpsOriginSchema.default('https://fcm.googleapis.com'),
+  FCM_TOKEN_URL: z
+    .url({ protocol: /^https$/, error: 'must be an https URL' })
+    .default('https://oauth2.googleapis.com/token'),
+});
+
+export type FcmConfig = z.output<typeof fcmConfigSchema>;
+
+export const googleConfigSchema = z.object({
+  GOOGLE_CLIENT_ID: z.string(),
+  GOOGLE_CLIENT_SECRET: z.string(),
+  GOOGLE_ISSUER_URL: httpsOriginSchema.default('https://accounts.google.com'),
+});
+
+export type GoogleConfig = z.output<typeof googleConfigSchema>;
+
+export const appleConfigSchema = z.object({
+  APPLE_CLIENT_ID: z.string(),
+  APPLE_TEAM_ID: z.string(),
+  APPLE_KEY_ID: z.string(),
+  APPLE_PRIVATE_KEY: createPrivateKeySchema('ec'),
+  APPLE_ISSUER_URL: httpsOriginSchema.default('https://appleid.apple.com'),
+});
+
+export type AppleConfig = z.output<typeof appleConfigSchema>;
