@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { addDays } from 'date-fns/addDays';
 import { randomBytes } from 'node:crypto';
 import { initialTime } from './fake-clock.ts';
@@ -10,6 +11,10 @@ export function insertRow(database, table, values) {
     .values({ createdAt: initialTime, ...values })
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+export function getRow(database, table, id) {
+  return database.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 
 export function createUser(database, overrides = {}) {
@@ -47,6 +52,11 @@ export async function createTrack(database, overrides = {}) {
     publishedAt: initialTime,
     ...overrides,
   });
+}
+
+export async function createTrackIds(database, trackCount, overrides) {
+  const tracks = await Promise.all(range(trackCount).map(() => createTrack(database, overrides)));
+  return tracks.map((track) => track.id);
 }
 
 export function createLike(database, values) {
