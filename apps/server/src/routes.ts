@@ -8,12 +8,15 @@ import { registerFollowRoutes } from './features/follows/routes.ts';
 import { registerGenreRoutes } from './features/genres/routes.ts';
 import { registerInsightRoutes } from './features/insights/routes.ts';
 import { registerLikeRoutes } from './features/likes/routes.ts';
+import { registerMediaRoutes } from './features/media/routes.ts';
 import { registerPlayRoutes } from './features/plays/routes.ts';
 import { registerProfileRoutes } from './features/profiles/routes.ts';
 import { registerPushRoutes } from './features/push/routes.ts';
 import { registerReportRoutes } from './features/reports/routes.ts';
 import { registerSocialSignInRoutes } from './features/social-sign-in/routes.ts';
 import { registerTop8Routes } from './features/top8/routes.ts';
+import { registerTrackRoutes } from './features/tracks/routes.ts';
+import { registerUploadRoutes } from './features/uploads/routes.ts';
 import type { Router } from './http/router.ts';
 
 export function registerRoutes(router: Router, dependencies: Dependencies): void {
@@ -26,10 +29,13 @@ export function registerRoutes(router: Router, dependencies: Dependencies): void
   registerInsightRoutes(router, dependencies);
   registerLikeRoutes(router, dependencies);
   registerPlayRoutes(router, dependencies);
+  registerMediaRoutes(router, dependencies);
   registerProfileRoutes(router, dependencies);
   registerPushRoutes(router, dependencies);
   registerTop8Routes(router, dependencies);
   registerFeaturedRoutes(router, dependencies);
   registerReportRoutes(router, dependencies);
   registerSocialSignInRoutes(router, dependencies);
+  registerTrackRoutes(router, dependencies);
+  registerUploadRoutes(router, dependencies);
 }

@@ -7,6 +7,12 @@ type NoPayload = Record<string, never>;
 /** A payload holds ids. Its handler reloads the rows, rechecks their state, and is safe to repeat. */
 export interface JobPayloads {
   'delete-expired-credentials': NoPayload;
+  'delete-expired-media': NoPayload;
+  'fail-upload': { uploadId: string };
+  'process-audio': { uploadId: string };
+  'process-image': { uploadId: string };
+  'fail-burst': { trackId: string; burstStartMs: number };
+  'cut-burst': { trackId: string; burstStartMs: number };
   /** Holds the token itself, because the identity's row is deleted with the account. */
   'revoke-refresh-token': { provider: IdentityProviderName; refreshToken: string };
   'send-push': PushJob;
@@ -31,6 +37,22 @@ export const defaultQueueOptions = { heartbeatSeconds: 10, retryLimit: 2, retryD
 /** Each queue has its own workers, so a backlog in one never delays another. */
 export const queues: Record<QueueName, QueueDefinition> = {
   'delete-expired-credentials': { cronSchedule: '20 * * * *' },
+  'delete-expired-media': { cronSchedule: '50 * * * *' },
+  // A dead letter queue receives the jobs that have used all their retries. It must be listed first.
+  'fail-upload': {},
+  'process-audio': {
+    queueOptions: { notify: true, deadLetter: 'fail-upload' },
+    workOptions: { localConcurrency: 2, notifyPollingIntervalSeconds: 2 },
+  },
+  'process-image': {
+    queueOptions: { notify: true, deadLetter: 'fail-upload' },
+    workOptions: { notifyPollingIntervalSeconds: 2 },
+  },
+  'fail-burst': {},
+  'cut-burst': {
+    queueOptions: { notify: true, deadLetter: 'fail-burst' },
+    workOptions: { localConcurrency: 2, notifyPollingIntervalSeconds: 2 },
+  },
   'revoke-refresh-token': { queueOptions: { retryLimit: 10, retryDelay: 60, deleteAfterSeconds: 3600 } },
   'send-push': {
     // Repeating a job would notify its devices again, so the handler enqueues its own retries.

@@ -11,13 +11,18 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       size_bytes integer NOT NULL,
       original_key text,
       error_code text,
-      duration_ms integer,
-      waveform_peaks bytea,
-      suggested_burst_start_ms integer,
-      loudness_profile bytea,
-      created_at timestamptz(3) NOT NULL
+      created_at timestamptz(3) NOT NULL,
+      expired_at timestamptz(3)
     );
     CREATE INDEX ON uploads (owner_id);
+
+    CREATE TABLE audio_analyses (
+      upload_id uuid PRIMARY KEY REFERENCES uploads,
+      duration_ms integer NOT NULL,
+      suggested_burst_start_ms integer NOT NULL,
+      waveform_peaks bytea NOT NULL,
+      loudness_profile bytea NOT NULL
+    );
 
     ALTER TABLE users ADD FOREIGN KEY (avatar_upload_id) REFERENCES uploads;
     CREATE INDEX ON users (avatar_upload_id);
@@ -47,10 +52,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       published_at timestamptz(3),
       removed_at timestamptz(3),
       removal_reason text CHECK (removal_reason IN ('copyright', 'offensive', 'spam')),
-      deleted_at timestamptz(3)
+      deleted_at timestamptz(3),
+      expired_at timestamptz(3)
     );
-    CREATE INDEX ON tracks (artist_id, created_at, id);
+    CREATE INDEX ON tracks (artist_id, (published_at IS NULL), created_at, id);
     CREATE INDEX ON tracks (artist_id, published_at, id) WHERE state = 'published';
     CREATE INDEX ON tracks (cover_upload_id);
+
+    CREATE TABLE expired_directories (key text PRIMARY KEY);
   `.execute(database);
 }

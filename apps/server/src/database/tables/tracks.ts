@@ -20,12 +20,17 @@ export interface TrackTables {
     /** The `MediaStore` key of the received bytes. Null while `pending`. */
     originalKey: string | null;
     errorCode: UploadErrorCode | null;
-    /** This and the next three are null unless the upload is ready audio. */
-    durationMs: number | null;
-    waveformPeaks: Buffer | null;
-    suggestedBurstStartMs: number | null;
-    loudnessProfile: Buffer | null;
     createdAt: Date;
+    /** When its files were given up. The row remains only while an expired track refers to it. */
+    expiredAt: Date | null;
+  };
+  /** One row per ready audio upload. */
+  audioAnalyses: {
+    uploadId: string;
+    durationMs: number;
+    suggestedBurstStartMs: number;
+    waveformPeaks: Buffer;
+    loudnessProfile: Buffer;
   };
   tracks: {
     id: Generated<string>;
@@ -59,9 +64,13 @@ export interface TrackTables {
     removalReason: RemovalReason | null;
     /** When the owner deleted the track. */
     deletedAt: Date | null;
+    /** When its files were given up, after which it cannot be restored. */
+    expiredAt: Date | null;
   };
+  /** `MediaStore` directories that nothing uses any more and that are still to be deleted. */
+  expiredDirectories: { key: string };
 }
 
-export type UploadRow = Selectable<TrackTables['uploads']>;
+export type AudioAnalysis = Omit<TrackTables['audioAnalyses'], 'uploadId'>;
 
 export type TrackRow = Selectable<TrackTables['tracks']>;

@@ -1,8 +1,16 @@
-import { execFile } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { StartupError } from '../../config.ts';
 
 const defaultTimeoutMs = 180_000;
-const maxOutputBytes = 64 * 1024 * 1024;
+/** A damaged file logs one line per frame, and only the last lines say why the program stopped. */
+const maxStderrLength = 4000;
+
+const inputErrorPattern =
+  /Invalid data found|Invalid argument|End of file|Not yet implemented|Decoder .* not found|no decoder found/;
+const systemErrorPattern = /No space left|quota exceeded|Cannot allocate memory|Input\/output error/;
+/** ffmpeg catches SIGINT and SIGTERM, and then exits with this code. */
+const interruptedExitCode = 255;
 
 interface ProgramOutput {
   stdout: Buffer;
@@ -13,37 +21,43 @@ interface RunOptions {
   timeoutMs?: number;
   /** Lets a filter graph name files without escaping their paths. */
   workingDirectory?: string;
+  /** Receives the standard output as it arrives, in which case `stdout` stays empty. */
+  onOutput?: (chunk: Buffer) => void;
 }
 
-/** The program ran to its end and reported a failure, as opposed to being missing, killed or timed out. */
-export class FfmpegExitError extends Error {}
+/** The program blamed the content of its input. A timeout, a signal or a full disk is a plain `Error`. */
+export class FfmpegInputError extends Error {}
 
-function runProgram(
+async function runProgram(
   program: 'ffmpeg' | 'ffprobe',
   programArguments: string[],
-  { timeoutMs = defaultTimeoutMs, workingDirectory }: RunOptions = {},
+  { timeoutMs = defaultTimeoutMs, workingDirectory, onOutput }: RunOptions = {},
 ): Promise<ProgramOutput> {
-  const options = {
+  const child = spawn(program, ['-hide_banner', ...programArguments], {
     cwd: workingDirectory,
-    encoding: 'buffer',
-    maxBuffer: maxOutputBytes,
-    timeout: timeoutMs,
+    stdio: ['ignore', 'pipe', 'pipe'],
+    signal: AbortSignal.timeout(timeoutMs),
     killSignal: 'SIGKILL',
-  } as const;
-  return new Promise((resolve, reject) => {
-    execFile(program, ['-hide_banner', ...programArguments], options, (error, stdout, stderrBytes) => {
-      const stderr = stderrBytes.toString();
-      if (!error) {
-        resolve({ stdout, stderr });
-      } else if (typeof error.code === 'number') {
-        reject(new FfmpegExitError(`${program} exited with code ${error.code}: ${stderr.slice(-1000)}`));
-      } else if (error.killed) {
-        reject(new Error(`${program} exceeded its timeout of ${timeoutMs} ms`));
-      } else {
-        reject(new Error(`${program} failed with ${error.signal ?? error.code}`));
-      }
-    });
   });
+  const outputChunks: Buffer[] = [];
+  let stderr = '';
+  child.stdout.on('data', onOutput ?? ((chunk: Buffer) => outputChunks.push(chunk)));
+  child.stderr.setEncoding('utf8').on('data', (text: string) => {
+    stderr = (stderr + text).slice(-maxStderrLength);
+  });
+
+  try {
+    await once(child, 'close');
+  } catch (error) {
+    if (!child.killed) throw error;
+    throw new Error(`${program} exceeded its timeout of ${timeoutMs} ms`, { cause: error });
+  }
+  if (child.exitCode === 0) return { stdout: Buffer.concat(outputChunks), stderr };
+
+  const message = `${program} exited with ${child.signalCode ?? child.exitCode}: ${stderr}`;
+  const isInterrupted = child.signalCode !== null || child.exitCode === interruptedExitCode;
+  const isInputError = !isInterrupted && inputErrorPattern.test(stderr) && !systemErrorPattern.test(stderr);
+  throw isInputError ? new FfmpegInputError(message) : new Error(message);
 }
 
 /** Runs ffmpeg without a shell, and kills it after `timeoutMs`. */

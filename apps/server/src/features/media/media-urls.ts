@@ -1,7 +1,11 @@
 import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { startOfHour } from 'date-fns/startOfHour';
+import type { ImageVariant } from './media-keys.ts';
 import { createSignedUrl, type UrlDependencies } from './signed-urls.ts';
 
-const audioUrlLifetimeHours = 24;
+const signedUrlLifetimeHours = 24;
+const originalUrlLifetimeMinutes = 10;
 
 interface TrackMedia {
   id: string;
@@ -16,17 +20,38 @@ interface TrackMediaUrls {
   audioUrl: string;
 }
 
-/** Image and Burst URLs change only with their content, so that the phone can cache by URL. */
+function buildAudioUrl(dependencies: UrlDependencies, path: string): string {
+  return createSignedUrl(dependencies, path, addHours(dependencies.clock.getNow(), signedUrlLifetimeHours));
+}
+
+function buildCoverUrl(dependencies: UrlDependencies, track: TrackMedia, variant: ImageVariant): string {
+  const path = `/media/tracks/${track.id}/covers/${track.coverUploadId}/${variant}.jpg`;
+  const wasPublished = track.servedBurstStartMs !== null;
+  if (wasPublished) return dependencies.config.PUBLIC_BASE_URL + path;
+  // The expiry is rounded, so that the URL stays the same while the owner polls the track.
+  const expiresAt = addHours(startOfHour(dependencies.clock.getNow()), signedUrlLifetimeHours);
+  return createSignedUrl(dependencies, path, expiresAt);
+}
+
+/** A published track's image and Burst URLs change only with their content, so the phone caches by URL. */
 export function buildTrackMediaUrls(dependencies: UrlDependencies, track: TrackMedia): TrackMediaUrls {
   const trackPath = `/media/tracks/${track.id}`;
   const trackUrl = dependencies.config.PUBLIC_BASE_URL + trackPath;
-  const audioExpiresAt = addHours(dependencies.clock.getNow(), audioUrlLifetimeHours);
   return {
-    coverUrl: `${trackUrl}/covers/${track.coverUploadId}/full.jpg`,
-    thumbnailUrl: `${trackUrl}/covers/${track.coverUploadId}/thumbnail.jpg`,
+    coverUrl: buildCoverUrl(dependencies, track, 'full'),
+    thumbnailUrl: buildCoverUrl(dependencies, track, 'thumbnail'),
     burstUrl: track.servedBurstStartMs === null ? null : `${trackUrl}/bursts/${track.servedBurstStartMs}.m4a`,
-    audioUrl: createSignedUrl(dependencies, `${trackPath}/audio.m4a`, audioExpiresAt),
+    audioUrl: buildAudioUrl(dependencies, `${trackPath}/audio.m4a`),
   };
+}
+
+export function buildPreviewUrl(dependencies: UrlDependencies, audioUploadId: string): string {
+  return buildAudioUrl(dependencies, `/media/uploads/${audioUploadId}/preview.m4a`);
+}
+
+export function buildOriginalUrl(dependencies: UrlDependencies, trackId: string): string {
+  const expiresAt = addMinutes(dependencies.clock.getNow(), originalUrlLifetimeMinutes);
+  return createSignedUrl(dependencies, `/media/tracks/${trackId}/original`, expiresAt);
 }
 
 export function buildAvatarUrl(

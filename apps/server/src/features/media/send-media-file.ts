@@ -1,9 +1,10 @@
 import { ApiError } from '@music-discovery/contract';
 import type { FastifyReply } from 'fastify';
 import { parse } from 'range-parser';
+import { createMediaNotFoundError } from './media-access.ts';
 import type { ByteRange, MediaStore } from './media-store.ts';
 
-interface MediaFile {
+export interface MediaFile {
   key: string;
   contentType: string;
   /** Added to a successful response. */
@@ -31,7 +32,7 @@ export async function sendMediaFile(
   { key, contentType, headers }: MediaFile,
 ): Promise<FastifyReply> {
   const sizeBytes = await mediaStore.getSizeBytes(key);
-  if (sizeBytes === null) throw new ApiError('not_found', 'The media file was not found');
+  if (sizeBytes === null) throw createMediaNotFoundError();
   const range = parseRangeHeader(reply, sizeBytes);
   const content = reply.request.method === 'HEAD' ? undefined : await mediaStore.readFile(key, range);
 

@@ -1,0 +1,42 @@
+import type { Track, TrackOriginal, UploadAudio } from '@music-discovery/contract';
+import { requireServedOriginal } from '../media/media-access.ts';
+import { buildOriginalUrl } from '../media/media-urls.ts';
+import { loadUploadAudio } from '../uploads/get-upload.ts';
+import {
+  createTrackNotFoundError,
+  selectVisibleTracks,
+  type ViewerAndTrack,
+} from '../visibility/visibility.ts';
+import { selectOwnTracks } from './list-own-tracks.ts';
+import { loadTrack, type TrackDependencies } from './load-tracks.ts';
+import { requireEditableTrack } from './own-track.ts';
+
+export async function getTrack(
+  dependencies: TrackDependencies,
+  { viewerId, trackId }: ViewerAndTrack,
+): Promise<Track> {
+  const { database } = dependencies;
+  await selectVisibleTracks(database, viewerId)
+    .select('tracks.id')
+    .where('tracks.id', '=', trackId)
+    .unionAll(selectOwnTracks(database, viewerId).select('tracks.id').where('tracks.id', '=', trackId))
+    .executeTakeFirstOrThrow(() => createTrackNotFoundError(trackId));
+  return loadTrack(dependencies, { viewerId, trackId });
+}
+
+export async function getTrackAudio(
+  dependencies: TrackDependencies,
+  ids: ViewerAndTrack,
+): Promise<UploadAudio> {
+  const track = await requireEditableTrack(dependencies.database, ids);
+  return loadUploadAudio(dependencies, track.audioUploadId);
+}
+
+export async function getTrackOriginal(
+  dependencies: TrackDependencies,
+  ids: ViewerAndTrack,
+): Promise<TrackOriginal> {
+  const track = await requireEditableTrack(dependencies.database, ids);
+  const { fileName } = await requireServedOriginal(dependencies.database, track.id);
+  return { fileName, downloadUrl: buildOriginalUrl(dependencies, track.id) };
+}

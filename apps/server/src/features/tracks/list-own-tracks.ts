@@ -1,0 +1,67 @@
+import {
+  idSchema,
+  timestampSchema,
+  type Page,
+  type PageQuery,
+  type Track,
+  type TrackTotals,
+} from '@music-discovery/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
+import type { Database } from '../../database/database.ts';
+import { decodeCursor, encodeCursor } from '../../database/pagination.ts';
+import type { Tables } from '../../database/tables.ts';
+import { loadTracks, type TrackDependencies } from './load-tracks.ts';
+
+const isUnpublished = sql<boolean>`(published_at IS NULL)`;
+
+const positionSchema = z.object({
+  isUnpublished: z.boolean(),
+  createdAt: timestampSchema.pipe(z.coerce.date()),
+  id: idSchema,
+});
+
+/** The viewer's tracks in any state, without those that the viewer deleted. */
+export function selectOwnTracks(
+  database: Database,
+  viewerId: string,
+): SelectQueryBuilder<Tables, 'tracks', object> {
+  return database.selectFrom('tracks').where('artistId', '=', viewerId).where('deletedAt', 'is', null);
+}
+
+export async function listOwnTracks(
+  dependencies: TrackDependencies,
+  { viewerId, limit, cursor }: PageQuery & { viewerId: string },
+): Promise<Page<Track>> {
+  let query = selectOwnTracks(dependencies.database, viewerId)
+    .select([isUnpublished.as('isUnpublished'), 'createdAt', 'id'])
+    .orderBy(isUnpublished, 'desc')
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1);
+  if (cursor !== undefined) {
+    const position = decodeCursor(positionSchema, cursor);
+    query = query.where(
+      sql<boolean>`(${isUnpublished}, created_at, id)
+        < (${position.isUnpublished}, ${position.createdAt}, ${position.id})`,
+    );
+  }
+
+  const rows = await query.execute();
+  const trackIds = rows.slice(0, limit).map((row) => row.id);
+  return {
+    items: await loadTracks(dependencies, viewerId, trackIds),
+    nextCursor: rows.length > limit ? encodeCursor(rows[limit - 1]) : null,
+  };
+}
+
+export function getOwnTrackTotals(database: Database, viewerId: string): Promise<TrackTotals> {
+  return selectOwnTracks(database, viewerId)
+    .select([
+      sql<number>`coalesce(sum(play_count), 0)::float8`.as('playCount'),
+      sql<number>`coalesce(sum(like_count), 0)::float8`.as('likeCount'),
+      sql<number>`coalesce(sum(top8_count), 0)::float8`.as('top8Count'),
+    ])
+    .where('state', '=', 'published')
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,66 @@
+import { limits } from '@music-discovery/contract';
+import type { AudioAnalysis } from '../../../database/tables/tracks.ts';
+import { aacEncoderArguments, m4aOutputArguments } from '../../media/audio-encoding.ts';
+import { buildAudioInputArguments, FfmpegInputError, runFfmpeg } from '../../media/ffmpeg.ts';
+import { InvalidFileError } from '../invalid-file-error.ts';
+import { AudioAnalyzer } from './audio-analyzer.ts';
+import { maxEncoderPaddingMs, probeAudio, type AudioProbe } from './probe-audio.ts';
+
+const maxMissingDurationMs = 1000;
+const decodeLimitMs = limits.maxAudioDurationMs + 1000;
+
+function requireNotTooLong(durationMs: number): void {
+  if (durationMs > limits.maxAudioDurationMs + maxEncoderPaddingMs) {
+    throw new InvalidFileError('audio_too_long', `${durationMs} ms exceeds ${limits.maxAudioDurationMs} ms`);
+  }
+}
+
+function requireValidDuration(durationMs: number, declaredDurationMs: number | null): void {
+  if (durationMs === 0) throw new InvalidFileError('audio_unreadable', 'No sample is decodable');
+  // ffmpeg exits with 0 when a file ends early.
+  if (declaredDurationMs !== null && declaredDurationMs - durationMs > maxMissingDurationMs) {
+    throw new InvalidFileError('audio_truncated', `${durationMs} of ${declaredDurationMs} ms are decodable`);
+  }
+  if (durationMs < limits.minAudioDurationMs) {
+    throw new InvalidFileError(
+      'audio_too_short',
+      `${durationMs} ms is under ${limits.minAudioDurationMs} ms`,
+    );
+  }
+  requireNotTooLong(durationMs);
+}
+
+/** One decode has two outputs: the stream file, and float samples on the standard output. */
+function buildConversionArguments(probe: AudioProbe, originalPath: string, streamPath: string): string[] {
+  const selectionArguments = ['-map', '0:a:0', '-t', `${decodeLimitMs}ms`];
+  const stereoArguments = [
+    ...['-ac', '2', '-ar', String(probe.streamSampleRate)],
+    // An MP4's timestamps can start late or have gaps. Renumbering makes time equal the sample count.
+    ...(probe.isMp4 ? ['-af', 'asetpts=N/SR/TB'] : []),
+  ];
+  const codecArguments = probe.canCopyPackets
+    ? ['-c:a', 'copy']
+    : [...stereoArguments, ...aacEncoderArguments];
+  return [
+    ...buildAudioInputArguments(originalPath),
+    ...[...selectionArguments, ...codecArguments, ...m4aOutputArguments, streamPath],
+    ...[...selectionArguments, ...stereoArguments, '-flush_packets', '0', '-f', 'f32le', 'pipe:1'],
+  ];
+}
+
+/** Validates and analyses the file at `originalPath`, and writes what listeners hear to `streamPath`. */
+export async function convertAudio(originalPath: string, streamPath: string): Promise<AudioAnalysis> {
+  try {
+    const probe = await probeAudio(originalPath);
+    if (probe.declaredDurationMs !== null) requireNotTooLong(probe.declaredDurationMs);
+
+    const analyzer = new AudioAnalyzer(probe.streamSampleRate);
+    await runFfmpeg(buildConversionArguments(probe, originalPath, streamPath), {
+      onOutput: (chunk) => analyzer.appendBytes(chunk),
+    });
+    requireValidDuration(analyzer.getDurationMs(), probe.declaredDurationMs);
+    return analyzer.finishAnalysis();
+  } catch (error) {
+    throw error instanceof FfmpegInputError ? new InvalidFileError('audio_unreadable', error.message) : error;
+  }
+}
