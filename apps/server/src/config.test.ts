@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { ecKeyPair } from '../test/key-pairs.ts';
 import { readConfig } from './config.ts';
 
 const validEnvironment = {
@@ -34,4 +35,40 @@ test('removes the trailing slash of PUBLIC_BASE_URL', () => {
   const config = readConfig({ ...validEnvironment, PUBLIC_BASE_URL: 'https://music.test/' });
 
   expect(config.PUBLIC_BASE_URL).toBe('https://music.test');
+});
+
+const appleEnvironment = {
+  APPLE_CLIENT_ID: 'test.music.sign-in',
+  APPLE_TEAM_ID: 'TEAM',
+  APPLE_KEY_ID: 'KEY',
+  APPLE_PRIVATE_KEY: ecKeyPair.privateKey.export({ type: 'pkcs8', format: 'pem' }),
+};
+
+test('enables only the optional groups that are set', () => {
+  expect(readConfig({ ...validEnvironment, ...appleEnvironment })).toMatchObject({
+    apple: { APPLE_TEAM_ID: 'TEAM' },
+    apns: undefined,
+    fcm: undefined,
+    google: undefined,
+  });
+});
+
+test('names what is missing from a partly set group', () => {
+  expect(() => readConfig({ ...validEnvironment, FCM_PROJECT_ID: 'music' })).toThrow(
+    'FCM_CLIENT_EMAIL is required; FCM_PRIVATE_KEY is required',
+  );
+});
+
+test('reads a private key whose line breaks are escaped', () => {
+  const APPLE_PRIVATE_KEY = appleEnvironment.APPLE_PRIVATE_KEY.replaceAll('\n', '\\n');
+
+  const { apple } = readConfig({ ...validEnvironment, ...appleEnvironment, APPLE_PRIVATE_KEY });
+
+  expect(apple.APPLE_PRIVATE_KEY.equals(ecKeyPair.privateKey)).toBe(true);
+});
+
+test('rejects a file name in place of a private key', () => {
+  expect(() =>
+    readConfig({ ...validEnvironment, ...appleEnvironment, APPLE_PRIVATE_KEY: 'AuthKey.p8' }),
+  ).toThrow('APPLE_PRIVATE_KEY must be the PEM text of an EC private key');
 });
