@@ -1,5 +1,11 @@
 import { z } from 'zod';
 import {
+  androidAppConfigSchema,
+  iosAppConfigSchema,
+  type AndroidAppConfig,
+  type IosAppConfig,
+} from './features/public-pages/app-link-configs.ts';
+import {
   apnsConfigSchema,
   appleConfigSchema,
   fcmConfigSchema,
@@ -40,10 +46,12 @@ const environmentSchema = databaseEnvironmentSchema.extend({
 });
 
 export interface Config extends z.output<typeof environmentSchema> {
+  androidApp?: AndroidAppConfig;
   apns?: ApnsConfig;
   apple?: AppleConfig;
   fcm?: FcmConfig;
   google?: GoogleConfig;
+  iosApp?: IosAppConfig;
 }
 
 export function parseEnvironment<Schema extends z.ZodType>(
@@ -73,10 +81,12 @@ function parseOptionalGroup<Schema extends z.ZodObject>(
 export function readConfig(environment: NodeJS.ProcessEnv): Config {
   return {
     ...parseEnvironment(environmentSchema, environment),
+    androidApp: parseOptionalGroup(androidAppConfigSchema, environment),
     apns: parseOptionalGroup(apnsConfigSchema, environment),
     apple: parseOptionalGroup(appleConfigSchema, environment),
     fcm: parseOptionalGroup(fcmConfigSchema, environment),
     google: parseOptionalGroup(googleConfigSchema, environment),
+    iosApp: parseOptionalGroup(iosAppConfigSchema, environment),
   };
 }
 

@@ -27,7 +27,7 @@ export interface Adapters {
 
 export type ServerConfig = Pick<
   Config,
-  'DATABASE_URL' | 'PUBLIC_BASE_URL' | 'SECRET_KEY' | 'TRUSTED_PROXIES'
+  'DATABASE_URL' | 'PUBLIC_BASE_URL' | 'SECRET_KEY' | 'TRUSTED_PROXIES' | 'androidApp' | 'iosApp'
 >;
 
 export interface Dependencies extends Adapters {

@@ -3,6 +3,7 @@ import { deleteExpiredCredentials } from './features/auth/delete-expired-credent
 import { updateGenreScores } from './features/genres/update-genre-scores.ts';
 import { deleteExpiredMedia } from './features/media/delete-expired-media.ts';
 import { sendPush } from './features/push/send-push.ts';
+import { renderShareVideo } from './features/share-videos/render-share-video.ts';
 import { getIdentityProvider } from './features/social-sign-in/identity-provider.ts';
 import { cutBurst, failBurst } from './features/tracks/cut-burst.ts';
 import { failUpload, processUpload } from './features/uploads/process-upload.ts';
@@ -17,6 +18,7 @@ export function createJobHandlers(dependencies: Dependencies): JobHandlers {
     'process-image': ({ uploadId }) => processUpload(dependencies, uploadId),
     'fail-burst': (job) => failBurst(dependencies.database, job),
     'cut-burst': (job) => cutBurst(dependencies, job),
+    'render-share-video': (video) => renderShareVideo(dependencies, video),
     'revoke-refresh-token': ({ provider, refreshToken }) =>
       getIdentityProvider(dependencies.socialSignIn, provider).revokeRefreshToken(refreshToken),
     'send-push': (job) => sendPush(dependencies, job),

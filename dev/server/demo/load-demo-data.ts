@@ -1,4 +1,5 @@
 import { runWithDatabase, type Database } from '@music-discovery/server/src/database/database.ts';
+import { updateGenreScores } from '@music-discovery/server/src/features/genres/update-genre-scores.ts';
 import { sql } from 'kysely';
 import { findFreePort, loopbackAddress } from '../network.ts';
 import { startDevServer, type DevStorage } from '../start-dev-server.ts';
@@ -45,6 +46,8 @@ export async function loadDemoData(storage: DevStorage): Promise<void> {
     const context = await publishCatalogue(dependencies, clock);
     await addListeningActivity(context);
     await addCuration(context);
+    clock.setAge({});
+    await updateGenreScores(dependencies);
     await dependencies.database.schema.dropSchema(markerSchemaName).execute();
   } finally {
     await close();

@@ -4,6 +4,7 @@ import type { IdentityTables } from './tables/identities.ts';
 import type { PlayTables } from './tables/plays.ts';
 import type { PushTables } from './tables/push.ts';
 import type { ReportTables } from './tables/reports.ts';
+import type { ShareVideoTables } from './tables/share-videos.ts';
 import type { SocialTables } from './tables/social.ts';
 import type { TrackTables } from './tables/tracks.ts';
 
@@ -16,5 +17,6 @@ export interface Tables
     PlayTables,
     PushTables,
     ReportTables,
+    ShareVideoTables,
     SocialTables,
     TrackTables {}

@@ -13,6 +13,7 @@ export interface JobPayloads {
   'process-image': { uploadId: string };
   'fail-burst': { trackId: string; burstStartMs: number };
   'cut-burst': { trackId: string; burstStartMs: number };
+  'render-share-video': { trackId: string; version: string };
   /** Holds the token itself, because the identity's row is deleted with the account. */
   'revoke-refresh-token': { provider: IdentityProviderName; refreshToken: string };
   'send-push': PushJob;
@@ -53,6 +54,7 @@ export const queues: Record<QueueName, QueueDefinition> = {
     queueOptions: { notify: true, deadLetter: 'fail-burst' },
     workOptions: { localConcurrency: 2, notifyPollingIntervalSeconds: 2 },
   },
+  'render-share-video': { queueOptions: { notify: true }, workOptions: { notifyPollingIntervalSeconds: 2 } },
   'revoke-refresh-token': { queueOptions: { retryLimit: 10, retryDelay: 60, deleteAfterSeconds: 3600 } },
   'send-push': {
     // Repeating a job would notify its devices again, so the handler enqueues its own retries.
