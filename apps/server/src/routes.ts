@@ -2,6 +2,8 @@ import type { Dependencies } from './dependencies.ts';
 import { registerAccountRoutes } from './features/account/routes.ts';
 import { registerAuthRoutes } from './features/auth/routes.ts';
 import { registerBlockRoutes } from './features/blocks/routes.ts';
+import { registerChatRoutes } from './features/chat/routes.ts';
+import { registerConnectionRoutes } from './features/connections/routes.ts';
 import { registerExploreRoutes } from './features/explore/routes.ts';
 import { registerFeaturedRoutes } from './features/featured/routes.ts';
 import { registerFollowRoutes } from './features/follows/routes.ts';
@@ -25,6 +27,8 @@ export function registerRoutes(router: Router, dependencies: Dependencies): void
   registerAccountRoutes(router, dependencies);
   registerAuthRoutes(router, dependencies);
   registerBlockRoutes(router, dependencies);
+  registerChatRoutes(router, dependencies);
+  registerConnectionRoutes(router, dependencies);
   registerExploreRoutes(router, dependencies);
   registerFollowRoutes(router, dependencies);
   registerGenreRoutes(router, dependencies);

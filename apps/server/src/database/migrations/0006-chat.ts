@@ -44,6 +44,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       is_muted boolean NOT NULL DEFAULT false,
       created_at timestamptz(3) NOT NULL,
       PRIMARY KEY (conversation_id, user_id),
+      UNIQUE (conversation_id, join_order),
       UNIQUE (user_id, peer_id)
     );
 

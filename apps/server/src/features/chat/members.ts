@@ -1,6 +1,14 @@
 import { formatRoom } from '@music-discovery/contract';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { publishUpdate } from '../socket/events.ts';
+
+/** Zero for a conversation without messages. */
+export function selectLastSequenceNumber(conversationId: string): RawBuilder<number> {
+  return sql<number>`(
+    SELECT coalesce(max(sequence_number), 0) FROM messages WHERE conversation_id = ${conversationId}
+  )`;
+}
 
 /** Longest-standing first, so a group's owner is the first. */
 export async function listMemberIds(database: Database, conversationId: string): Promise<string[]> {

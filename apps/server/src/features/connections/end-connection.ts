@@ -1,6 +1,8 @@
 import type { Database } from '../../database/database.ts';
+import { lockUsers } from '../../database/row-locks.ts';
 import { publishUpdate } from '../socket/events.ts';
 import type { ViewerAndUser } from '../visibility/visibility.ts';
+import { findConnectedConversationId } from './connections.ts';
 
 /** Removes the pair's connection and cancels their pending request. The caller holds both users' row locks. */
 export async function endConnection(
@@ -19,4 +21,11 @@ export async function endConnection(
     .where('state', '=', 'pending')
     .execute();
   await publishUpdate(transaction, pairIds, { type: 'connections.updated' });
+}
+
+export function deleteConnection(database: Database, pair: ViewerAndUser): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await lockUsers(transaction, [pair.viewerId, pair.userId]);
+    if (await findConnectedConversationId(transaction, pair)) await endConnection(transaction, pair);
+  });
 }

@@ -8,13 +8,16 @@ export const eventChannel = 'socket_events';
 /** A NOTIFY payload holds 8,000 bytes, and a user id takes 39. */
 const maxUserIdsPerEvent = 150;
 
-export interface MessageStoredEvent {
-  type: 'message-stored';
-  /** Identifies the process that stored the message, which delivers it without reading it back. */
-  originId: string;
+export interface StoredMessage {
   conversationId: string;
   sequenceNumber: number;
   memberIds: string[];
+}
+
+export interface MessageStoredEvent extends StoredMessage {
+  type: 'message-stored';
+  /** Identifies a process that delivers the message without waiting for this event. */
+  originId?: string;
 }
 
 export interface RevokedAccess {

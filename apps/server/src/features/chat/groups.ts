@@ -1,0 +1,113 @@
+import { ApiError, limits } from '@music-discovery/contract';
+import { difference } from 'es-toolkit';
+import type { Database } from '../../database/database.ts';
+import { lockUsers } from '../../database/row-locks.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { requireConnections } from '../connections/connections.ts';
+import { requireMembership, type ViewerAndConversation } from './chat-visibility.ts';
+import {
+  deleteGroupMember,
+  listMemberIds,
+  publishConversationUpdate,
+  selectLastSequenceNumber,
+} from './members.ts';
+
+type GroupDependencies = Pick<Dependencies, 'clock' | 'database'>;
+
+/** Locks a group that `viewerId` is a member of, and returns its member ids with the owner's first. */
+async function lockGroup(
+  transaction: Database,
+  { viewerId, conversationId }: ViewerAndConversation,
+): Promise<string[]> {
+  await transaction
+    .selectFrom('conversations')
+    .select('id')
+    .where('id', '=', conversationId)
+    .forNoKeyUpdate()
+    .execute();
+  const { peerId } = await requireMembership(transaction, { viewerId, conversationId });
+  if (peerId !== null) throw new ApiError('forbidden', `Conversation ${conversationId} is not a group`);
+  return listMemberIds(transaction, conversationId);
+}
+
+function requireOwner(viewerId: string, [ownerId]: string[]): void {
+  if (viewerId !== ownerId) throw new ApiError('forbidden', `User ${viewerId} does not own the group`);
+}
+
+async function insertGroupMembers(
+  transaction: Database,
+  { conversationId, userIds, createdAt }: { conversationId: string; userIds: string[]; createdAt: Date },
+): Promise<void> {
+  const joinedSequenceNumber = selectLastSequenceNumber(conversationId);
+  await transaction
+    .insertInto('members')
+    .values(userIds.map((userId) => ({ conversationId, userId, joinedSequenceNumber, createdAt })))
+    .execute();
+}
+
+/** Returns the new conversation's id. */
+export function createGroup(
+  { clock, database }: GroupDependencies,
+  { viewerId, memberIds, name }: { viewerId: string; memberIds: string[]; name: string },
+): Promise<string> {
+  const userIds = [viewerId, ...memberIds];
+  const createdAt = clock.getNow();
+  return database.transaction().execute(async (transaction) => {
+    await lockUsers(transaction, userIds);
+    await requireConnections(transaction, viewerId, memberIds);
+    const { id: conversationId } = await transaction
+      .insertInto('conversations')
+      .values({ kind: 'group', name, createdAt })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await insertGroupMembers(transaction, { conversationId, userIds, createdAt });
+    await publishConversationUpdate(transaction, conversationId, userIds);
+    return conversationId;
+  });
+}
+
+export function addGroupMembers(
+  { clock, database }: GroupDependencies,
+  { viewerId, conversationId, memberIds }: ViewerAndConversation & { memberIds: string[] },
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await lockUsers(transaction, memberIds);
+    const currentIds = await lockGroup(transaction, { viewerId, conversationId });
+    const userIds = difference(memberIds, currentIds);
+    if (userIds.length === 0) return;
+
+    await requireConnections(transaction, viewerId, userIds);
+    const memberCount = currentIds.length + userIds.length;
+    if (memberCount > limits.maxGroupMemberCount) {
+      throw new ApiError(
+        'group_full',
+        `A group holds at most ${limits.maxGroupMemberCount} members, and memberIds would make ${memberCount}`,
+      );
+    }
+    await insertGroupMembers(transaction, { conversationId, userIds, createdAt: clock.getNow() });
+    await publishConversationUpdate(transaction, conversationId, [...currentIds, ...userIds]);
+  });
+}
+
+export function removeGroupMember(
+  database: Database,
+  { viewerId, conversationId, userId }: ViewerAndConversation & { userId: string },
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const memberIds = await lockGroup(transaction, { viewerId, conversationId });
+    if (userId !== viewerId) requireOwner(viewerId, memberIds);
+    await deleteGroupMember(transaction, { conversationId, userId });
+  });
+}
+
+export function renameGroup(
+  database: Database,
+  { viewerId, conversationId, name }: ViewerAndConversation & { name: string },
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const memberIds = await lockGroup(transaction, { viewerId, conversationId });
+    requireOwner(viewerId, memberIds);
+    await transaction.updateTable('conversations').set({ name }).where('id', '=', conversationId).execute();
+    await publishConversationUpdate(transaction, conversationId, memberIds);
+  });
+}

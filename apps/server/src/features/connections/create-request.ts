@@ -1,0 +1,118 @@
+import {
+  ApiError,
+  limits,
+  type ConnectionRequestInput,
+  type ConnectionRequestResult,
+} from '@music-discovery/contract';
+import { addHours } from 'date-fns/addHours';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import type { Database } from '../../database/database.ts';
+import { lockUsers } from '../../database/row-locks.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { enqueuePush } from '../push/enqueue-push.ts';
+import { publishUpdate } from '../socket/events.ts';
+import {
+  createTrackNotFoundError,
+  requireVisibleUser,
+  selectVisibleTracks,
+  type ViewerAndTrack,
+} from '../visibility/visibility.ts';
+import { acceptRequest, postIntroduction } from './accept-request.ts';
+import { findConnectedConversationId, selectPairRequests } from './connections.ts';
+
+type RequestDependencies = Pick<Dependencies, 'clock' | 'database' | 'jobQueue' | 'rateLimiter'>;
+
+interface NewRequest {
+  fromId: string;
+  toId: string;
+  note: string | null;
+  trackId: string | null;
+  createdAt: Date;
+}
+
+async function requireOwnPublishedTrack(
+  database: Database,
+  { viewerId, trackId }: ViewerAndTrack,
+): Promise<void> {
+  const { artistId } = await selectVisibleTracks(database, viewerId)
+    .select('tracks.artistId')
+    .where('tracks.id', '=', trackId)
+    .executeTakeFirstOrThrow(() => createTrackNotFoundError(trackId));
+  if (artistId !== viewerId) throw new ApiError('forbidden', `Track ${trackId} is not by user ${viewerId}`);
+}
+
+async function requireNoRecentDecline(
+  transaction: Database,
+  { fromId, toId, createdAt }: NewRequest,
+): Promise<void> {
+  const { declinedAt } = await transaction
+    .selectFrom('connectionRequests')
+    .select((eb) => eb.fn.max('declinedAt').as('declinedAt'))
+    .where('fromId', '=', fromId)
+    .where('toId', '=', toId)
+    .executeTakeFirstOrThrow();
+  if (!declinedAt) return;
+
+  const allowedAt = addHours(declinedAt, 24 * limits.declinedRequestWaitDays);
+  if (createdAt >= allowedAt) return;
+  throw new ApiError(
+    'request_recently_declined',
+    `User ${toId} declined a request; another is allowed from ${allowedAt.toISOString()}`,
+    { retryAfterSeconds: differenceInSeconds(allowedAt, createdAt, { roundingMethod: 'ceil' }) },
+  );
+}
+
+async function insertRequest(
+  { jobQueue }: RequestDependencies,
+  transaction: Database,
+  request: NewRequest,
+): Promise<ConnectionRequestResult> {
+  await requireNoRecentDecline(transaction, request);
+  const { id } = await transaction
+    .insertInto('connectionRequests')
+    .values({ ...request, state: 'pending' })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await enqueuePush(jobQueue, transaction, {
+    type: 'connect.request',
+    actorId: request.fromId,
+    recipientIds: [request.toId],
+    targetId: id,
+  });
+  return { id, state: 'pending', conversationId: null };
+}
+
+/** A repeat returns the pending or accepted request. A request that crosses a pending one accepts it. */
+export async function createConnectionRequest(
+  dependencies: RequestDependencies,
+  { viewerId, toId, note, trackId }: ConnectionRequestInput & { viewerId: string },
+): Promise<ConnectionRequestResult> {
+  const { clock, database, rateLimiter } = dependencies;
+  if (toId === viewerId) throw new ApiError('invalid_input', "toId must not be the caller's id");
+  if (trackId) await requireOwnPublishedTrack(database, { viewerId, trackId });
+  await rateLimiter.consumeLimit('connectionRequests', viewerId);
+
+  const pair = { viewerId, userId: toId };
+  const createdAt = clock.getNow();
+  const request = { fromId: viewerId, toId, note: note || null, trackId: trackId ?? null, createdAt };
+  return database.transaction().execute(async (transaction) => {
+    await lockUsers(transaction, [viewerId, toId]);
+    await requireVisibleUser(transaction, pair);
+    const connectedConversationId = await findConnectedConversationId(transaction, pair);
+    const existing = await selectPairRequests(transaction, pair)
+      .selectAll()
+      .where('state', '=', connectedConversationId ? 'accepted' : 'pending')
+      .orderBy('createdAt', 'desc')
+      .executeTakeFirst();
+    if (existing && (connectedConversationId || existing.fromId === viewerId)) {
+      return { id: existing.id, state: existing.state, conversationId: connectedConversationId ?? null };
+    }
+
+    await publishUpdate(transaction, [viewerId, toId], { type: 'connections.updated' });
+    if (!existing) return insertRequest(dependencies, transaction, request);
+
+    const conversationId = await acceptRequest(dependencies, transaction, existing);
+    await postIntroduction(transaction, request, { conversationId, sentAt: clock.getNow() });
+    return { id: existing.id, state: 'accepted', conversationId };
+  });
+}

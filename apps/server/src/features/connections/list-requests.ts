@@ -1,0 +1,57 @@
+import type {
+  ConnectionRequestDirection,
+  Page,
+  PageQuery,
+  PendingConnectionRequest,
+} from '@music-discovery/contract';
+import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import { matchAnyId, orderByIds } from '../../database/id-lists.ts';
+import { selectIdPage } from '../../database/pagination.ts';
+import type { Tables } from '../../database/tables.ts';
+import { loadAttachedTracks } from '../chat/load-messages.ts';
+import { selectIsFollowed, serializeUserSummary, userSummaryColumns } from '../profiles/load-users.ts';
+import type { TrackDependencies } from '../tracks/load-tracks.ts';
+import { selectVisibleUsers } from '../visibility/visibility.ts';
+
+/** The other user's row is joined as `users`. */
+export function selectPendingRequests(
+  database: Database,
+  viewerId: string,
+  direction: ConnectionRequestDirection,
+): SelectQueryBuilder<Tables, 'connectionRequests' | 'users', object> {
+  const isIncoming = direction === 'incoming';
+  return selectVisibleUsers(database, viewerId)
+    .innerJoin('connectionRequests', isIncoming ? 'fromId' : 'toId', 'users.id')
+    .where(isIncoming ? 'toId' : 'fromId', '=', viewerId)
+    .where('connectionRequests.state', '=', sql.lit('pending'));
+}
+
+export async function listConnectionRequests(
+  dependencies: TrackDependencies,
+  viewerId: string,
+  { direction, ...pageQuery }: PageQuery & { direction: ConnectionRequestDirection },
+): Promise<Page<PendingConnectionRequest>> {
+  const pendingRequests = selectPendingRequests(dependencies.database, viewerId, direction);
+  const page = await selectIdPage(pendingRequests, {
+    ...pageQuery,
+    timeColumn: 'connectionRequests.createdAt',
+    idColumn: 'connectionRequests.id',
+  });
+  const rows = await pendingRequests
+    .selectAll('connectionRequests')
+    .select([...userSummaryColumns, selectIsFollowed(viewerId)])
+    .where('connectionRequests.id', '=', matchAnyId(page.items))
+    .$narrowType<{ handle: NotNull }>()
+    .execute();
+
+  const tracksById = await loadAttachedTracks(dependencies, viewerId, rows);
+  const items = orderByIds(rows, page.items).map((row) => ({
+    id: row.id,
+    user: serializeUserSummary(dependencies, row),
+    note: row.note,
+    track: tracksById.get(row.trackId) ?? null,
+    createdAt: row.createdAt.toISOString(),
+  }));
+  return { ...page, items };
+}
