@@ -14,7 +14,8 @@ export const test = baseTest.extend({
     use(async (kind, bytes, fileName = 'file') => {
       const body = { kind, fileName, sizeBytes: bytes.length };
       const { id, uploadUrl } = await artist.client.createUpload({ body });
-      await fetch(uploadUrl, { method: 'PUT', body: bytes });
+      const response = await fetch(uploadUrl, { method: 'PUT', body: bytes });
+      if (!response.ok) throw new Error(`PUT returned ${response.status}: ${await response.text()}`);
       await runJobs();
       return artist.client.getUpload({ params: { uploadId: id } });
     }),

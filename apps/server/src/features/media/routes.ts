@@ -18,7 +18,8 @@ import { requireSignedUrl, type UrlDependencies } from './signed-urls.ts';
 type MediaDependencies = UrlDependencies & Pick<Dependencies, 'database' | 'mediaStore'>;
 
 const burstParamsSchema = trackParamsSchema.extend({ burstStartMs: z.coerce.number().int().min(0) });
-const coverParamsSchema = trackParamsSchema.extend({ uploadId: idSchema, variant: z.enum(imageVariants) });
+const imageParamsSchema = uploadParamsSchema.extend({ variant: z.enum(imageVariants) });
+const coverParamsSchema = imageParamsSchema.extend({ trackId: idSchema });
 
 /** Serves the URLs of media-urls.ts. */
 export function registerMediaRoutes({ app }: Router, dependencies: MediaDependencies): void {
@@ -79,8 +80,8 @@ export function registerMediaRoutes({ app }: Router, dependencies: MediaDependen
     return { key: buildStreamKey(uploadId), contentType: 'audio/mp4' };
   });
 
-  addFileRoute('/media/avatars/:uploadId/thumbnail.jpg', uploadParamsSchema, async ({ uploadId }) => {
+  addFileRoute('/media/avatars/:uploadId/:variant.jpg', imageParamsSchema, async ({ uploadId, variant }) => {
     await requireServedAvatar(database, uploadId);
-    return { key: buildImageKey(uploadId, 'thumbnail'), contentType: 'image/jpeg' };
+    return { key: buildImageKey(uploadId, variant), contentType: 'image/jpeg' };
   });
 }

@@ -3,7 +3,8 @@ import sharp, { type Metadata } from 'sharp';
 import type { ImageVariant } from '../media/media-keys.ts';
 import { InvalidFileError } from './invalid-file-error.ts';
 
-const maxSizesPx: Record<ImageVariant, number> = { full: 1200, thumbnail: 320 };
+/** A smaller image is enlarged, because link previews show one under 900 px as an icon. */
+const sizesPx: Record<ImageVariant, number> = { full: 1080, thumbnail: 320 };
 const jpegQuality = 85;
 /** SVG is left out, because a small file can take unbounded time to render. `heif` covers AVIF. */
 const acceptedFormats = ['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif'];
@@ -42,17 +43,16 @@ export async function convertImage(
 
   // sharp converts a 16-bit image with a profile to Display P3, and an 8-bit one to sRGB.
   if (metadata.space === 'rgb16') image.pipelineColourspace('srgb');
-  const sizePx = Math.min(metadata.width, metadata.height, maxSizesPx.full);
   const { data: pixels, info } = await image
-    .resize(sizePx, sizePx)
+    .resize(sizesPx.full, sizesPx.full)
     .flatten({ background: 'white' })
     .raw()
     .toBuffer({ resolveWithObject: true })
     .catch(throwDecodingError);
 
   const encodeVariant = (variant: ImageVariant): Promise<Buffer> =>
-    sharp(pixels, { raw: { width: sizePx, height: sizePx, channels: info.channels } })
-      .resize(Math.min(sizePx, maxSizesPx[variant]))
+    sharp(pixels, { raw: { width: info.width, height: info.height, channels: info.channels } })
+      .resize(sizesPx[variant])
       .jpeg({ quality: jpegQuality })
       .toBuffer();
   return { full: await encodeVariant('full'), thumbnail: await encodeVariant('thumbnail') };

@@ -29,7 +29,7 @@ function registerUploadUrlRoute(scope: FastifyInstance, dependencies: UploadDepe
     schema: { summary: "Receives an upload's raw bytes", params: uploadParamsSchema },
     handler: async ({ params: { uploadId }, query, headers, raw: body }, reply) => {
       requireSignedUrl(dependencies, buildUploadPath(uploadId), query);
-      reply.raw.setTimeout(idleTimeoutMs);
+      reply.raw.setTimeout(idleTimeoutMs, () => body.socket.destroy());
       try {
         await receiveUpload(dependencies, { uploadId, body, contentLength: headers['content-length'] });
       } finally {
