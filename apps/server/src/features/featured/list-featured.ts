@@ -5,14 +5,14 @@ import {
   type PageQuery,
   type Track,
 } from '@music-discovery/contract';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { matchAnyId, orderByIds } from '../../database/id-lists.ts';
 import { selectIdPage } from '../../database/pagination.ts';
 import type { Tables } from '../../database/tables.ts';
 import { buildTrackMediaUrls } from '../media/media-urls.ts';
-import { loadTracks, type TrackDependencies } from '../tracks/load-tracks.ts';
+import { loadTrackPage } from '../tracks/load-track-page.ts';
+import type { TrackDependencies } from '../tracks/load-tracks.ts';
 import { selectVisibleTracks } from '../visibility/visibility.ts';
 
 export interface ViewerAndPlaylist {
@@ -42,32 +42,25 @@ async function loadPlaylists(
   viewerId: string,
   playlistIds: string[],
 ): Promise<FeaturedPlaylist[]> {
-  const entries = selectVisibleEntries(dependencies.database, viewerId).where(
-    'featuredEntries.playlistId',
-    '=',
-    sql.ref<string>('featuredPlaylists.id'),
-  );
-  const newestTracks = entries
-    .select(['tracks.id', 'tracks.coverUploadId', 'tracks.servedBurstStartMs'])
-    .orderBy('featuredEntries.addedAt', 'desc')
-    .orderBy('featuredEntries.trackId', 'desc')
-    .limit(thumbnailCount);
-  const rows = await dependencies.database
+  const playlists = await dependencies.database
     .selectFrom('featuredPlaylists')
-    .select(['id', 'title', 'active', jsonArrayFrom(newestTracks).as('newestTracks')])
-    .select(
-      entries
-        .select(sql<number>`count(*)::integer`.as('count'))
-        .$asScalar()
-        .as('trackCount'),
-    )
+    .select(['id', 'title', 'active'])
     .where('id', '=', matchAnyId(playlistIds))
     .execute();
+  const entries = await selectVisibleEntries(dependencies.database, viewerId)
+    .select(['featuredEntries.playlistId', 'tracks.id', 'tracks.coverUploadId', 'tracks.servedBurstStartMs'])
+    .where('featuredEntries.playlistId', '=', matchAnyId(playlistIds))
+    .orderBy('featuredEntries.addedAt', 'desc')
+    .orderBy('featuredEntries.trackId', 'desc')
+    .execute();
 
-  return orderByIds(rows, playlistIds).map(({ newestTracks, ...playlist }) => ({
-    ...playlist,
-    thumbnailUrls: newestTracks.map((track) => buildTrackMediaUrls(dependencies, track).thumbnailUrl),
-  }));
+  return orderByIds(playlists, playlistIds).map((playlist) => {
+    const tracks = entries.filter((entry) => entry.playlistId === playlist.id);
+    const thumbnailUrls = tracks
+      .slice(0, thumbnailCount)
+      .map((track) => buildTrackMediaUrls(dependencies, track).thumbnailUrl);
+    return { ...playlist, trackCount: tracks.length, thumbnailUrls };
+  });
 }
 
 export async function getFeaturedPlaylist(
@@ -121,5 +114,5 @@ export async function listFeaturedTracks(
     selectVisibleEntries(database, viewerId).where('featuredEntries.playlistId', '=', playlistId),
     { ...pageQuery, timeColumn: 'featuredEntries.addedAt', idColumn: 'featuredEntries.trackId' },
   );
-  return { ...page, items: await loadTracks(dependencies, viewerId, page.items) };
+  return loadTrackPage(dependencies, viewerId, page);
 }
