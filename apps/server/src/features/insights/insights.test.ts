@@ -1,0 +1,114 @@
+import { range } from 'es-toolkit';
+import { expect } from 'vitest';
+import { createLike, createTrack, createUser } from '../../../test/factories.ts';
+import { test as baseTest } from '../../../test/fixtures.ts';
+import { recordPlay } from '../plays/record-play.ts';
+import { setTop8 } from '../top8/set-top8.ts';
+
+const test = baseTest.extend({
+  artist: async ({ createSignedInUser }, use) => use(await createSignedInUser()),
+  track: async ({ artist, database }, use) => use(await createTrack(database, { artistId: artist.id })),
+  getInsights: ({ artist, track }, use) =>
+    use(() => artist.client.getTrackInsights({ params: { trackId: track.id } })),
+});
+
+/** `burstsMs` and `fullPlaysMs` hold the `listenedMs` of each play, in order. */
+async function runScript(
+  dependencies,
+  { viewerId, trackId },
+  { burstsMs = [], fullPlaysMs = [], isLiked, isInTop8 },
+) {
+  const reportPlay = (kind, listenedMs) =>
+    recordPlay(dependencies, {
+      viewerId,
+      trackId,
+      playId: crypto.randomUUID(),
+      kind,
+      listenedMs,
+      skipped: false,
+    });
+  for (const listenedMs of burstsMs) await reportPlay('burst', listenedMs);
+  for (const listenedMs of fullPlaysMs) await reportPlay('full', listenedMs);
+  if (isLiked) await createLike(dependencies.database, { userId: viewerId, trackId });
+  if (isInTop8) await setTop8(dependencies, { viewerId, trackIds: [trackId] });
+}
+
+/** Runs `script` for each of `listenerCount` new users, and returns those users. */
+async function addListeners(dependencies, track, listenerCount, script) {
+  const users = await Promise.all(range(listenerCount).map(() => createUser(dependencies.database)));
+  for (const user of users) await runScript(dependencies, { viewerId: user.id, trackId: track.id }, script);
+  return users;
+}
+
+test('gives the exact curve and funnel for 200 plays', async ({ dependencies, getInsights, track }) => {
+  await addListeners(dependencies, track, 10, { burstsMs: [999, 15_000] });
+  await addListeners(dependencies, track, 15, { burstsMs: [3000] });
+  await addListeners(dependencies, track, 30, { burstsMs: [9999], fullPlaysMs: [29_999] });
+  await addListeners(dependencies, track, 20, { burstsMs: [15_000], isLiked: true });
+  await addListeners(dependencies, track, 20, { burstsMs: [15_000, 1000], fullPlaysMs: [30_000] });
+  await addListeners(dependencies, track, 5, {
+    burstsMs: [14_000],
+    fullPlaysMs: [180_000, 180_000],
+    isLiked: true,
+    isInTop8: true,
+  });
+  await addListeners(dependencies, track, 7, { fullPlaysMs: [60_000], isLiked: true, isInTop8: true });
+  await addListeners(dependencies, track, 3, { fullPlaysMs: [2000] });
+
+  expect(await dependencies.database.selectFrom('plays').select('id').execute()).toHaveLength(200);
+  expect(await getInsights()).toEqual({
+    listenerCount: 107,
+    retentionListenerCount: 100,
+    burstRetention: [0.9, 0.9, 0.9, 0.75, 0.75, 0.75, 0.75, 0.75, 0.75, 0.45, 0.45, 0.45, 0.45, 0.45, 0.4],
+    biggestDropSecond: 10,
+    funnel: { burstCount: 100, fullPlayCount: 25, likeCount: 25, top8Count: 5 },
+  });
+});
+
+test('hides the curve until the tenth listener', async ({ dependencies, getInsights, track }) => {
+  await addListeners(dependencies, track, 9, { burstsMs: [15_000] });
+  expect(await getInsights()).toMatchObject({ burstRetention: null });
+
+  await addListeners(dependencies, track, 1, { burstsMs: [15_000] });
+  expect(await getInsights()).toMatchObject({ burstRetention: Array(15).fill(1), biggestDropSecond: null });
+});
+
+test('excludes the artist', async ({ artist, dependencies, getInsights, track }) => {
+  const script = { burstsMs: [15_000], fullPlaysMs: [30_000], isLiked: true, isInTop8: true };
+  await addListeners(dependencies, track, 1, script);
+
+  await runScript(dependencies, { viewerId: artist.id, trackId: track.id }, script);
+
+  expect(await getInsights()).toMatchObject({
+    listenerCount: 1,
+    funnel: { burstCount: 1, fullPlayCount: 1, likeCount: 1, top8Count: 1 },
+  });
+});
+
+test('starts a new curve and keeps the totals when the Burst moves', async ({
+  database,
+  dependencies,
+  getInsights,
+  track,
+}) => {
+  const [returningListener] = await addListeners(dependencies, track, 10, { burstsMs: [2000] });
+  await database.updateTable('tracks').set({ burstStartMs: 90_000, servedBurstStartMs: 90_000 }).execute();
+
+  const script = { burstsMs: [15_000] };
+  await addListeners(dependencies, track, 9, script);
+  await runScript(dependencies, { viewerId: returningListener.id, trackId: track.id }, script);
+
+  expect(await getInsights()).toMatchObject({
+    listenerCount: 19,
+    retentionListenerCount: 10,
+    burstRetention: Array(15).fill(1),
+  });
+});
+
+test('refuses a user who is not the artist', async ({ createSignedInUser, track }) => {
+  const { client } = await createSignedInUser();
+
+  await expect(client.getTrackInsights({ params: { trackId: track.id } })).rejects.toMatchObject({
+    status: 403,
+  });
+});
