@@ -10,7 +10,7 @@ import type { Database } from '../../database/database.ts';
 import { matchAnyId } from '../../database/id-lists.ts';
 import { selectIdPage } from '../../database/pagination.ts';
 import type { Tables } from '../../database/tables.ts';
-import { loadUserSummaries, type UserDependencies } from '../profiles/load-users.ts';
+import { loadUserPage, type UserDependencies } from '../profiles/load-users.ts';
 import { requireVisibleUser, selectVisibleUsers, type ViewerAndUser } from '../visibility/visibility.ts';
 
 function selectConnections(
@@ -81,7 +81,7 @@ export async function listConnections(
     timeColumn: 'connections.createdAt',
     idColumn: 'connections.peerId',
   });
-  return { ...page, items: await loadUserSummaries(dependencies, viewerId, page.items) };
+  return loadUserPage(dependencies, viewerId, page);
 }
 
 export async function getConnectionStatus(

@@ -58,7 +58,7 @@ export class SocketSession {
 
   #handleClose(): void {
     clearTimeout(this.#authenticationTimer);
-    clearInterval(this.#sessionCheckTimer);
+    clearTimeout(this.#sessionCheckTimer);
     if (this.#viewer) this.#registry.removeSocket(this.#viewer, this.#socket);
   }
 
@@ -98,13 +98,13 @@ export class SocketSession {
 
     this.#viewer = viewer;
     clearTimeout(this.#authenticationTimer);
-    this.#sessionCheckTimer = setInterval(() => void this.#checkSession(accessToken), sessionCheckIntervalMs);
     this.#socket.sendFrame({ type: 'authenticated' });
     // A revocation that was published during the first check did not find this socket in the registry.
     await this.#checkSession(accessToken);
   }
 
   async #checkSession(accessToken: string): Promise<void> {
+    this.#sessionCheckTimer = setTimeout(() => void this.#checkSession(accessToken), sessionCheckIntervalMs);
     try {
       await this.#requireViewer(accessToken);
     } catch (error) {

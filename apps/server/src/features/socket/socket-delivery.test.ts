@@ -1,0 +1,199 @@
+import { socketCloseCodes } from '@music-discovery/contract';
+import { range } from 'es-toolkit';
+import * as fc from 'fast-check';
+import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { expect, vi } from 'vitest';
+import { connectUsers, openSocket, postMessage, sendRequest, test } from '../../../test/chat-fixtures.ts';
+import { createBlock, createLike, createTrack } from '../../../test/factories.ts';
+import { appendMessage } from '../chat/append-message.ts';
+
+/** Follows the protocol's minimum: it appends what is newer than its last message, and never sorts. */
+class ReconnectingClient {
+  messages = [];
+
+  constructor(baseUrl, user, conversationId) {
+    Object.assign(this, { baseUrl, user, conversationId });
+  }
+
+  #appendMessages(messages) {
+    for (const message of messages) {
+      if (message.sequenceNumber > (this.messages.at(-1)?.sequenceNumber ?? 0)) this.messages.push(message);
+    }
+  }
+
+  async connect() {
+    this.socket = await openSocket(this.baseUrl, this.user);
+    const page = await this.user.client.listMessages({
+      params: { conversationId: this.conversationId },
+      query: { afterSequenceNumber: this.messages.at(-1)?.sequenceNumber, limit: 100 },
+    });
+    this.#appendMessages(page.items.toReversed());
+  }
+
+  dropSocket() {
+    this.socket.webSocket.terminate();
+    this.#appendMessages(this.socket.messages);
+  }
+
+  async sendMessage(body, dropTiming) {
+    const message = { id: randomUUID(), body };
+    if (dropTiming === 'in flight') this.socket.sendMessage(this.conversationId, message).catch(() => {});
+    if (dropTiming !== 'never') {
+      this.dropSocket();
+      await this.connect();
+    }
+    await this.socket.sendMessage(this.conversationId, message);
+  }
+}
+
+test('delivers a 2,000-emoji message whole to another instance', async ({
+  baseUrl,
+  otherBaseUrl,
+  sender,
+  recipient,
+  directId,
+}) => {
+  const senderSocket = await openSocket(baseUrl, sender);
+  const recipientSocket = await openSocket(otherBaseUrl, recipient);
+  const body = '🎸'.repeat(2000);
+
+  const { message } = await senderSocket.sendMessage(directId, { body });
+
+  expect(await recipientSocket.waitForMessage(message.id)).toMatchObject({ body });
+});
+
+test('delivers a room that was joined after the socket opened', async ({
+  otherBaseUrl,
+  sender,
+  recipient,
+}) => {
+  const socket = await openSocket(otherBaseUrl, recipient);
+
+  const message = await postMessage(sender, await connectUsers(sender, recipient));
+
+  expect(await socket.waitForMessage(message.id)).toEqual(message);
+});
+
+test('announces a connection request', async ({ otherBaseUrl, sender, recipient }) => {
+  const socket = await openSocket(otherBaseUrl, recipient);
+
+  await sendRequest(sender, recipient);
+
+  expect(await socket.waitForFrame(() => true, 1)).toEqual({ type: 'connections.updated' });
+});
+
+test('stops delivering to a member who left', async ({ baseUrl, sender, recipient, groupId }) => {
+  const socket = await openSocket(baseUrl, recipient);
+  const earlierMessage = await postMessage(sender, groupId);
+
+  await recipient.client.removeGroupMember({ params: { conversationId: groupId, userId: recipient.id } });
+  await postMessage(sender, groupId);
+  await socket.exchangePing();
+
+  expect(socket.messages).toEqual([earlierMessage]);
+});
+
+test('gives each member their own view of a track', async ({
+  baseUrl,
+  database,
+  sender,
+  recipient,
+  thirdUser,
+  groupId,
+}) => {
+  const track = await createTrack(database);
+  await createLike(database, { userId: recipient.id, trackId: track.id });
+  await createBlock(database, { blockerId: track.artistId, blockedId: thirdUser.id });
+  const sockets = await Promise.all([sender, recipient, thirdUser].map((user) => openSocket(baseUrl, user)));
+
+  const { id } = await postMessage(sender, groupId, { trackId: track.id });
+
+  expect(await Promise.all(sockets.map((socket) => socket.waitForMessage(id)))).toMatchObject([
+    { track: { isLiked: false } },
+    { track: { isLiked: true } },
+    { track: null },
+  ]);
+});
+
+test.for([0, 1])(
+  'delivers a message whose event was lost before the next one, after %i earlier messages',
+  async (earlierCount, { baseUrl, clock, database, sender, recipient, directId }) => {
+    const socket = await openSocket(baseUrl, recipient);
+    await Promise.all(range(earlierCount).map(() => postMessage(sender, directId)));
+    await appendMessage(database, {
+      id: randomUUID(),
+      conversationId: directId,
+      senderId: sender.id,
+      body: 'Stored without an event',
+      trackId: null,
+      sentAt: clock.getNow(),
+    });
+
+    await socket.waitForMessage((await postMessage(sender, directId)).id);
+
+    expect(socket.messages.map((message) => message.sequenceNumber)).toEqual(range(1, earlierCount + 3));
+  },
+);
+
+test('recovers from a lost LISTEN connection, and its clients catch up', async ({
+  database,
+  otherBaseUrl,
+  sender,
+  recipient,
+  directId,
+}) => {
+  const client = new ReconnectingClient(otherBaseUrl, recipient, directId);
+  await client.connect();
+
+  await sql`
+    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = current_database() AND query LIKE 'LISTEN%'
+  `.execute(database);
+  expect(await client.socket.closeCode).toBe(socketCloseCodes.tryAgainLater);
+  const missedMessage = await postMessage(sender, directId);
+  await vi.waitFor(() => client.connect(), { timeout: 30_000 });
+  const liveMessage = await postMessage(sender, directId);
+
+  expect(client.messages).toEqual([missedMessage]);
+  expect(await client.socket.waitForMessage(liveMessage.id)).toEqual(liveMessage);
+});
+
+test('gives members on two instances the same messages in order despite dropped sockets', async ({
+  baseUrl,
+  otherBaseUrl,
+  sender,
+  recipient,
+  thirdUser,
+  groupId,
+}) => {
+  const clients = [
+    new ReconnectingClient(baseUrl, sender, groupId),
+    new ReconnectingClient(otherBaseUrl, recipient, groupId),
+    new ReconnectingClient(otherBaseUrl, thirdUser, groupId),
+  ];
+  const bodies = range(30).map(String);
+  const dropTiming = fc.constantFrom('never', 'never', 'never', 'before sending', 'in flight');
+
+  await Promise.all(
+    clients.map(async (client, seed) => {
+      const dropTimings = fc.sample(dropTiming, { seed, numRuns: bodies.length });
+      await client.connect();
+      for (const [index, body] of bodies.entries()) await client.sendMessage(body, dropTimings[index]);
+    }),
+  );
+  const lastMessage = await postMessage(sender, groupId);
+
+  const page = await sender.client.listMessages({
+    params: { conversationId: groupId },
+    query: { limit: 100 },
+  });
+  const storedMessages = page.items.toReversed();
+  for (const client of clients) {
+    await client.socket.waitForMessage(lastMessage.id);
+    client.dropSocket();
+    const ownMessages = storedMessages.slice(0, -1).filter(({ senderId }) => senderId === client.user.id);
+    expect(ownMessages.map((message) => message.body)).toEqual(bodies);
+    expect(client.messages).toEqual(storedMessages);
+  }
+});

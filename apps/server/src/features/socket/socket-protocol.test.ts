@@ -1,0 +1,200 @@
+import { limits, socketCloseCodes } from '@music-discovery/contract';
+import { range } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { describe, expect, onTestFinished, vi } from 'vitest';
+import { openSocket, test } from '../../../test/chat-fixtures.ts';
+import { createSession } from '../auth/sessions.ts';
+import { ClientSocket } from './client-socket.ts';
+
+/** Replaces only the named timer functions, and only for timers that are created from now on. */
+function useFakeTimers(toFake) {
+  vi.useFakeTimers({ toFake, shouldClearNativeTimers: true });
+  onTestFinished(() => void vi.useRealTimers());
+}
+
+describe('authentication', () => {
+  test('closes the socket for an invalid token', async ({ baseUrl }) => {
+    const socket = await openSocket(baseUrl);
+
+    socket.sendFrame({ type: 'authenticate', accessToken: 'invalid' });
+
+    expect(await socket.closeCode).toBe(socketCloseCodes.unauthenticated);
+  });
+
+  test('refuses a message before authentication', async ({ baseUrl, directId }) => {
+    const socket = await openSocket(baseUrl);
+
+    expect(await socket.sendMessage(directId)).toMatchObject({ type: 'error', code: 'unauthenticated' });
+  });
+
+  test('closes a socket that does not authenticate within 10 s', async ({ baseUrl }) => {
+    useFakeTimers(['setTimeout', 'clearTimeout']);
+    const socket = await openSocket(baseUrl);
+
+    vi.advanceTimersByTime(10_000);
+
+    expect(await socket.closeCode).toBe(socketCloseCodes.authenticationTimeout);
+  });
+
+  test("closes only the signed-out session's sockets, in any instance", async ({
+    dependencies,
+    otherBaseUrl,
+    sender,
+  }) => {
+    const socket = await openSocket(otherBaseUrl, sender);
+    const otherSocket = await openSocket(otherBaseUrl, {
+      accessToken: await createSession(dependencies, sender.id),
+    });
+
+    await sender.client.deleteSession();
+
+    expect(await socket.closeCode).toBe(socketCloseCodes.unauthenticated);
+    await otherSocket.exchangePing();
+  });
+
+  test("closes a deleted account's sockets", async ({ otherBaseUrl, sender }) => {
+    const socket = await openSocket(otherBaseUrl, sender);
+
+    await sender.client.deleteAccount();
+
+    expect(await socket.closeCode).toBe(socketCloseCodes.unauthenticated);
+  });
+
+  test('closes a socket whose token has expired', async ({ baseUrl, clock, sender }) => {
+    useFakeTimers(['setTimeout', 'clearTimeout']);
+    const socket = await openSocket(baseUrl, sender);
+    await socket.exchangePing();
+
+    clock.advanceTime({ days: 30 });
+    vi.advanceTimersByTime(60 * 60_000);
+
+    expect(await socket.closeCode).toBe(socketCloseCodes.unauthenticated);
+  });
+});
+
+describe('frames', () => {
+  test('ignores a forged senderId and sentAt', async ({ baseUrl, clock, sender, recipient, directId }) => {
+    const socket = await openSocket(baseUrl, sender);
+
+    const frame = await socket.sendMessage(directId, {
+      senderId: recipient.id,
+      sentAt: '2001-01-01T00:00:00Z',
+    });
+
+    expect(frame.message).toMatchObject({ senderId: sender.id, sentAt: clock.getNow().toISOString() });
+  });
+
+  test('refuses a message from a non-member', async ({ baseUrl, thirdUser, directId }) => {
+    const socket = await openSocket(baseUrl, thirdUser);
+
+    expect(await socket.sendMessage(directId)).toMatchObject({ type: 'error', code: 'not_found' });
+  });
+
+  test('names the message in the error for a body over the limit', async ({ baseUrl, sender, directId }) => {
+    const socket = await openSocket(baseUrl, sender);
+    const id = randomUUID();
+
+    const frame = await socket.sendMessage(directId, { id, body: 'a'.repeat(2001) });
+
+    expect(frame).toMatchObject({ type: 'error', code: 'invalid_input', messageId: id });
+  });
+
+  test('acknowledges a repeated message', async ({ baseUrl, sender, directId }) => {
+    const socket = await openSocket(baseUrl, sender);
+    const frame = await socket.sendMessage(directId);
+
+    expect(await socket.sendMessage(directId, { id: frame.message.id })).toEqual(frame);
+  });
+
+  test('stores unacknowledged messages in the order of their frames', async ({
+    baseUrl,
+    sender,
+    directId,
+  }) => {
+    const socket = await openSocket(baseUrl, sender);
+    const bodies = range(40).map(String);
+
+    for (const body of bodies) {
+      socket.sendFrame({
+        type: 'message.send',
+        room: `conv:${directId}`,
+        message: { id: randomUUID(), body },
+      });
+    }
+    await socket.exchangePing();
+
+    expect(socket.messages.map((message) => message.body)).toEqual(bodies);
+  });
+
+  test('answers each malformed frame with invalid_input', async ({ baseUrl, sender, directId }) => {
+    const socket = await openSocket(baseUrl, sender);
+    const message = { id: randomUUID(), body: 'Hello' };
+    const frames = [
+      '',
+      '{',
+      'null',
+      '['.repeat(30_000) + ']'.repeat(30_000),
+      Buffer.from([0xff, 0x00]),
+      JSON.stringify({ type: 'constructor' }),
+      JSON.stringify({ type: 'authenticate', accessToken: sender.accessToken }),
+      JSON.stringify({ type: 'message.send', room: 'conv:1', message }),
+      JSON.stringify({
+        type: 'message.send',
+        room: `conv:${directId}`,
+        message: { ...message, body: 'a\0' },
+      }),
+    ];
+
+    for (const frame of frames) socket.webSocket.send(frame);
+    await socket.exchangePing();
+
+    expect(socket.frames.filter((frame) => frame.code === 'invalid_input')).toHaveLength(frames.length);
+  });
+
+  test('closes the socket for an oversized frame', async ({ baseUrl, sender }) => {
+    const socket = await openSocket(baseUrl, sender);
+
+    socket.webSocket.send('a'.repeat(limits.maxJsonBytes + 1));
+
+    expect(await socket.closeCode).toBe(1009);
+  });
+});
+
+describe('liveness', () => {
+  test('drops only the socket that does not answer the heartbeat', async ({ baseUrl, sender }) => {
+    useFakeTimers(['setInterval', 'clearInterval']);
+    const liveSocket = await openSocket(baseUrl, sender);
+    const silentSocket = await openSocket(baseUrl, sender, { autoPong: false });
+
+    vi.advanceTimersByTime(30_000);
+    await once(liveSocket.webSocket, 'ping');
+    await liveSocket.exchangePing();
+    vi.advanceTimersByTime(30_000);
+
+    expect(await silentSocket.closeCode).toBe(1006);
+    await liveSocket.exchangePing();
+  });
+
+  test('drops a peer that stops reading before 2 MiB are buffered', async ({ app, baseUrl }) => {
+    const socket = await openSocket(baseUrl);
+    socket.webSocket.pause();
+    const [serverWebSocket] = app.websocketServer.clients;
+    const clientSocket = new ClientSocket(serverWebSocket, async () => {});
+
+    while (serverWebSocket.readyState === serverWebSocket.OPEN) {
+      expect(serverWebSocket.bufferedAmount).toBeLessThan(2 * 1024 * 1024);
+      clientSocket.sendEncodedFrame(Buffer.alloc(60_000, ' '));
+    }
+
+    socket.webSocket.removeAllListeners('message').terminate();
+  });
+
+  test('closes sockets with 1001 at shutdown', async ({ app, baseUrl, sender }) => {
+    const socket = await openSocket(baseUrl, sender);
+
+    await app.close();
+
+    expect(await socket.closeCode).toBe(socketCloseCodes.serverShutdown);
+  });
+});
