@@ -3,6 +3,7 @@ import { updateGenreScores } from '@music-discovery/server/src/features/genres/u
 import { sql } from 'kysely';
 import { findFreePort, loopbackAddress } from '../network.ts';
 import { startDevServer, type DevStorage } from '../start-dev-server.ts';
+import { addChat } from './add-chat.ts';
 import { addCuration } from './add-curation.ts';
 import { addListeningActivity } from './add-listening-activity.ts';
 import { DemoClock } from './demo-clock.ts';
@@ -46,6 +47,7 @@ export async function loadDemoData(storage: DevStorage): Promise<void> {
     const context = await publishCatalogue(dependencies, clock);
     await addListeningActivity(context);
     await addCuration(context);
+    await addChat(context);
     clock.setAge({});
     await updateGenreScores(dependencies);
     await dependencies.database.schema.dropSchema(markerSchemaName).execute();
