@@ -3,7 +3,8 @@ import { randomBytes } from 'node:crypto';
 import { runWithDatabase, type Database } from '../src/database/database.ts';
 import { migrateDatabase } from '../src/database/migrate.ts';
 
-const serverUrl = process.env.TEST_DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/postgres';
+export const serverUrl =
+  process.env.TEST_DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/postgres';
 
 export interface TestDatabase {
   name: string;

@@ -15,6 +15,17 @@ export const linkKinds = [
 
 export type LinkKind = (typeof linkKinds)[number];
 
+export const linkKindLabels: Record<LinkKind, string> = {
+  instagram: 'Instagram',
+  tiktok: 'TikTok',
+  x: 'X',
+  youtube: 'YouTube',
+  spotify: 'Spotify',
+  applemusic: 'Apple Music',
+  soundcloud: 'SoundCloud',
+  other: 'Website',
+};
+
 interface Network {
   /** A link's host is one of these or a subdomain of one. */
   domains: string[];

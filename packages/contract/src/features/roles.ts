@@ -6,3 +6,11 @@ export const roles = ['vocalist', 'producer', 'songwriter', 'instrumentalist', '
 export const roleSchema = z.enum(roles);
 
 export type Role = z.output<typeof roleSchema>;
+
+export const roleLabels: Record<Role, string> = {
+  vocalist: 'Vocalist',
+  producer: 'Producer',
+  songwriter: 'Songwriter',
+  instrumentalist: 'Instrumentalist',
+  engineer: 'Engineer',
+};
