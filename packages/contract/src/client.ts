@@ -30,17 +30,23 @@ export function buildRequestPath(endpoint: Endpoint, { params = {}, query = {} }
   return apiPathPrefix + path + (queryString === '' ? '' : `?${queryString}`);
 }
 
-async function readApiError(response: Response): Promise<ApiError> {
-  const body = errorResponseSchema.safeParse(await response.json().catch(() => null));
-  if (!body.success) {
+interface ErrorResponse {
+  status: number;
+  body: string;
+  retryAfter?: string | null;
+}
+
+export function parseApiError({ status, body, retryAfter }: ErrorResponse): ApiError {
+  try {
+    const { code, message } = errorResponseSchema.parse(JSON.parse(body));
+    return new ApiError(code as ErrorCode, message, {
+      status,
+      retryAfterSeconds: retryAfter ? Number(retryAfter) : undefined,
+    });
+  } catch {
     // A proxy or a captive portal answered, so its status says nothing about the request.
-    return new ApiError('service_unavailable', `Received status ${response.status} without an error body`);
+    return new ApiError('service_unavailable', `Received status ${status} without an error body`);
   }
-  const retryAfter = response.headers.get('retry-after');
-  return new ApiError(body.data.code as ErrorCode, body.data.message, {
-    status: response.status,
-    retryAfterSeconds: retryAfter === null ? undefined : Number(retryAfter),
-  });
 }
 
 export function createApiClient({ baseUrl, fetch, getAccessToken }: ApiClientOptions): ApiClient {
@@ -55,7 +61,10 @@ export function createApiClient({ baseUrl, fetch, getAccessToken }: ApiClientOpt
       headers,
       body: JSON.stringify(input.body),
     });
-    if (!response.ok) throw await readApiError(response);
+    if (!response.ok) {
+      const retryAfter = response.headers.get('retry-after');
+      throw parseApiError({ status: response.status, body: await response.text(), retryAfter });
+    }
     return endpoint.response ? response.json() : undefined;
   }
 

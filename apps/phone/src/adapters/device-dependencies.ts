@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import type { Dependencies } from '../dependencies.ts';
+import { deviceFileStorage } from './device-file-storage.ts';
+import { deviceMediaPicker } from './device-media-picker.ts';
+import { createDeviceStatusStore } from './device-status-store.ts';
+
+/** The dependencies that the production and development entry points share. */
+export function createDeviceDependencies(apiBaseUrl: string): Omit<Dependencies, 'analytics'> {
+  return {
+    apiBaseUrl,
+    createUuid: randomUUID,
+    createWebSocket: (url) => new WebSocket(url),
+    deviceStatus: createDeviceStatusStore(apiBaseUrl),
+    fetch: (url, init) => fetch(url, init),
+    fileStorage: deviceFileStorage,
+    mediaPicker: deviceMediaPicker,
+    secureStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+    storage: AsyncStorage,
+  };
+}

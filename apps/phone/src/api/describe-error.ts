@@ -1,0 +1,35 @@
+import { ApiError, type ErrorCode } from '@music-discovery/contract';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { NetworkError } from './api-client.ts';
+
+const defaultMessage = 'Something went wrong. Try again.';
+
+const errorMessages: Partial<Record<ErrorCode, string>> = {
+  invalid_input: 'Check what you entered and try again.',
+  invalid_code: 'That code is wrong or has expired.',
+  unauthenticated: 'Sign in again to continue.',
+  account_suspended: 'This account has been suspended.',
+  not_connected: 'Not allowed. You need to be connected first.',
+  not_found: "That's no longer available.",
+  handle_taken: 'That handle is taken.',
+  upload_not_ready: "Your file isn't ready yet. Try again in a moment.",
+  track_removed: 'This track has been removed.',
+  body_too_large: "That's too long. Shorten it and try again.",
+  file_too_large: 'That file is too large. Pick a smaller one.',
+  service_unavailable: "We can't reach the server. Try again in a moment.",
+};
+
+/** The cause of a failed request, in the user's words. */
+export function describeError(error: unknown): string {
+  if (error instanceof NetworkError) return 'Check your connection and try again.';
+  if (!(error instanceof ApiError)) return defaultMessage;
+  if (error.code === 'rate_limited') {
+    const retryAfterMs = (error.retryAfterSeconds ?? 60) * 1000;
+    return `You've reached the limit for now. Try again in ${formatDistanceStrict(retryAfterMs, 0, { roundingMethod: 'ceil' })}.`;
+  }
+  return errorMessages[error.code] ?? (error.status === 403 ? 'Not allowed' : defaultMessage);
+}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
+}

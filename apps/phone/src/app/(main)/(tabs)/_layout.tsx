@@ -1,0 +1,3 @@
+export { TabsLayout as default } from '../../../navigation/tabs-layout.tsx';
+
+export const unstable_settings = { anchor: '(discover)' };

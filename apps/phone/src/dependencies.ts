@@ -1,0 +1,31 @@
+import type { ApiClientOptions } from '@music-discovery/contract';
+import { createContext, use } from 'react';
+import type { Analytics } from './features/analytics/analytics.ts';
+import type { FileStorage } from './features/files/file-storage.ts';
+import type { MediaPicker } from './features/files/media-picker.ts';
+import type { DeviceStatusStore } from './offline/device-status.ts';
+import type { KeyValueStorage } from './offline/stored-value.ts';
+
+/** What an entry point hands in. Production, development and tests each have their own. */
+export interface Dependencies {
+  /** The server's origin. */
+  apiBaseUrl: string;
+  /** Null in a build without a Mixpanel token. */
+  analytics: Analytics | null;
+  createUuid: () => string;
+  createWebSocket: (url: string) => WebSocket;
+  deviceStatus: DeviceStatusStore;
+  fetch: ApiClientOptions['fetch'];
+  fileStorage: FileStorage;
+  mediaPicker: MediaPicker;
+  secureStorage: KeyValueStorage;
+  storage: KeyValueStorage;
+}
+
+export const DependenciesContext = createContext<Dependencies | null>(null);
+
+export function useDependencies(): Dependencies {
+  const dependencies = use(DependenciesContext);
+  if (!dependencies) throw new Error('useDependencies must be called inside DependenciesContext');
+  return dependencies;
+}

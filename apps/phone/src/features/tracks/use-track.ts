@@ -1,0 +1,31 @@
+import { endpoints, type ApiClient, type Track } from '@music-discovery/contract';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { queryKeys } from '../../api/query-keys.ts';
+import { useUserServices } from '../../session/session-context.tsx';
+
+/** For a screen that shows one track, and refetches it when it opens. */
+export function createTrackQueryOptions<Selection = Track>(
+  api: ApiClient,
+  trackId: string,
+): UseQueryOptions<Track, Error, Selection> {
+  return {
+    queryKey: queryKeys.track(trackId),
+    queryFn: () => api.callEndpoint(endpoints.getTrack, { params: { trackId } }),
+  };
+}
+
+/**
+ * Reads fields of a track that a list has cached, and requests the track only if it is missing.
+ * The caller re-renders only when the selected fields change.
+ */
+export function useTrack<Selection>(
+  trackId: string,
+  selectFields: (track: Track) => Selection,
+): Selection | undefined {
+  const { api } = useUserServices();
+  return useQuery({
+    ...createTrackQueryOptions<Selection>(api, trackId),
+    enabled: (query) => query.state.data === undefined,
+    select: selectFields,
+  }).data;
+}

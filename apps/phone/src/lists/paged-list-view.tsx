@@ -1,0 +1,80 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl } from 'react-native';
+import { describeError } from '../api/describe-error.ts';
+import { useIsOnline } from '../offline/use-is-online.ts';
+import { ErrorState } from '../ui/error-state.tsx';
+import { RowPlaceholders } from '../ui/row-placeholders.tsx';
+import { color } from '../ui/tokens.ts';
+import type { PagedList } from './use-paged-list.ts';
+
+export interface PagedListViewProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
+  list: PagedList<Item>;
+  emptyState: ReactElement;
+  /** What failed: "Can't load these songs". */
+  errorMessage: string;
+  placeholderThumbnail?: 'cover' | 'avatar';
+  /** Refetches what the header shows when the user pulls to refresh. */
+  refetchHeader?: () => Promise<unknown>;
+}
+
+/** A virtualized list with paging, pull to refresh, and loading, empty and error states. */
+export function PagedListView<Item>({
+  list,
+  emptyState,
+  errorMessage,
+  placeholderThumbnail,
+  refetchHeader,
+  ...flashListProps
+}: PagedListViewProps<Item>): ReactNode {
+  const isOnline = useIsOnline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    await Promise.allSettled([list.refetch(), refetchHeader?.()]);
+    setIsRefreshing(false);
+  }
+
+  function renderStatus(): ReactElement | null {
+    const { items, error, nextCursor } = list;
+    if (!items && error)
+      return <ErrorState message={errorMessage} description={describeError(error)} onRetry={list.refetch} />;
+    if (!items) return <RowPlaceholders thumbnail={placeholderThumbnail} />;
+    if (nextCursor !== null && error)
+      return (
+        <ErrorState
+          message="Can't load more"
+          description={describeError(error)}
+          onRetry={list.loadNextPage}
+        />
+      );
+    if (nextCursor !== null) return <RowPlaceholders thumbnail={placeholderThumbnail} rowCount={1} />;
+    // Offline, the banner already says why the rows can be out of date.
+    if (error && isOnline)
+      return <ErrorState message="Can't refresh" description={describeError(error)} onRetry={list.refetch} />;
+    return items.length === 0 ? emptyState : null;
+  }
+
+  return (
+    <FlashList
+      data={list.items}
+      ListFooterComponent={renderStatus()}
+      onEndReached={list.loadNextPage}
+      onEndReachedThreshold={1}
+      // The default would leave a new first row above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={() => void refreshList()}
+          tintColor={color.accent}
+          colors={[color.accent]}
+          progressBackgroundColor={color.surfaceRaised}
+        />
+      }
+      {...flashListProps}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useRejectedWriteToasts } from '../offline/use-rejected-write-toasts.ts';
+import { SignedInProvider } from '../session/session-context.tsx';
+
+export function MainLayout(): ReactNode {
+  return (
+    <SignedInProvider>
+      <MainStack />
+    </SignedInProvider>
+  );
+}
+
+/** The tabs, and above them the screens that cover the tab bar. */
+function MainStack(): ReactNode {
+  useRejectedWriteToasts();
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+    </Stack>
+  );
+}

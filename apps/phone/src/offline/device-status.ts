@@ -1,0 +1,8 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+export interface DeviceStatus {
+  isOnline: boolean;
+  isForeground: boolean;
+}
+
+export type DeviceStatusStore = StoreApi<DeviceStatus>;

@@ -1,0 +1,80 @@
+import type { ApiClient, Settings, Track } from '@music-discovery/contract';
+import type { QueryClient } from '@tanstack/react-query';
+import { createQueryClient } from '../api/query-client.ts';
+import type { Dependencies } from '../dependencies.ts';
+import type { AnalyticsEventName } from '../features/analytics/analytics.ts';
+import { QueryCachePersister } from '../offline/query-cache-persister.ts';
+import { getWriteKey, sendWrite, type QueuedWrite } from '../offline/queued-writes.ts';
+import { createStoredValue, createUserStorage, type KeyValueStorage } from '../offline/stored-value.ts';
+import { WriteQueue } from '../offline/write-queue.ts';
+
+interface UserSession {
+  viewerId: string;
+  api: ApiClient;
+  getAccessToken: () => string;
+  getSettings: () => Settings | undefined;
+}
+
+/** Everything that belongs to one signed-in user. It is created at sign-in and never reused for another. */
+export interface UserServices {
+  viewerId: string;
+  api: ApiClient;
+  queryClient: QueryClient;
+  storage: KeyValueStorage;
+  writeQueue: WriteQueue<QueuedWrite>;
+  recordEvent: (eventName: AnalyticsEventName, track: Pick<Track, 'id' | 'genre'>) => void;
+  /** Restores stored state. No screen is shown before it resolves, so it must not wait for the network. */
+  start: () => Promise<void>;
+  /** Ends all activity and keeps stored state, as for an expired session. */
+  stop: () => void;
+  /** After `stop`, deletes what a sign-out must not leave on the phone. Drafts stay. */
+  deleteSessionData: () => Promise<void>;
+}
+
+export function createUserServices(
+  dependencies: Dependencies,
+  { viewerId, api, getSettings }: UserSession,
+): UserServices {
+  const { analytics, deviceStatus } = dependencies;
+  const storage = createUserStorage(dependencies.storage, viewerId);
+  const queryClient = createQueryClient();
+  const queryCachePersister = new QueryCachePersister(queryClient, storage, deviceStatus);
+  const writeQueue = new WriteQueue<QueuedWrite>({
+    deviceStatus,
+    storedWrites: createStoredValue(storage, { key: 'writes', formatVersion: 1 }),
+    getWriteKey,
+    sendWrite: (write) => sendWrite({ api, queryClient, viewerId }, write),
+  });
+
+  const recordEvent: UserServices['recordEvent'] = (eventName, track) => {
+    if (getSettings()?.isAnalyticsEnabled)
+      analytics?.recordEvent(eventName, { trackId: track.id, genre: track.genre });
+  };
+
+  async function start(): Promise<void> {
+    await queryCachePersister.start();
+    await writeQueue.start();
+  }
+
+  function stop(): void {
+    writeQueue.stop();
+    queryCachePersister.stop();
+  }
+
+  async function deleteSessionData(): Promise<void> {
+    await writeQueue.deleteWrites();
+    await queryCachePersister.deleteStoredQueries();
+  }
+
+  return {
+    viewerId,
+    api,
+    queryClient,
+    storage,
+    writeQueue,
+    recordEvent,
+    start,
+    stop,
+    deleteSessionData,
+  };
+}

@@ -1,0 +1,42 @@
+/** The phone's connection to the real test server, which a test can cut or interfere with. */
+export class FakeNetwork {
+  /** Each request that left the phone, as "METHOD /path". */
+  requests = [];
+  /** Replace it to delay, lose or answer a request. `send` performs the real one. */
+  interceptRequest = (request, send) => send();
+  #deviceStatus;
+  #pendingResponses = [];
+  #sockets = [];
+
+  constructor(deviceStatus) {
+    this.#deviceStatus = deviceStatus;
+    deviceStatus.subscribe(({ isOnline }) => isOnline || this.closeSockets());
+  }
+
+  fetch = async (url, init) => {
+    if (!this.#deviceStatus.getState().isOnline) throw new TypeError('Network request failed');
+    const request = `${init.method} ${new URL(url).pathname}`;
+    this.requests.push(request);
+    return this.interceptRequest(request, () => {
+      // Without the app's timeout signal, a slow machine cannot fail a test.
+      const response = nodeFetch(url, { ...init, signal: undefined });
+      this.#pendingResponses.push(response);
+      return response;
+    });
+  };
+
+  createWebSocket = (url) => {
+    const socket = new NodeWebSocket(url);
+    this.#sockets.push(socket);
+    if (!this.#deviceStatus.getState().isOnline) queueMicrotask(() => socket.close());
+    return socket;
+  };
+
+  closeSockets() {
+    for (const socket of this.#sockets.splice(0)) socket.close();
+  }
+
+  async waitForResponses() {
+    while (this.#pendingResponses.length > 0) await Promise.allSettled(this.#pendingResponses.splice(0));
+  }
+}

@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+import { createStore } from 'zustand/vanilla';
+import { FakeMediaPicker } from './fake-media-picker.ts';
+import { FakeNetwork } from './fake-network.ts';
+import { InMemoryFileStorage } from './in-memory-file-storage.ts';
+import { createInMemoryStorage } from './in-memory-storage.ts';
+import { serverUrl } from './test-server.ts';
+
+/** The app's `Dependencies` as fakes, plus `network`. Its storage outlives a restart of the app. */
+export function createTestDevice() {
+  const deviceStatus = createStore(() => ({ isOnline: true, isForeground: true }));
+  const network = new FakeNetwork(deviceStatus);
+  const fileStorage = new InMemoryFileStorage(network.fetch);
+  return {
+    apiBaseUrl: serverUrl,
+    analytics: { recordEvent: jest.fn() },
+    createUuid: randomUUID,
+    createWebSocket: network.createWebSocket,
+    deviceStatus,
+    fetch: network.fetch,
+    fileStorage,
+    mediaPicker: new FakeMediaPicker(fileStorage),
+    network,
+    secureStorage: createInMemoryStorage(),
+    storage: createInMemoryStorage(),
+  };
+}

@@ -1,0 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Dependencies } from '../../apps/phone/src/dependencies.ts';
+import { browserFileStorage } from './browser-file-storage.ts';
+import { browserMediaPicker } from './browser-media-picker.ts';
+
+/** Replaces the adapters whose native modules have no browser implementation. */
+export const browserDependencies = {
+  fileStorage: browserFileStorage,
+  mediaPicker: browserMediaPicker,
+  secureStorage: AsyncStorage,
+} satisfies Partial<Dependencies>;
