@@ -2,7 +2,7 @@ import { createApiClient, endpoints, type ApiClient, type Track } from '@music-d
 import type { Dependencies } from '@music-discovery/server/src/dependencies.ts';
 import { findOrCreateUserId } from '@music-discovery/server/src/features/account/account.ts';
 import { createSession } from '@music-discovery/server/src/features/auth/sessions.ts';
-import { zipObject } from 'es-toolkit';
+import { mapAsync, zipObject } from 'es-toolkit';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { synthesizeSong } from './audio/synthesize-song.ts';
@@ -21,6 +21,9 @@ import { uploadFile, waitUntilProcessed } from './upload-file.ts';
 
 /** Older than every track, and younger than a session's lifetime. */
 const accountAge = { days: 20 };
+
+/** Enough uploads at once to keep the worker busy. More would only add polling. */
+const concurrency = 3;
 
 async function uploadArtwork(client: ApiClient, kind: 'avatar' | 'cover', name: string): Promise<string> {
   const fileName = `${name}.webp`;
@@ -46,8 +49,8 @@ async function createDraft(artist: DemoUser, slug: DemoTrackSlug): Promise<Track
   const coverUploadId = await uploadArtwork(artist, 'cover', slug);
   const { id: audioUploadId, audio } = await uploadFile(artist, {
     kind: 'audio',
-    fileName: `${slug}.wav`,
-    content: synthesizeSong(genre, slug),
+    fileName: `${slug}.m4a`,
+    content: await synthesizeSong(genre, slug),
   });
   const burstStartMs = audio?.suggestedBurstStartMs;
   return artist.callEndpoint(endpoints.createTrack, {
@@ -68,11 +71,13 @@ export async function publishCatalogue(dependencies: Dependencies, clock: DemoCl
   clock.setAge(accountAge);
   const users = zipObject(
     demoUserNames,
-    await Promise.all(demoUserNames.map((userName) => createDemoUser(dependencies, userName))),
+    await mapAsync(demoUserNames, (userName) => createDemoUser(dependencies, userName), { concurrency }),
   );
   const tracks = zipObject(
     demoTrackSlugs,
-    await Promise.all(demoTrackSlugs.map((slug) => createDraft(users[demoTracks[slug].artist], slug))),
+    await mapAsync(demoTrackSlugs, (slug) => createDraft(users[demoTracks[slug].artist], slug), {
+      concurrency,
+    }),
   );
   for (const slug of demoTrackSlugs) {
     const { artist, age } = demoTracks[slug];

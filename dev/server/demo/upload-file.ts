@@ -1,7 +1,7 @@
 import { endpoints, type ApiClient, type Upload, type UploadKind } from '@music-discovery/contract';
 import { setTimeout } from 'node:timers/promises';
 
-const pollIntervalMs = 100;
+const pollIntervalMs = 200;
 
 /** Polls an upload or a track until its job has ended. */
 export async function waitUntilProcessed<Resource extends { state: string }>(

@@ -1,4 +1,8 @@
+import { runFfmpeg } from '@music-discovery/server/src/features/media/ffmpeg.ts';
+import { runInTemporaryDirectory } from '@music-discovery/server/src/features/media/temporary-directory.ts';
 import { memoize } from 'es-toolkit';
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { getSeededRandom } from '../seeded-random.ts';
 import { composeSong, stepsPerBeat, type Note } from './compose-song.ts';
 import { instruments } from './instruments.ts';
@@ -20,19 +24,21 @@ function varyStyle(style: Style, seed: string): Style {
   };
 }
 
-function renderNote({ instrument, pitch, stepCount, gain }: Note, stepSeconds: number): Float32Array {
+function renderNote({ instrument, pitch, stepCount }: Note, stepSeconds: number): Float32Array {
   const frequency = 440 * 2 ** ((pitch - 69) / 12);
   const durationSeconds = stepCount * stepSeconds + releaseSeconds;
   const getSample: (time: number, frequency: number) => number = instruments[instrument];
-  return new Float32Array(Math.floor(durationSeconds * sampleRate)).map((_, index) => {
+  const samples = new Float32Array(Math.floor(durationSeconds * sampleRate));
+  for (let index = 0; index < samples.length; index++) {
     const time = index / sampleRate;
     const envelope = Math.min(1, time / attackSeconds, (durationSeconds - time) / releaseSeconds);
-    return gain * envelope * getSample(time, frequency);
-  });
+    samples[index] = envelope * getSample(time, frequency);
+  }
+  return samples;
 }
 
 /** Adds `source` to `mix` from `startIndex` on. Passing `mix` as the source adds a repeating echo. */
-function addSamples(mix: Float32Array, source: Float32Array, startIndex: number, gain = 1): void {
+function addSamples(mix: Float32Array, source: Float32Array, startIndex: number, gain: number): void {
   const endIndex = Math.min(mix.length, startIndex + source.length);
   for (let index = startIndex; index < endIndex; index++) {
     mix[index] = (mix[index] ?? 0) + gain * (source[index - startIndex] ?? 0);
@@ -42,40 +48,35 @@ function addSamples(mix: Float32Array, source: Float32Array, startIndex: number,
 function mixNotes(notes: Note[], stepSeconds: number): Float32Array {
   const getSampleIndex = (step: number): number => Math.round(step * stepSeconds * sampleRate);
   const renderCachedNote = memoize((note: Note) => renderNote(note, stepSeconds), {
-    getCacheKey: ({ instrument, pitch, stepCount, gain }) => `${instrument}:${pitch}:${stepCount}:${gain}`,
+    getCacheKey: ({ instrument, pitch, stepCount }) => `${instrument}:${pitch}:${stepCount}`,
   });
   const endStep = Math.max(...notes.map((note) => note.startStep + note.stepCount));
   const mix = new Float32Array(getSampleIndex(endStep) + tailSeconds * sampleRate);
-  for (const note of notes) addSamples(mix, renderCachedNote(note), getSampleIndex(note.startStep));
+  for (const note of notes)
+    addSamples(mix, renderCachedNote(note), getSampleIndex(note.startStep), note.gain);
   addSamples(mix, mix, getSampleIndex(echoStepCount), echoGain);
   return mix;
 }
 
-/** 16-bit mono PCM. `tanh` limits the peaks without clipping them. */
-function encodeWav(samples: Float32Array): Buffer<ArrayBuffer> {
-  const headerBytes = 44;
-  const wav = Buffer.alloc(headerBytes + 2 * samples.length);
-  wav.write('RIFF', 0);
-  wav.writeUInt32LE(wav.length - 8, 4);
-  wav.write('WAVEfmt ', 8);
-  wav.writeUInt32LE(16, 16); // Format chunk size
-  wav.writeUInt16LE(1, 20); // PCM
-  wav.writeUInt16LE(1, 22); // Channel count
-  wav.writeUInt32LE(sampleRate, 24);
-  wav.writeUInt32LE(2 * sampleRate, 28); // Bytes per second
-  wav.writeUInt16LE(2, 32); // Bytes per frame
-  wav.writeUInt16LE(16, 34); // Bits per sample
-  wav.write('data', 36);
-  wav.writeUInt32LE(wav.length - headerBytes, 40);
-  samples.forEach((sample, index) =>
-    wav.writeInt16LE(Math.round(30_000 * Math.tanh(sample)), headerBytes + 2 * index),
-  );
-  return wav;
+/** Stereo AAC at 44.1 kHz, which the pipeline does not have to encode again. */
+function encodeM4a(samples: Float32Array): Promise<Buffer<ArrayBuffer>> {
+  return runInTemporaryDirectory(async (workingDirectory) => {
+    await writeFile(path.join(workingDirectory, 'song.pcm'), samples);
+    await runFfmpeg(
+      [
+        ['-f', 'f32le', '-ar', String(sampleRate), '-i', 'song.pcm'],
+        ['-af', 'aformat=channel_layouts=stereo,haas=side_gain=0.3:level_out=0.55', '-ar', '44100'],
+        ['-b:a', '112k', '-aac_coder', 'fast', '-aac_pns', '0', '-aac_is', '0', '-aac_ms', '0', 'song.m4a'],
+      ].flat(),
+      { workingDirectory },
+    );
+    return readFile(path.join(workingDirectory, 'song.m4a'));
+  });
 }
 
-/** Returns a WAV file of about 40 seconds. The same `genre` and `seed` give the same song. */
-export function synthesizeSong(genre: StyledGenre, seed: string): Buffer<ArrayBuffer> {
+/** Returns an M4A file of about 40 seconds. The same `genre` and `seed` give the same song. */
+export function synthesizeSong(genre: StyledGenre, seed: string): Promise<Buffer<ArrayBuffer>> {
   const style = varyStyle(styles[genre], seed);
   const stepSeconds = 60 / style.beatsPerMinute / stepsPerBeat;
-  return encodeWav(mixNotes(composeSong(style, seed), stepSeconds));
+  return encodeM4a(mixNotes(composeSong(style, seed), stepSeconds));
 }

@@ -1,6 +1,6 @@
-import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import type { Dependencies } from '../../dependencies.ts';
+import { copyToMediaStore } from '../media/local-files.ts';
 import { buildBurstKey, buildImageKey } from '../media/media-keys.ts';
 import type { MediaStore } from '../media/media-store.ts';
 import { runInTemporaryDirectory } from '../media/temporary-directory.ts';
@@ -25,7 +25,7 @@ async function writeVideoFile(mediaStore: MediaStore, content: VideoContent): Pr
   const frame = await drawFrame(content, cover);
   await runInTemporaryDirectory(async (directoryPath) => {
     const videoPath = await encodeVideo(directoryPath, { frame, burst, burstPeaks: [...content.burstPeaks] });
-    await mediaStore.writeFile(buildVideoKey(content), createReadStream(videoPath));
+    await copyToMediaStore(mediaStore, videoPath, buildVideoKey(content));
   });
 }
 
