@@ -1,5 +1,6 @@
 import type { Dependencies } from './dependencies.ts';
 import { deleteExpiredCredentials } from './features/auth/delete-expired-credentials.ts';
+import { runFeedModelJob } from './features/feed/model/model-job.ts';
 import { updateGenreScores } from './features/genres/update-genre-scores.ts';
 import { deleteExpiredMedia } from './features/media/delete-expired-media.ts';
 import { sendPush } from './features/push/send-push.ts';
@@ -11,6 +12,7 @@ import type { JobHandlers } from './jobs/queues.ts';
 
 export function createJobHandlers(dependencies: Dependencies): JobHandlers {
   return {
+    'build-feed-model': () => runFeedModelJob(dependencies),
     'delete-expired-credentials': () => deleteExpiredCredentials(dependencies),
     'delete-expired-media': () => deleteExpiredMedia(dependencies),
     'fail-upload': ({ uploadId }) => failUpload(dependencies.database, uploadId),

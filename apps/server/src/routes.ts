@@ -6,6 +6,7 @@ import { registerChatRoutes } from './features/chat/routes.ts';
 import { registerConnectionRoutes } from './features/connections/routes.ts';
 import { registerExploreRoutes } from './features/explore/routes.ts';
 import { registerFeaturedRoutes } from './features/featured/routes.ts';
+import { registerFeedRoutes } from './features/feed/routes.ts';
 import { registerFollowRoutes } from './features/follows/routes.ts';
 import { registerGenreRoutes } from './features/genres/routes.ts';
 import { registerInsightRoutes } from './features/insights/routes.ts';
@@ -30,6 +31,7 @@ export function registerRoutes(router: Router, dependencies: Dependencies): void
   registerChatRoutes(router, dependencies);
   registerConnectionRoutes(router, dependencies);
   registerExploreRoutes(router, dependencies);
+  registerFeedRoutes(router, dependencies);
   registerFollowRoutes(router, dependencies);
   registerGenreRoutes(router, dependencies);
   registerInsightRoutes(router, dependencies);

@@ -1,6 +1,7 @@
 import type { AccountTables } from './tables/accounts.ts';
 import type { ChatTables } from './tables/chat.ts';
 import type { IdentityTables } from './tables/identities.ts';
+import type { FeedTables } from './tables/feed.ts';
 import type { PlayTables } from './tables/plays.ts';
 import type { PushTables } from './tables/push.ts';
 import type { ReportTables } from './tables/reports.ts';
@@ -13,6 +14,7 @@ export interface Tables
   extends
     AccountTables,
     ChatTables,
+    FeedTables,
     IdentityTables,
     PlayTables,
     PushTables,

@@ -6,6 +6,7 @@ type NoPayload = Record<string, never>;
 
 /** A payload holds ids. Its handler reloads the rows, rechecks their state, and is safe to repeat. */
 export interface JobPayloads {
+  'build-feed-model': NoPayload;
   'delete-expired-credentials': NoPayload;
   'delete-expired-media': NoPayload;
   'fail-upload': { uploadId: string };
@@ -37,6 +38,10 @@ export const defaultQueueOptions = { heartbeatSeconds: 10, retryLimit: 2, retryD
 
 /** Each queue has its own workers, so a backlog in one never delays another. */
 export const queues: Record<QueueName, QueueDefinition> = {
+  'build-feed-model': {
+    queueOptions: { policy: 'exclusive', expireInSeconds: 3 * 3600 },
+    cronSchedule: '40 * * * *',
+  },
   'delete-expired-credentials': { cronSchedule: '20 * * * *' },
   'delete-expired-media': { cronSchedule: '50 * * * *' },
   // A dead letter queue receives the jobs that have used all their retries. It must be listed first.

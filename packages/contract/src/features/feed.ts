@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { EndpointTable } from '../endpoint.ts';
 import { createPageSchema, pageQuerySchema } from '../pagination.ts';
 import { genreSchema } from './genres.ts';
-import { userParamsSchema, userSummarySchema } from './profiles.ts';
+import { userPageSchema, userParamsSchema } from './profiles.ts';
 import { trackParamsSchema, trackSchema } from './tracks.ts';
 
 const feedReasonSchema = z.discriminatedUnion('kind', [
@@ -15,8 +15,10 @@ const feedReasonSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('followed_artist') }),
   /** "Liked by people you follow" */
   z.object({ kind: z.literal('liked_by_followees') }),
-  /** "New release" */
+  /** "New release", in a new-track slot. */
   z.object({ kind: z.literal('new_track') }),
+  /** "New release", in a ranked slot: the genre ranked a track that is too new to be called popular. */
+  z.object({ kind: z.literal('new_in_genre'), genre: genreSchema }),
   /** "Popular in …" */
   z.object({ kind: z.literal('popular_in_genre'), genre: genreSchema }),
   /** "Heard before" */
@@ -72,6 +74,6 @@ export const feedEndpoints = {
     summary: 'Lists the artists that the caller has hidden, most recent first',
     access: 'profile',
     query: pageQuerySchema,
-    response: createPageSchema(userSummarySchema),
+    response: userPageSchema,
   },
 } as const satisfies EndpointTable;

@@ -1,0 +1,33 @@
+import type { Database } from '../../database/database.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import {
+  createTrackNotFoundError,
+  selectAvailableTracks,
+  type ViewerAndTrack,
+} from '../visibility/visibility.ts';
+
+export async function dislikeTrack(
+  { clock, database }: Pick<Dependencies, 'clock' | 'database'>,
+  { viewerId, trackId }: ViewerAndTrack,
+): Promise<void> {
+  await selectAvailableTracks(database, viewerId)
+    .select('tracks.id')
+    .where('tracks.id', '=', trackId)
+    .executeTakeFirstOrThrow(() => createTrackNotFoundError(trackId));
+  await database
+    .insertInto('dislikes')
+    .values({ userId: viewerId, trackId, createdAt: clock.getNow() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function undoTrackDislike(
+  database: Database,
+  { viewerId, trackId }: ViewerAndTrack,
+): Promise<void> {
+  await database
+    .deleteFrom('dislikes')
+    .where('userId', '=', viewerId)
+    .where('trackId', '=', trackId)
+    .execute();
+}

@@ -1,0 +1,80 @@
+import { sortBy } from 'es-toolkit';
+import { sql, type NotNull } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import { matchAnyId, orderByIds } from '../../database/id-lists.ts';
+import type { Tables } from '../../database/tables.ts';
+import { isNotExcluded, selectEligibleTracks } from './eligibility.ts';
+import type { FeedEntry, FeedScope } from './feed-entry.ts';
+
+/** Tracks beyond the page size, so that the page can alternate between artists. */
+const spareTrackCount = 20;
+
+interface HeardTrack {
+  id: string;
+  artistId: string;
+  isSkipped: boolean | null;
+}
+
+/** Moves skipped tracks to the end, and otherwise keeps the order of `tracks`. */
+function buildEntries(tracks: HeardTrack[]): FeedEntry[] {
+  return sortBy(tracks, [(track) => Number(track.isSkipped)]).map(({ id, artistId }) => ({
+    id,
+    artistId,
+    reason: { kind: 'heard_before' },
+  }));
+}
+
+/** Heard and liked tracks, least recently heard first and skipped ones last. */
+export async function listRecycledEntries(
+  database: Database,
+  scope: FeedScope,
+  pageSize: number,
+): Promise<FeedEntry[]> {
+  const { viewerId } = scope;
+  const eligibleTracks = selectEligibleTracks(database, viewerId)
+    .select(['tracks.id', 'tracks.artistId'])
+    .where(isNotExcluded(scope, sql.ref('tracks.id')))
+    .limit(pageSize + spareTrackCount);
+
+  const tracksWithBurst = eligibleTracks
+    .innerJoin('listeningHistory as history', 'history.trackId', 'tracks.id')
+    .select(['history.isLastBurstSkipped as isSkipped', 'history.lastBurstAt as heardAt'])
+    .where('history.userId', '=', viewerId)
+    .where('history.lastBurstAt', 'is not', null)
+    .orderBy('history.isLastBurstSkipped')
+    .orderBy('history.lastBurstAt')
+    .$narrowType<{ heardAt: NotNull }>();
+  const lastBurstAt = sql`(
+    SELECT last_burst_at FROM listening_history WHERE user_id = ${viewerId} AND track_id = tracks.id
+  )`;
+  const likedTracksWithoutBurst = ['likes', 'top8Entries'].map((table) =>
+    eligibleTracks
+      .innerJoin(sql<Tables['likes']>`${sql.table(table)}`.as('liked'), 'liked.trackId', 'tracks.id')
+      .select([sql.lit(false).as('isSkipped'), 'liked.createdAt as heardAt'])
+      .where('liked.userId', '=', viewerId)
+      .where(lastBurstAt, 'is', null)
+      .orderBy('liked.createdAt'),
+  );
+
+  const results = await Promise.all(
+    [tracksWithBurst, ...likedTracksWithoutBurst].map((query) => query.execute()),
+  );
+  const heardTracks = sortBy(results.flat(), ['heardAt']);
+  return buildEntries(heardTracks);
+}
+
+/** The excluded tracks that were served longest ago. The feed repeats them when no other track is eligible. */
+export async function listRepeatedEntries(
+  database: Database,
+  { viewerId, excludedTrackIds }: FeedScope,
+  pageSize: number,
+): Promise<FeedEntry[]> {
+  const tracks = await selectEligibleTracks(database, viewerId)
+    .leftJoin('listeningHistory as history', (join) =>
+      join.onRef('history.trackId', '=', 'tracks.id').on('history.userId', '=', viewerId),
+    )
+    .select(['tracks.id', 'tracks.artistId', 'history.isLastBurstSkipped as isSkipped'])
+    .where('tracks.id', '=', matchAnyId(excludedTrackIds))
+    .execute();
+  return buildEntries(orderByIds(tracks, excludedTrackIds).slice(0, pageSize));
+}
