@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Dependencies } from '../../apps/phone/src/dependencies.ts';
+import { openBrowserBurstDirectory } from './browser-burst-directory.ts';
 import { browserFileStorage } from './browser-file-storage.ts';
 import { browserMediaPicker } from './browser-media-picker.ts';
 
@@ -7,5 +8,6 @@ import { browserMediaPicker } from './browser-media-picker.ts';
 export const browserDependencies = {
   fileStorage: browserFileStorage,
   mediaPicker: browserMediaPicker,
+  openBurstDirectory: openBrowserBurstDirectory,
   secureStorage: AsyncStorage,
 } satisfies Partial<Dependencies>;

@@ -3,6 +3,8 @@ import { createContext, use } from 'react';
 import type { Analytics } from './features/analytics/analytics.ts';
 import type { FileStorage } from './features/files/file-storage.ts';
 import type { MediaPicker } from './features/files/media-picker.ts';
+import type { AudioPlayer } from './features/playback/audio-player.ts';
+import type { BurstDirectory } from './features/playback/burst-cache.ts';
 import type { DeviceStatusStore } from './offline/device-status.ts';
 import type { KeyValueStorage } from './offline/stored-value.ts';
 
@@ -12,12 +14,14 @@ export interface Dependencies {
   apiBaseUrl: string;
   /** Null in a build without a Mixpanel token. */
   analytics: Analytics | null;
+  audioPlayer: AudioPlayer;
   createUuid: () => string;
   createWebSocket: (url: string) => WebSocket;
   deviceStatus: DeviceStatusStore;
   fetch: ApiClientOptions['fetch'];
   fileStorage: FileStorage;
   mediaPicker: MediaPicker;
+  openBurstDirectory: (userId: string) => BurstDirectory;
   secureStorage: KeyValueStorage;
   storage: KeyValueStorage;
 }

@@ -25,6 +25,12 @@ export class FakeNetwork {
     });
   };
 
+  downloadBytes = async (url) => {
+    const response = await this.fetch(url, { method: 'GET' });
+    if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
+    return new Uint8Array(await response.arrayBuffer());
+  };
+
   createWebSocket = (url) => {
     const socket = new NodeWebSocket(url);
     this.#sockets.push(socket);

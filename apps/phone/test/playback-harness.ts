@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as waitForEventLoop } from 'node:timers/promises';
 import type { PageQuery, PlayReport, Track } from '@music-discovery/contract';
-import { DiscoverFeed, type SavedFeed } from '../src/features/discover/discover-feed.ts';
+import { DiscoverFeed } from '../src/features/playback/discover-feed.ts';
 import { BurstCache } from '../src/features/playback/burst-cache.ts';
 import { PlaybackController } from '../src/features/playback/playback-controller.ts';
 import { FakeAudioPlayer } from './fake-audio-player.ts';
@@ -22,6 +22,8 @@ export function buildTrack(trackNumber: number, overrides: Partial<Track> = {}):
       handle: 'artist',
       displayName: `Artist ${trackNumber}`,
       avatarUrl: null,
+      roles: [],
+      isFollowed: false,
     },
     title: `Title ${trackNumber}`,
     genre: 'pop',
@@ -55,10 +57,7 @@ export function getCachedBurstUri(trackNumber: number) {
 }
 
 /** Playback without React or a server. The feed returns tracks 1, 2, 3 and so on. */
-export function createPlaybackHarness({
-  catalogueSize = Infinity,
-  savedFeed = null as SavedFeed | null,
-} = {}) {
+export function createPlaybackHarness({ catalogueSize = Infinity } = {}) {
   const server = {
     isReachable: true,
     removedTrackIds: new Set<string>(),
@@ -67,7 +66,6 @@ export function createPlaybackHarness({
   };
   const reports: (PlayReport & { playId: string })[] = [];
   const events: string[] = [];
-  const storage = { savedFeed };
 
   function requireNetwork() {
     if (!server.isReachable) throw new TypeError('Network request failed');
@@ -82,7 +80,7 @@ export function createPlaybackHarness({
     audioPlayer,
     burstCache: new BurstCache(burstDirectory),
     isOnline: () => server.isReachable,
-    createId: randomUUID,
+    createUuid: randomUUID,
     reportPlay: (playId, report) => reports.push({ playId, ...report }),
     recordEvent: (name, track) => events.push(`${name} ${track.id}`),
     refreshTrack: async (trackId) => {
@@ -91,21 +89,15 @@ export function createPlaybackHarness({
       return server.removedTrackIds.has(trackId) ? null : { ...track, audioUrl: `${track.audioUrl}?renewed` };
     },
   });
-  const feed = new DiscoverFeed(
-    {
-      loadFeedPage: async (query) => {
-        requireNetwork();
-        server.feedQueries.push(query);
-        const items = Array.from({ length: Math.min(query.limit, catalogueSize) }, () => ({
-          track: buildTrack((server.servedCardCount++ % catalogueSize) + 1),
-          reason: { kind: 'new_track' as const },
-        }));
-        return { items, nextCursor: String(server.servedCardCount) };
-      },
-      saveFeed: (feedToSave) => (storage.savedFeed = feedToSave),
-    },
-    savedFeed,
-  );
+  const feed = new DiscoverFeed(async (query) => {
+    requireNetwork();
+    server.feedQueries.push(query);
+    const items = Array.from({ length: Math.min(query.limit, catalogueSize) }, () => ({
+      track: buildTrack((server.servedCardCount++ % catalogueSize) + 1),
+      reason: { kind: 'new_track' as const },
+    }));
+    return { items, nextCursor: String(server.servedCardCount) };
+  });
 
   async function startDiscover() {
     controller.playQueue(feed.queue);
@@ -140,7 +132,6 @@ export function createPlaybackHarness({
     feed,
     reports,
     server,
-    storage,
     failCurrentSource,
     playForSeconds,
     skipCards,

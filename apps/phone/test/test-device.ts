@@ -1,19 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
+import { FakeAudioPlayer } from './fake-audio-player.ts';
 import { FakeMediaPicker } from './fake-media-picker.ts';
 import { FakeNetwork } from './fake-network.ts';
+import { InMemoryBurstDirectory } from './in-memory-burst-directory.ts';
 import { InMemoryFileStorage } from './in-memory-file-storage.ts';
 import { createInMemoryStorage } from './in-memory-storage.ts';
 import { serverUrl } from './test-server.ts';
 
-/** The app's `Dependencies` as fakes, plus `network`. Its storage outlives a restart of the app. */
+/** The app's `Dependencies` as fakes, plus `network` and `burstDirectory`. Its storage outlives a restart of the app. */
 export function createTestDevice() {
   const deviceStatus = createStore(() => ({ isOnline: true, isForeground: true }));
   const network = new FakeNetwork(deviceStatus);
   const fileStorage = new InMemoryFileStorage(network.fetch);
+  const burstDirectory = new InMemoryBurstDirectory(network.downloadBytes);
   return {
     apiBaseUrl: serverUrl,
     analytics: { recordEvent: jest.fn() },
+    audioPlayer: new FakeAudioPlayer(),
+    burstDirectory,
     createUuid: randomUUID,
     createWebSocket: network.createWebSocket,
     deviceStatus,
@@ -21,6 +26,7 @@ export function createTestDevice() {
     fileStorage,
     mediaPicker: new FakeMediaPicker(fileStorage),
     network,
+    openBurstDirectory: () => burstDirectory,
     secureStorage: createInMemoryStorage(),
     storage: createInMemoryStorage(),
   };

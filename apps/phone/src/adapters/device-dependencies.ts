@@ -5,17 +5,21 @@ import type { Dependencies } from '../dependencies.ts';
 import { deviceFileStorage } from './device-file-storage.ts';
 import { deviceMediaPicker } from './device-media-picker.ts';
 import { createDeviceStatusStore } from './device-status-store.ts';
+import { createExpoAudioPlayer } from './expo-audio-player.ts';
+import { openExpoBurstDirectory } from './expo-burst-directory.ts';
 
 /** The dependencies that the production and development entry points share. */
 export function createDeviceDependencies(apiBaseUrl: string): Omit<Dependencies, 'analytics'> {
   return {
     apiBaseUrl,
+    audioPlayer: createExpoAudioPlayer(),
     createUuid: randomUUID,
     createWebSocket: (url) => new WebSocket(url),
     deviceStatus: createDeviceStatusStore(apiBaseUrl),
     fetch: (url, init) => fetch(url, init),
     fileStorage: deviceFileStorage,
     mediaPicker: deviceMediaPicker,
+    openBurstDirectory: openExpoBurstDirectory,
     secureStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
     storage: AsyncStorage,
   };

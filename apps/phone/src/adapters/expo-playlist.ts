@@ -23,140 +23,141 @@ type NativePlaylist = Pick<
 
 /** Gives expo-audio's playlist the same events on iOS and Android. */
 export class ExpoPlaylist implements Playlist {
-  private readonly nativePlaylist: NativePlaylist;
-  private readonly onEvent: (event: PlaylistEvent) => void;
-  private readonly subscription: { remove(): void };
-  private index = 0;
-  private isSkipPending = false;
-  private pendingSeekMs: number | null = null;
-  private hasSourceLoaded = false;
-  private hasEnded = false;
-  private isBuffering = true;
-  private shouldPlay = false;
-  private isOnLockScreen = false;
-  private stallTimer: ReturnType<typeof setTimeout> | undefined;
+  readonly #nativePlaylist: NativePlaylist;
+  readonly #onEvent: (event: PlaylistEvent) => void;
+  readonly #subscription: { remove(): void };
+  #index = 0;
+  #isSkipPending = false;
+  #pendingSeekMs: number | null = null;
+  #hasSourceLoaded = false;
+  #hasEnded = false;
+  #isBuffering = true;
+  #shouldPlay = false;
+  #isOnLockScreen = false;
+  #stallTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(nativePlaylist: NativePlaylist, onEvent: (event: PlaylistEvent) => void) {
-    this.nativePlaylist = nativePlaylist;
-    this.onEvent = onEvent;
-    this.subscription = nativePlaylist.addListener('playlistStatusUpdate', (status) =>
-      this.handleStatus(status),
+    this.#nativePlaylist = nativePlaylist;
+    this.#onEvent = onEvent;
+    this.#subscription = nativePlaylist.addListener('playlistStatusUpdate', (status) =>
+      this.#handleStatus(status),
     );
   }
 
   play(): void {
-    this.shouldPlay = true;
-    this.nativePlaylist.play();
-    this.updateStallTimer();
+    this.#shouldPlay = true;
+    this.#nativePlaylist.play();
+    this.#updateStallTimer();
   }
 
   pause(): void {
-    this.shouldPlay = false;
-    this.nativePlaylist.pause();
-    this.updateStallTimer();
+    this.#shouldPlay = false;
+    this.#nativePlaylist.pause();
+    this.#updateStallTimer();
   }
 
   seekTo(positionMs: number): void {
     // AVPlayer cannot seek in an item that is not ready to play.
-    this.pendingSeekMs = this.hasSourceLoaded ? null : positionMs;
-    if (this.hasSourceLoaded) void this.nativePlaylist.seekTo(positionMs / 1000);
+    this.#pendingSeekMs = this.#hasSourceLoaded ? null : positionMs;
+    if (this.#hasSourceLoaded) void this.#nativePlaylist.seekTo(positionMs / 1000);
   }
 
   skipTo(index: number): void {
     // On iOS `next` keeps the buffered item, while `skipTo` recreates every item. After the end of
     // the playlist, an appended item is already current there, and `next` would pass it.
-    const canAdvance = index === this.index + 1 && !this.hasEnded;
-    this.enterSource(index);
-    this.isSkipPending = true;
-    if (canAdvance) this.nativePlaylist.next();
-    else this.nativePlaylist.skipTo(index);
+    const canAdvance = index === this.#index + 1 && !this.#hasEnded;
+    this.#enterSource(index);
+    this.#isSkipPending = true;
+    if (canAdvance) this.#nativePlaylist.next();
+    else this.#nativePlaylist.skipTo(index);
   }
 
   append(uri: string): void {
     // Unlike `createAudioPlaylist`, `add` passes its argument to native code as it is.
-    this.nativePlaylist.add({ uri });
+    this.#nativePlaylist.add({ uri });
   }
 
   truncate(sourceCount: number): void {
-    for (let index = this.nativePlaylist.trackCount - 1; index >= sourceCount; index--) {
-      this.nativePlaylist.remove(index);
+    for (let index = this.#nativePlaylist.trackCount - 1; index >= sourceCount; index--) {
+      this.#nativePlaylist.remove(index);
     }
   }
 
   showOnLockScreen(metadata: LockScreenMetadata): void {
-    if (this.isOnLockScreen) {
-      this.nativePlaylist.updateLockScreenMetadata(metadata);
+    if (this.#isOnLockScreen) {
+      this.#nativePlaylist.updateLockScreenMetadata(metadata);
       return;
     }
-    this.isOnLockScreen = true;
-    this.nativePlaylist.setActiveForLockScreen(true, metadata, {
+    this.#isOnLockScreen = true;
+    this.#nativePlaylist.setActiveForLockScreen(true, metadata, {
       showNextTrack: true,
       showPreviousTrack: true,
     });
   }
 
   release(): void {
-    this.subscription.remove();
+    this.#subscription.remove();
     // `destroy` clears the lock screen, but neither stops the audio nor frees the native player.
     this.pause();
-    this.nativePlaylist.destroy();
-    this.nativePlaylist.release();
+    this.#nativePlaylist.destroy();
+    this.#nativePlaylist.release();
   }
 
-  private handleStatus(status: AudioPlaylistStatus): void {
+  #handleStatus(status: AudioPlaylistStatus): void {
     // Android adds `error` to the status, although the type omits it.
-    if ('error' in status) return this.onEvent({ type: 'error' });
+    if ('error' in status) return this.#onEvent({ type: 'error' });
 
-    if (status.currentIndex !== this.index) {
+    if (status.currentIndex !== this.#index) {
       // Events are asynchronous, so this one was emitted before the skip.
-      if (this.isSkipPending) return;
+      if (this.#isSkipPending) return;
       // iOS emits no error: AVQueuePlayer passes over an item that fails to load.
-      if (!this.hasSourceLoaded && status.currentIndex > this.index) return this.onEvent({ type: 'error' });
-      this.enterSource(status.currentIndex);
+      if (!this.#hasSourceLoaded && status.currentIndex > this.#index)
+        return this.#onEvent({ type: 'error' });
+      this.#enterSource(status.currentIndex);
     }
-    this.isSkipPending = false;
+    this.#isSkipPending = false;
 
-    if (status.didJustFinish) this.handleEnd();
-    else if (!this.hasEnded) this.handleProgress(status);
+    if (status.didJustFinish) this.#handleEnd();
+    else if (!this.#hasEnded) this.#handleProgress(status);
   }
 
-  private handleEnd(): void {
-    this.hasEnded = true;
-    this.isBuffering = false;
-    this.updateStallTimer();
-    this.onEvent({ type: 'ended' });
+  #handleEnd(): void {
+    this.#hasEnded = true;
+    this.#isBuffering = false;
+    this.#updateStallTimer();
+    this.#onEvent({ type: 'ended' });
   }
 
-  private handleProgress(status: AudioPlaylistStatus): void {
+  #handleProgress(status: AudioPlaylistStatus): void {
     const state = getPlayerState(status);
     // iOS reports NaN as the time of an item that is still loading.
-    const positionMs = this.pendingSeekMs ?? Math.round((status.currentTime || 0) * 1000);
-    this.hasSourceLoaded ||= status.duration > 0;
-    if (this.pendingSeekMs !== null) this.seekTo(this.pendingSeekMs);
+    const positionMs = this.#pendingSeekMs ?? Math.round((status.currentTime || 0) * 1000);
+    this.#hasSourceLoaded ||= status.duration > 0;
+    if (this.#pendingSeekMs !== null) this.seekTo(this.#pendingSeekMs);
 
-    this.isBuffering = state === 'buffering';
-    this.updateStallTimer();
-    this.onEvent({ type: 'status', index: this.index, positionMs, state });
+    this.#isBuffering = state === 'buffering';
+    this.#updateStallTimer();
+    this.#onEvent({ type: 'status', index: this.#index, positionMs, state });
   }
 
-  private enterSource(index: number): void {
-    this.index = index;
-    this.pendingSeekMs = null;
-    this.hasSourceLoaded = false;
-    this.hasEnded = false;
-    this.isBuffering = true;
+  #enterSource(index: number): void {
+    this.#index = index;
+    this.#pendingSeekMs = null;
+    this.#hasSourceLoaded = false;
+    this.#hasEnded = false;
+    this.#isBuffering = true;
   }
 
   /**
    * On iOS a failure of the last item looks like endless buffering, so only a timeout finds it.
    * Android stops timers in the background, but reports its errors itself.
    */
-  private updateStallTimer(): void {
-    if (this.shouldPlay && this.isBuffering) {
-      this.stallTimer ??= setTimeout(() => this.onEvent({ type: 'error' }), stallTimeoutMs);
+  #updateStallTimer(): void {
+    if (this.#shouldPlay && this.#isBuffering) {
+      this.#stallTimer ??= setTimeout(() => this.#onEvent({ type: 'error' }), stallTimeoutMs);
     } else {
-      clearTimeout(this.stallTimer);
-      this.stallTimer = undefined;
+      clearTimeout(this.#stallTimer);
+      this.#stallTimer = undefined;
     }
   }
 }

@@ -18,6 +18,7 @@ function MainStack(): ReactNode {
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="tracks/[trackId]/index" options={{ animation: 'slide_from_bottom' }} />
     </Stack>
   );
 }

@@ -7,6 +7,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import type { ColorValue } from 'react-native';
+import { MiniPlayer } from '../features/song/mini-player.tsx';
 import { TabBar } from '../ui/tab-bar.tsx';
 
 function createIconRenderer(Icon: LucideIcon): (props: { color: ColorValue; size: number }) => ReactNode {
@@ -18,7 +19,12 @@ export function TabsLayout(): ReactNode {
     <Tabs
       backBehavior="initialRoute"
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <MiniPlayer />
+          <TabBar {...props} />
+        </>
+      )}
     >
       <Tabs.Screen
         name="(discover)"

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createQueryClient } from '../api/query-client.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { AnalyticsEventName } from '../features/analytics/analytics.ts';
+import { createPlaybackServices, type PlaybackServices } from '../features/playback/playback-services.ts';
 import { QueryCachePersister } from '../offline/query-cache-persister.ts';
 import { getWriteKey, sendWrite, type QueuedWrite } from '../offline/queued-writes.ts';
 import { createStoredValue, createUserStorage, type KeyValueStorage } from '../offline/stored-value.ts';
@@ -19,6 +20,7 @@ interface UserSession {
 export interface UserServices {
   viewerId: string;
   api: ApiClient;
+  playback: PlaybackServices;
   queryClient: QueryClient;
   storage: KeyValueStorage;
   writeQueue: WriteQueue<QueuedWrite>;
@@ -51,24 +53,37 @@ export function createUserServices(
       analytics?.recordEvent(eventName, { trackId: track.id, genre: track.genre });
   };
 
+  const playback = createPlaybackServices(dependencies, {
+    viewerId,
+    api,
+    queryClient,
+    storage,
+    writeQueue,
+    recordEvent,
+  });
+
   async function start(): Promise<void> {
     await queryCachePersister.start();
     await writeQueue.start();
+    await playback.restoreStoredData();
   }
 
   function stop(): void {
+    playback.stop();
     writeQueue.stop();
     queryCachePersister.stop();
   }
 
   async function deleteSessionData(): Promise<void> {
     await writeQueue.deleteWrites();
+    await playback.deleteStoredData();
     await queryCachePersister.deleteStoredQueries();
   }
 
   return {
     viewerId,
     api,
+    playback,
     queryClient,
     storage,
     writeQueue,

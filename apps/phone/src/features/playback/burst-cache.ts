@@ -29,61 +29,61 @@ function getFileName({ id, burstUrl }: BurstSource): string {
 export class BurstCache {
   /** `files` is ordered from least to most recently requested. */
   readonly store = createStore<{ files: BurstFile[] }>(() => ({ files: [] }));
-  private readonly directory: BurstDirectory;
-  private readonly downloadingNames = new Set<string>();
+  readonly #directory: BurstDirectory;
+  readonly #downloadingNames = new Set<string>();
 
   constructor(directory: BurstDirectory) {
-    this.directory = directory;
+    this.#directory = directory;
   }
 
   async restore(): Promise<void> {
-    this.store.setState({ files: await this.directory.listFiles() });
+    this.store.setState({ files: await this.#directory.listFiles() });
   }
 
   getUri(track: BurstSource): string | null {
-    return this.findFile(track)?.uri ?? null;
+    return this.#findFile(track)?.uri ?? null;
   }
 
   /** Resolves to true if it downloaded a file. A failed download is tried again by the next call. */
   async prefetch(track: BurstSource): Promise<boolean> {
     const name = getFileName(track);
-    const cachedFile = this.findFile(track);
-    if (cachedFile) this.addAsMostRecent(cachedFile);
-    if (cachedFile || track.burstUrl === null || this.downloadingNames.has(name)) return false;
+    const cachedFile = this.#findFile(track);
+    if (cachedFile) this.#addAsMostRecent(cachedFile);
+    if (cachedFile || track.burstUrl === null || this.#downloadingNames.has(name)) return false;
 
-    this.downloadingNames.add(name);
-    const file = await this.directory.downloadFile(track.burstUrl, name).catch(() => null);
-    const wasCleared = !this.downloadingNames.delete(name);
+    this.#downloadingNames.add(name);
+    const file = await this.#directory.downloadFile(track.burstUrl, name).catch(() => null);
+    const wasCleared = !this.#downloadingNames.delete(name);
     if (!file) return false;
-    if (wasCleared) this.directory.deleteFile(name);
-    else this.addAsMostRecent(file);
+    if (wasCleared) this.#directory.deleteFile(name);
+    else this.#addAsMostRecent(file);
     return !wasCleared;
   }
 
   evict(track: BurstSource): void {
     const name = getFileName(track);
-    this.retainFiles(this.store.getState().files.filter((file) => file.name !== name));
+    this.#retainFiles(this.store.getState().files.filter((file) => file.name !== name));
   }
 
   clear(): void {
-    this.downloadingNames.clear();
-    this.retainFiles([]);
+    this.#downloadingNames.clear();
+    this.#retainFiles([]);
   }
 
-  private findFile(track: BurstSource): BurstFile | undefined {
+  #findFile(track: BurstSource): BurstFile | undefined {
     const name = getFileName(track);
     return this.store.getState().files.find((file) => file.name === name);
   }
 
-  private addAsMostRecent(file: BurstFile): void {
+  #addAsMostRecent(file: BurstFile): void {
     const otherFiles = this.store.getState().files.filter(({ name }) => name !== file.name);
-    this.retainFiles([...otherFiles, file].slice(-maxCachedBurstCount));
+    this.#retainFiles([...otherFiles, file].slice(-maxCachedBurstCount));
   }
 
-  private retainFiles(files: BurstFile[]): void {
+  #retainFiles(files: BurstFile[]): void {
     const retainedNames = new Set(files.map((file) => file.name));
     for (const { name } of this.store.getState().files) {
-      if (!retainedNames.has(name)) this.directory.deleteFile(name);
+      if (!retainedNames.has(name)) this.#directory.deleteFile(name);
     }
     this.store.setState({ files });
   }

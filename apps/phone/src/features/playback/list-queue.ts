@@ -2,7 +2,7 @@ import type { Page, PlayKind, Track } from '@music-discovery/contract';
 import { PlaybackQueue, type QueueItem } from './playback-queue.ts';
 
 /** The pages of a list that have not been loaded yet. */
-export interface RemainingPages {
+interface RemainingPages {
   nextCursor: string | null;
   loadPage: (cursor: string) => Promise<Page<Track>>;
 }

@@ -1,16 +1,11 @@
-import {
-  getPlayThresholdMs,
-  limits,
-  type PlayKind,
-  type PlayReport,
-  type Track,
-} from '@music-discovery/contract';
+import { getPlayThresholdMs, type PlayKind, type PlayReport, type Track } from '@music-discovery/contract';
+import { getPlayDurationMs } from './playback-state.ts';
 
 /** Positions arrive several times a second, so a larger step between two of them is a seek. */
-const maxPositionStepMs = 1500;
+export const maxPositionStepMs = 1500;
 
 export interface PlayTrackerDependencies {
-  createId: () => string;
+  createUuid: () => string;
   reportPlay: (playId: string, report: PlayReport) => void;
   recordEvent: (name: 'burst_play' | 'burst_skip', track: Track) => void;
 }
@@ -20,64 +15,64 @@ export type PlayEndReason = 'completed' | 'advanced' | 'stopped';
 
 /** Measures how much of one play was heard, and reports it at its threshold and at its end. */
 export class PlayTracker {
-  private readonly dependencies: PlayTrackerDependencies;
-  private readonly track: Track;
-  private readonly kind: PlayKind;
-  private readonly playId: string;
-  private readonly durationMs: number;
-  private readonly thresholdMs: number;
-  private positionMs = 0;
-  private listenedMs = 0;
+  readonly #dependencies: PlayTrackerDependencies;
+  readonly #track: Track;
+  readonly #kind: PlayKind;
+  readonly #playId: string;
+  readonly #durationMs: number;
+  readonly #thresholdMs: number;
+  #positionMs = 0;
+  #listenedMs = 0;
 
   constructor(dependencies: PlayTrackerDependencies, track: Track, kind: PlayKind) {
-    this.dependencies = dependencies;
-    this.track = track;
-    this.kind = kind;
-    this.playId = dependencies.createId();
-    this.durationMs = kind === 'burst' ? limits.burstDurationMs : track.durationMs;
-    this.thresholdMs = getPlayThresholdMs(kind, track.durationMs);
+    this.#dependencies = dependencies;
+    this.#track = track;
+    this.#kind = kind;
+    this.#playId = dependencies.createUuid();
+    this.#durationMs = getPlayDurationMs(track, kind);
+    this.#thresholdMs = getPlayThresholdMs(kind, track.durationMs);
   }
 
   isNearEnd(): boolean {
-    return this.durationMs - this.positionMs <= maxPositionStepMs;
+    return this.#durationMs - this.#positionMs <= maxPositionStepMs;
   }
 
   recordSeek(positionMs: number): void {
-    this.positionMs = positionMs;
+    this.#positionMs = positionMs;
   }
 
   recordPosition(positionMs: number): void {
-    const stepMs = positionMs - this.positionMs;
-    this.positionMs = positionMs;
+    const stepMs = positionMs - this.#positionMs;
+    this.#positionMs = positionMs;
     if (stepMs <= 0 || stepMs > maxPositionStepMs) return;
 
-    const wasBelowThreshold = this.isBelowThreshold();
-    this.listenedMs += stepMs;
-    if (wasBelowThreshold && !this.isBelowThreshold()) {
-      this.sendReport({ skipped: false });
-      if (this.kind === 'burst') this.dependencies.recordEvent('burst_play', this.track);
+    const wasBelowThreshold = this.#isBelowThreshold();
+    this.#listenedMs += stepMs;
+    if (wasBelowThreshold && !this.#isBelowThreshold()) {
+      this.#sendReport({ skipped: false });
+      if (this.#kind === 'burst') this.#dependencies.recordEvent('burst_play', this.#track);
     }
   }
 
   endPlay(reason: PlayEndReason): void {
     // The last position arrives up to one status interval before the end.
-    if (reason === 'completed') this.recordPosition(this.durationMs);
+    if (reason === 'completed') this.recordPosition(this.#durationMs);
 
-    const skipped = reason === 'advanced' && this.isBelowThreshold();
-    if (skipped || this.listenedMs > 0) this.sendReport({ skipped });
-    if (skipped && this.kind === 'burst') this.dependencies.recordEvent('burst_skip', this.track);
+    const skipped = reason === 'advanced' && this.#isBelowThreshold();
+    if (skipped || this.#listenedMs > 0) this.#sendReport({ skipped });
+    if (skipped && this.#kind === 'burst') this.#dependencies.recordEvent('burst_skip', this.#track);
   }
 
-  private isBelowThreshold(): boolean {
-    return this.listenedMs < this.thresholdMs;
+  #isBelowThreshold(): boolean {
+    return this.#listenedMs < this.#thresholdMs;
   }
 
-  private sendReport({ skipped }: Pick<PlayReport, 'skipped'>): void {
+  #sendReport({ skipped }: Pick<PlayReport, 'skipped'>): void {
     // Seeking back lets a listener hear more than the duration.
-    const listenedMs = Math.min(this.listenedMs, this.durationMs);
-    this.dependencies.reportPlay(this.playId, {
-      trackId: this.track.id,
-      kind: this.kind,
+    const listenedMs = Math.min(this.#listenedMs, this.#durationMs);
+    this.#dependencies.reportPlay(this.#playId, {
+      trackId: this.#track.id,
+      kind: this.#kind,
       listenedMs,
       skipped,
     });

@@ -21,49 +21,53 @@ export interface PlaybackDependencies extends PlayTrackerDependencies, QueuePlay
  */
 export class PlaybackController {
   readonly store = createStore<PlaybackState>(() => stoppedState);
-  private readonly dependencies: PlaybackDependencies;
-  private readonly player: QueuePlayer;
-  private queue: PlaybackQueue | null = null;
-  private unsubscribeFromQueue: (() => void) | null = null;
-  private playTracker: PlayTracker | null = null;
-  private burstCountWithoutInput = 0;
-  private consecutiveErrorCount = 0;
+  readonly #dependencies: PlaybackDependencies;
+  readonly #player: QueuePlayer;
+  #queue: PlaybackQueue | null = null;
+  #unsubscribeFromQueue: (() => void) | null = null;
+  #playTracker: PlayTracker | null = null;
+  #burstCountWithoutInput = 0;
+  #consecutiveErrorCount = 0;
 
   constructor(dependencies: PlaybackDependencies) {
-    this.dependencies = dependencies;
-    this.player = new QueuePlayer(dependencies, {
-      onStatus: (status) => this.handleStatus(status),
-      onEnded: () => void this.advanceOrFinish('completed'),
-      onError: () => void this.recoverFromError(),
+    this.#dependencies = dependencies;
+    this.#player = new QueuePlayer(dependencies, {
+      onStatus: (status) => this.#handleStatus(status),
+      onEnded: () => void this.#advanceOrFinish('completed'),
+      onError: () => void this.#recoverFromError(),
     });
   }
 
   /** Replaces what is playing. An empty queue starts as soon as it has a current item. */
   playQueue(queue: PlaybackQueue, positionMs = 0): void {
     this.stop();
-    this.queue = queue;
-    this.unsubscribeFromQueue = queue.store.subscribe(() => this.handleQueueChange(queue));
-    this.startCurrentItem(queue, positionMs);
+    this.#queue = queue;
+    this.#unsubscribeFromQueue = queue.store.subscribe(() => this.#handleQueueChange(queue));
+    this.#startCurrentItem(queue, positionMs);
     void queue.refill();
   }
 
+  isCurrentQueue(queue: PlaybackQueue): boolean {
+    return this.#queue === queue;
+  }
+
   stop(): void {
-    this.endPlay('stopped');
-    this.unsubscribeFromQueue?.();
-    this.queue = null;
-    this.player.release();
+    this.#endPlay('stopped');
+    this.#unsubscribeFromQueue?.();
+    this.#queue = null;
+    this.#player.release();
     this.recordInput();
     this.store.setState(stoppedState);
   }
 
   pause(): void {
-    this.player.pause();
+    this.#player.pause();
     if (isActiveStatus(this.store.getState().status)) this.store.setState({ status: 'paused' });
   }
 
   resume(): void {
     this.recordInput();
-    this.playCurrentItem();
+    this.#playCurrentItem();
   }
 
   togglePause(): void {
@@ -72,82 +76,82 @@ export class PlaybackController {
   }
 
   seekTo(positionMs: number): void {
-    this.playTracker?.recordSeek(positionMs);
-    this.player.seekTo(positionMs);
+    this.#playTracker?.recordSeek(positionMs);
+    this.#player.seekTo(positionMs);
     this.store.setState({ positionMs });
   }
 
   skipToIndex(index: number): void {
-    if (!this.queue || index === this.queue.getIndex()) return;
+    if (!this.#queue || index === this.#queue.getIndex()) return;
     this.recordInput();
-    this.moveToIndex(index, index > this.queue.getIndex() ? 'advanced' : 'stopped');
+    this.#moveToIndex(index, index > this.#queue.getIndex() ? 'advanced' : 'stopped');
   }
 
   skipToNext(): void {
-    if (this.queue && this.store.getState().hasNext) this.skipToIndex(this.queue.getIndex() + 1);
+    if (this.#queue && this.store.getState().hasNext) this.skipToIndex(this.#queue.getIndex() + 1);
   }
 
   skipToPrevious(): void {
-    const index = this.queue?.getIndex() ?? 0;
+    const index = this.#queue?.getIndex() ?? 0;
     if (index === 0 || this.store.getState().positionMs > restartThresholdMs) this.seekTo(0);
     else this.skipToIndex(index - 1);
   }
 
   removeTracks(shouldRemove: (track: Track) => boolean): void {
-    this.queue?.removeTracks(shouldRemove);
+    this.#queue?.removeTracks(shouldRemove);
   }
 
   /** Notes that the listener is present, which restarts the limits on unattended playback. */
   recordInput(): void {
-    this.burstCountWithoutInput = 0;
-    this.consecutiveErrorCount = 0;
+    this.#burstCountWithoutInput = 0;
+    this.#consecutiveErrorCount = 0;
   }
 
-  private handleQueueChange(queue: PlaybackQueue): void {
-    if (queue.getCurrentItem()?.key === this.store.getState().nowPlaying?.key) this.prepareUpcomingItems();
-    else this.startCurrentItem(queue, 0);
+  #handleQueueChange(queue: PlaybackQueue): void {
+    if (queue.getCurrentItem()?.key === this.store.getState().nowPlaying?.key) this.#prepareUpcomingItems();
+    else this.#startCurrentItem(queue, 0);
   }
 
-  private startCurrentItem(queue: PlaybackQueue, positionMs: number): void {
-    this.endPlay('stopped');
+  #startCurrentItem(queue: PlaybackQueue, positionMs: number): void {
+    this.#endPlay('stopped');
     const item = queue.getCurrentItem();
     const nowPlaying = item && { key: item.key, track: item.track, source: queue.source, kind: queue.kind };
     this.store.setState({ ...stoppedState, nowPlaying, positionMs });
-    if (item) this.playCurrentItem();
-    else this.player.release();
+    if (item) this.#playCurrentItem();
+    else this.#player.release();
   }
 
-  private playCurrentItem(): void {
-    const item = this.queue?.getCurrentItem();
-    if (!this.queue || !item) return;
+  #playCurrentItem(): void {
+    const item = this.#queue?.getCurrentItem();
+    if (!this.#queue || !item) return;
 
     const { positionMs } = this.store.getState();
-    this.playTracker ??= new PlayTracker(this.dependencies, item.track, this.queue.kind);
-    this.playTracker.recordSeek(positionMs);
+    this.#playTracker ??= new PlayTracker(this.#dependencies, item.track, this.#queue.kind);
+    this.#playTracker.recordSeek(positionMs);
     this.store.setState({ status: 'buffering', isPausedForInactivity: false });
-    if (!this.player.playItem(item, this.queue.kind, positionMs)) this.failCurrentItem();
-    this.prepareUpcomingItems();
+    if (!this.#player.playItem(item, this.#queue.kind, positionMs)) this.#failCurrentItem();
+    this.#prepareUpcomingItems();
   }
 
-  private prepareUpcomingItems(): void {
-    const currentItem = this.queue?.getCurrentItem();
-    if (!this.queue || !currentItem) return;
+  #prepareUpcomingItems(): void {
+    const currentItem = this.#queue?.getCurrentItem();
+    if (!this.#queue || !currentItem) return;
 
-    const upcomingItems = this.queue.getUpcomingItems().slice(0, prefetchItemCount);
+    const upcomingItems = this.#queue.getUpcomingItems().slice(0, prefetchItemCount);
     this.store.setState({ hasNext: upcomingItems.length > 0 });
-    this.player.setUpcomingItems(upcomingItems, this.queue.kind);
+    this.#player.setUpcomingItems(upcomingItems, this.#queue.kind);
 
-    if (this.queue.kind !== 'burst' || !this.dependencies.isOnline()) return;
+    if (this.#queue.kind !== 'burst' || !this.#dependencies.isOnline()) return;
     for (const { track } of [...upcomingItems, currentItem]) {
-      void this.dependencies.burstCache.prefetch(track).then((wasDownloaded) => {
-        if (wasDownloaded) this.prepareUpcomingItems();
+      void this.#dependencies.burstCache.prefetch(track).then((wasDownloaded) => {
+        if (wasDownloaded) this.#prepareUpcomingItems();
       });
     }
   }
 
-  private handleStatus({ itemKey, positionMs, state }: ItemStatus): void {
+  #handleStatus({ itemKey, positionMs, state }: ItemStatus): void {
     const { nowPlaying, status, positionMs: previousPositionMs } = this.store.getState();
-    if (itemKey !== nowPlaying?.key) return this.followPlayerToItem(itemKey);
+    if (itemKey !== nowPlaying?.key) return this.#followPlayerToItem(itemKey);
 
     // A buffering player reports neither a reliable position nor whether it will play afterwards.
     if (state === 'buffering') {
@@ -155,84 +159,84 @@ export class PlaybackController {
       return;
     }
     if (state === 'playing' && status === 'paused') this.recordInput();
-    if (state === 'playing' && positionMs > previousPositionMs) this.consecutiveErrorCount = 0;
-    this.playTracker?.recordPosition(positionMs);
+    if (state === 'playing' && positionMs > previousPositionMs) this.#consecutiveErrorCount = 0;
+    this.#playTracker?.recordPosition(positionMs);
     this.store.setState({ status: state, positionMs });
   }
 
   /** The player moved by itself: the item ended, or a headset or lock-screen button was pressed. */
-  private followPlayerToItem(itemKey: string): void {
-    if (!this.queue) return;
-    const index = this.queue.findIndex(itemKey);
+  #followPlayerToItem(itemKey: string): void {
+    if (!this.#queue) return;
+    const index = this.#queue.findIndex(itemKey);
     // Previous can reach an item that has been removed from the queue since it played.
-    if (index === -1) this.playCurrentItem();
-    else if (index > this.queue.getIndex() && this.playTracker?.isNearEnd())
-      this.moveToIndex(index, 'completed');
+    if (index === -1) this.#playCurrentItem();
+    else if (index > this.#queue.getIndex() && this.#playTracker?.isNearEnd())
+      this.#moveToIndex(index, 'completed');
     else this.skipToIndex(index);
   }
 
-  private moveToIndex(index: number, endReason: PlayEndReason): void {
+  #moveToIndex(index: number, endReason: PlayEndReason): void {
     // The play is reported first, so that it affects the page that `selectIndex` requests.
-    this.endPlay(endReason);
-    this.queue?.selectIndex(index);
-    if (endReason !== 'completed' || this.queue?.source !== 'discover') return;
+    this.#endPlay(endReason);
+    this.#queue?.selectIndex(index);
+    if (endReason !== 'completed' || this.#queue?.source !== 'discover') return;
 
-    this.burstCountWithoutInput += 1;
-    if (this.burstCountWithoutInput >= maxBurstCountWithoutInput) {
+    this.#burstCountWithoutInput += 1;
+    if (this.#burstCountWithoutInput >= maxBurstCountWithoutInput) {
       this.pause();
       this.store.setState({ isPausedForInactivity: true });
     }
   }
 
-  private async advanceOrFinish(endReason: PlayEndReason): Promise<void> {
+  async #advanceOrFinish(endReason: PlayEndReason): Promise<void> {
     const { nowPlaying, hasNext } = this.store.getState();
-    this.endPlay(endReason);
+    this.#endPlay(endReason);
     if (!hasNext) {
       this.store.setState({ status: 'buffering' });
-      await this.queue?.refill();
+      await this.#queue?.refill();
     }
 
     const state = this.store.getState();
-    if (!this.queue || state.nowPlaying !== nowPlaying) return;
+    if (!this.#queue || state.nowPlaying !== nowPlaying) return;
     if (state.hasNext && (hasNext || isActiveStatus(state.status))) {
-      this.moveToIndex(this.queue.getIndex() + 1, endReason);
+      this.#moveToIndex(this.#queue.getIndex() + 1, endReason);
     } else {
-      this.player.release();
+      this.#player.release();
       this.store.setState({ status: 'paused', positionMs: 0 });
     }
   }
 
   /** Retries with new URLs after the first error, and moves on after the next ones. */
-  private async recoverFromError(): Promise<void> {
+  async #recoverFromError(): Promise<void> {
     const { nowPlaying, status } = this.store.getState();
     if (!nowPlaying || !isActiveStatus(status)) return;
-    this.consecutiveErrorCount += 1;
+    this.#consecutiveErrorCount += 1;
     this.store.setState({ status: 'buffering' });
-    if (nowPlaying.kind === 'burst') this.dependencies.burstCache.evict(nowPlaying.track);
+    if (nowPlaying.kind === 'burst') this.#dependencies.burstCache.evict(nowPlaying.track);
 
-    const track = await this.dependencies
+    const track = await this.#dependencies
       .refreshTrack(nowPlaying.track.id)
       .catch(() => 'unreachable' as const);
     const state = this.store.getState();
     if (state.nowPlaying !== nowPlaying || !isActiveStatus(state.status)) return;
 
-    if (track === 'unreachable') return this.failCurrentItem();
+    if (track === 'unreachable') return this.#failCurrentItem();
     if (track === null) return this.removeTracks(({ id }) => id === nowPlaying.track.id);
-    this.queue?.replaceTrack(track);
-    if (this.consecutiveErrorCount <= 1) return this.playCurrentItem();
-    if (state.hasNext && this.consecutiveErrorCount <= maxConsecutiveErrorCount)
-      return this.advanceOrFinish('stopped');
-    this.failCurrentItem();
+    this.#queue?.replaceTrack(track);
+    if (this.#consecutiveErrorCount <= 1) return this.#playCurrentItem();
+    if (state.hasNext && this.#consecutiveErrorCount <= maxConsecutiveErrorCount)
+      return this.#advanceOrFinish('stopped');
+    this.#failCurrentItem();
   }
 
-  private failCurrentItem(): void {
-    this.endPlay('stopped');
-    this.player.release();
+  #failCurrentItem(): void {
+    this.#endPlay('stopped');
+    this.#player.release();
     this.store.setState({ status: 'failed' });
   }
 
-  private endPlay(reason: PlayEndReason): void {
-    this.playTracker?.endPlay(reason);
-    this.playTracker = null;
+  #endPlay(reason: PlayEndReason): void {
+    this.#playTracker?.endPlay(reason);
+    this.#playTracker = null;
   }
 }

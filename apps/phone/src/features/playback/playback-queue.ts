@@ -30,19 +30,19 @@ interface PlaybackQueueOptions<Item> {
 export class PlaybackQueue<Item extends QueueItem = QueueItem> {
   readonly source: QueueSource;
   readonly kind: PlayKind;
-  private readonly writableStore = createStore<QueueState<Item>>(() => ({
+  readonly #writableStore = createStore<QueueState<Item>>(() => ({
     items: [],
     index: 0,
-    refillStatus: 'idle',
+    refillStatus: 'loading',
   }));
-  readonly store: Omit<StoreApi<QueueState<Item>>, 'setState'> = this.writableStore;
-  private readonly loadMoreItems: () => Promise<Item[]>;
-  private pendingRefill: Promise<void> | null = null;
+  readonly store: Omit<StoreApi<QueueState<Item>>, 'setState'> = this.#writableStore;
+  readonly #loadMoreItems: () => Promise<Item[]>;
+  #pendingRefill: Promise<void> | null = null;
 
   constructor({ source, kind, loadMoreItems }: PlaybackQueueOptions<Item>) {
     this.source = source;
     this.kind = kind;
-    this.loadMoreItems = loadMoreItems;
+    this.#loadMoreItems = loadMoreItems;
   }
 
   getIndex(): number {
@@ -64,11 +64,11 @@ export class PlaybackQueue<Item extends QueueItem = QueueItem> {
   }
 
   setItems(items: Item[], index: number): void {
-    this.writableStore.setState({ items, index });
+    this.#writableStore.setState({ items, index });
   }
 
   selectIndex(index: number): void {
-    this.writableStore.setState({ index });
+    this.#writableStore.setState({ index });
     void this.refill();
   }
 
@@ -91,28 +91,28 @@ export class PlaybackQueue<Item extends QueueItem = QueueItem> {
 
   /** Never rejects: a failure is kept in `refillStatus`. Concurrent calls share one request. */
   refill(): Promise<void> {
-    if (!this.needsMoreItems()) return Promise.resolve();
-    this.pendingRefill ??= this.appendUntilFull();
-    return this.pendingRefill;
+    if (!this.#needsMoreItems()) return Promise.resolve();
+    this.#pendingRefill ??= this.#appendUntilFull();
+    return this.#pendingRefill;
   }
 
-  private needsMoreItems(): boolean {
+  #needsMoreItems(): boolean {
     return this.getUpcomingItems().length < prefetchItemCount;
   }
 
-  private async appendUntilFull(): Promise<void> {
-    this.writableStore.setState({ refillStatus: 'loading' });
+  async #appendUntilFull(): Promise<void> {
+    this.#writableStore.setState({ refillStatus: 'loading' });
     try {
       do {
-        const newItems = await this.loadMoreItems();
+        const newItems = await this.#loadMoreItems();
         if (newItems.length === 0) break;
-        this.writableStore.setState(({ items }) => ({ items: [...items, ...newItems] }));
-      } while (this.needsMoreItems());
-      this.writableStore.setState({ refillStatus: 'idle' });
+        this.#writableStore.setState(({ items }) => ({ items: [...items, ...newItems] }));
+      } while (this.#needsMoreItems());
+      this.#writableStore.setState({ refillStatus: 'idle' });
     } catch {
-      this.writableStore.setState({ refillStatus: 'failed' });
+      this.#writableStore.setState({ refillStatus: 'failed' });
     } finally {
-      this.pendingRefill = null;
+      this.#pendingRefill = null;
     }
   }
 }

@@ -1,4 +1,4 @@
-import type { PlayKind } from '@music-discovery/contract';
+import { limits, type PlayKind, type Track } from '@music-discovery/contract';
 import type { PlayerState } from './audio-player.ts';
 import type { QueueItem, QueueSource } from './playback-queue.ts';
 
@@ -30,4 +30,8 @@ export const stoppedState: PlaybackState = {
 /** True while audio is heard or is about to be. */
 export function isActiveStatus(status: PlaybackStatus): boolean {
   return status === 'playing' || status === 'buffering';
+}
+
+export function getPlayDurationMs(track: Pick<Track, 'durationMs'>, kind: PlayKind): number {
+  return kind === 'burst' ? limits.burstDurationMs : track.durationMs;
 }

@@ -33,16 +33,16 @@ interface PlaylistSource {
 
 /** Mirrors the current and next queue items into the system's playlist and onto the lock screen. */
 export class QueuePlayer {
-  private readonly dependencies: QueuePlayerDependencies;
-  private readonly listener: QueuePlayerListener;
-  private playlist: Playlist | null = null;
+  readonly #dependencies: QueuePlayerDependencies;
+  readonly #listener: QueuePlayerListener;
+  #playlist: Playlist | null = null;
   /** The sources of `playlist`. Empty after an error, so that the next item gets a new playlist. */
-  private sources: PlaylistSource[] = [];
-  private index = 0;
+  #sources: PlaylistSource[] = [];
+  #index = 0;
 
   constructor(dependencies: QueuePlayerDependencies, listener: QueuePlayerListener) {
-    this.dependencies = dependencies;
-    this.listener = listener;
+    this.#dependencies = dependencies;
+    this.#listener = listener;
   }
 
   /**
@@ -50,14 +50,14 @@ export class QueuePlayer {
    * Returns false when its audio is neither cached nor reachable.
    */
   playItem({ key, track }: QueueItem, kind: PlayKind, positionMs: number): boolean {
-    if (this.sources[this.index]?.itemKey !== key) {
-      const uri = this.resolveUri(track, kind);
+    if (this.#sources[this.#index]?.itemKey !== key) {
+      const uri = this.#resolveUri(track, kind);
       if (uri === null) return false;
-      this.moveToSource({ itemKey: key, uri });
+      this.#moveToSource({ itemKey: key, uri });
       if (positionMs > 0) this.seekTo(positionMs);
     }
-    this.playlist?.play();
-    this.playlist?.showOnLockScreen({
+    this.#playlist?.play();
+    this.#playlist?.showOnLockScreen({
       title: track.title,
       artist: track.artist.displayName,
       artworkUrl: track.coverUrl,
@@ -67,87 +67,87 @@ export class QueuePlayer {
 
   /** Sets what follows the current item. A source whose Burst has been downloaded since is replaced. */
   setUpcomingItems(items: QueueItem[], kind: PlayKind): void {
-    if (this.sources.length === 0) return;
+    if (this.#sources.length === 0) return;
 
-    let index = this.index + 1;
+    let index = this.#index + 1;
     for (const { key, track } of items.slice(0, lookaheadItemCount)) {
-      const uri = this.resolveUri(track, kind);
+      const uri = this.#resolveUri(track, kind);
       if (uri === null) break;
       const source = { itemKey: key, uri };
-      if (this.findIndex(source) !== index) {
-        this.truncateSources(index);
-        this.sources.push(source);
-        this.playlist?.append(uri);
+      if (this.#findIndex(source) !== index) {
+        this.#truncateSources(index);
+        this.#sources.push(source);
+        this.#playlist?.append(uri);
       }
       index += 1;
     }
-    this.truncateSources(index);
+    this.#truncateSources(index);
   }
 
   pause(): void {
-    this.playlist?.pause();
+    this.#playlist?.pause();
   }
 
   seekTo(positionMs: number): void {
-    this.playlist?.seekTo(positionMs);
+    this.#playlist?.seekTo(positionMs);
   }
 
   release(): void {
-    this.playlist?.release();
-    this.playlist = null;
-    this.sources = [];
+    this.#playlist?.release();
+    this.#playlist = null;
+    this.#sources = [];
   }
 
-  private resolveUri(track: Track, kind: PlayKind): string | null {
-    const { burstCache, isOnline } = this.dependencies;
+  #resolveUri(track: Track, kind: PlayKind): string | null {
+    const { burstCache, isOnline } = this.#dependencies;
     if (kind === 'full') return isOnline() ? track.audioUrl : null;
     return burstCache.getUri(track) ?? (isOnline() ? track.burstUrl : null);
   }
 
-  private findIndex({ itemKey, uri }: PlaylistSource): number {
-    return this.sources.findIndex((source) => source.itemKey === itemKey && source.uri === uri);
+  #findIndex({ itemKey, uri }: PlaylistSource): number {
+    return this.#sources.findIndex((source) => source.itemKey === itemKey && source.uri === uri);
   }
 
-  private moveToSource(source: PlaylistSource): void {
-    const index = this.findIndex(source);
+  #moveToSource(source: PlaylistSource): void {
+    const index = this.#findIndex(source);
     if (index >= 0 && index <= maxPlaylistIndex) {
-      this.index = index;
-      this.playlist?.skipTo(index);
+      this.#index = index;
+      this.#playlist?.skipTo(index);
       return;
     }
     this.release();
-    this.sources = [source];
-    this.index = 0;
-    this.playlist = this.dependencies.audioPlayer.createPlaylist(source.uri, (event) =>
-      this.handleEvent(event),
+    this.#sources = [source];
+    this.#index = 0;
+    this.#playlist = this.#dependencies.audioPlayer.createPlaylist(source.uri, (event) =>
+      this.#handleEvent(event),
     );
   }
 
-  private truncateSources(sourceCount: number): void {
-    if (this.sources.length <= sourceCount) return;
-    this.sources = this.sources.slice(0, sourceCount);
-    this.playlist?.truncate(sourceCount);
+  #truncateSources(sourceCount: number): void {
+    if (this.#sources.length <= sourceCount) return;
+    this.#sources = this.#sources.slice(0, sourceCount);
+    this.#playlist?.truncate(sourceCount);
   }
 
-  private handleEvent(event: PlaylistEvent): void {
-    const source = this.sources[event.type === 'status' ? event.index : this.index];
+  #handleEvent(event: PlaylistEvent): void {
+    const source = this.#sources[event.type === 'status' ? event.index : this.#index];
     if (!source) return;
 
     switch (event.type) {
       case 'status':
-        this.index = event.index;
-        return this.listener.onStatus({
+        this.#index = event.index;
+        return this.#listener.onStatus({
           itemKey: source.itemKey,
           positionMs: event.positionMs,
           state: event.state,
         });
       case 'ended':
-        return this.listener.onEnded();
+        return this.#listener.onEnded();
       case 'error':
         // Releasing the playlist here would end Android's foreground service during the recovery.
-        this.sources = [];
+        this.#sources = [];
         this.pause();
-        return this.listener.onError();
+        return this.#listener.onError();
     }
   }
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../navigation/not-found-screen.tsx';
+export { DiscoverScreen as default } from '../../../../features/discover/discover-screen.tsx';

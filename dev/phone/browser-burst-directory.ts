@@ -1,4 +1,4 @@
-import type { BurstDirectory, BurstFile } from '../../../apps/phone/src/features/playback/burst-cache.ts';
+import type { BurstDirectory, BurstFile } from '../../apps/phone/src/features/playback/burst-cache.ts';
 
 /** Keeps Bursts in the browser's Cache Storage and plays them from object URLs. */
 export function openBrowserBurstDirectory(userId: string): BurstDirectory {

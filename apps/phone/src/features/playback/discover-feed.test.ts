@@ -22,27 +22,29 @@ test('requests pages of 3 cards after the first, following the cursor', async ()
   expect(server.feedQueries).toEqual([{ limit: 6 }, { limit: 3, cursor: '6' }, { limit: 3, cursor: '9' }]);
 });
 
-test('queues each track of a small catalogue at most once ahead', async () => {
+test('queues each track of a small catalogue once', async () => {
   const { feed, startDiscover } = createPlaybackHarness({ catalogueSize: 2 });
 
   await startDiscover();
 
-  expect(getTrackNumbers(feed)).toEqual([1, 2, 1]);
+  expect(getTrackNumbers(feed)).toEqual([1, 2]);
 });
 
 test('saves 20 cards, ending with the 5 prefetched ones', async () => {
-  const { skipCards, startDiscover, storage } = createPlaybackHarness();
+  const { feed, skipCards, startDiscover } = createPlaybackHarness();
+  const restartedFeed = createPlaybackHarness().feed;
+  feed.subscribeToSavedFeed((feedToSave) => restartedFeed.restoreCards(feedToSave));
   await startDiscover();
 
   await skipCards(30);
 
-  expect(storage.savedFeed?.cards).toHaveLength(20);
-  expect(storage.savedFeed).toMatchObject({ index: 14 });
-  expect(storage.savedFeed?.cards[14]?.track.id).toBe('track-31');
+  expect(getTrackNumbers(restartedFeed)).toEqual(Array.from({ length: 20 }, (_, index) => 17 + index));
+  expect(restartedFeed.queue.getCurrentItem()?.track.id).toBe('track-31');
 });
 
 test('replaces only the upcoming cards when it reloads', async () => {
-  const { feed } = createPlaybackHarness({ savedFeed });
+  const { feed } = createPlaybackHarness();
+  feed.restoreCards(savedFeed);
 
   await feed.reloadUpcomingCards();
 
@@ -50,7 +52,8 @@ test('replaces only the upcoming cards when it reloads', async () => {
 });
 
 test('keeps the saved cards when the reload fails', async () => {
-  const { feed, server } = createPlaybackHarness({ savedFeed });
+  const { feed, server } = createPlaybackHarness();
+  feed.restoreCards(savedFeed);
   server.isReachable = false;
 
   await feed.reloadUpcomingCards();

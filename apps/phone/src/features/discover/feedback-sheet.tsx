@@ -1,0 +1,77 @@
+import { endpoints, type Track } from '@music-discovery/contract';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
+import type { ReactNode } from 'react';
+import { describeError } from '../../api/describe-error.ts';
+import { useUserServices } from '../../session/session-context.tsx';
+import { ActionSheet } from '../../ui/action-sheet.tsx';
+import { useShowToast } from '../../ui/toast.tsx';
+
+interface Feedback {
+  send: () => Promise<void>;
+  undo: () => Promise<void>;
+  appliesTo: (track: Track) => boolean;
+  confirmation: string;
+}
+
+interface FeedbackSheetProps {
+  track: Track;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function FeedbackSheet({ track, isOpen, onClose }: FeedbackSheetProps): ReactNode {
+  const { api, playback } = useUserServices();
+  const showToast = useShowToast();
+  const trackInput = { params: { trackId: track.id } };
+  const artistInput = { params: { userId: track.artist.id } };
+
+  const dislike: Feedback = {
+    send: () => api.callEndpoint(endpoints.dislikeTrack, trackInput),
+    undo: () => api.callEndpoint(endpoints.undoTrackDislike, trackInput),
+    appliesTo: ({ id }) => id === track.id,
+    confirmation: "You'll hear less like this",
+  };
+  const hiddenArtist: Feedback = {
+    send: () => api.callEndpoint(endpoints.hideArtist, artistInput),
+    undo: () => api.callEndpoint(endpoints.unhideArtist, artistInput),
+    appliesTo: ({ artist }) => artist.id === track.artist.id,
+    confirmation: `${track.artist.displayName} is hidden from Discover`,
+  };
+
+  function showError(error: unknown): void {
+    showToast({ message: `That wasn't saved. ${describeError(error)}` });
+  }
+
+  async function submitFeedback({ send, undo, appliesTo, confirmation }: Feedback): Promise<void> {
+    await send();
+    playback.discoverFeed.queue.removeTracks(appliesTo);
+    showToast({
+      message: confirmation,
+      action: { label: 'Undo', onPress: () => void undo().catch(showError) },
+    });
+    await playback.discoverFeed.reloadUpcomingCards();
+  }
+
+  return (
+    <ActionSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={track.title}
+      actions={[
+        {
+          label: 'Less like this',
+          description: 'Skip it and hear fewer similar songs',
+          icon: ThumbsDown,
+          onPress: () => void submitFeedback(dislike).catch(showError),
+        },
+        {
+          label: 'Hide this artist',
+          description: `Keep ${track.artist.displayName} out of Discover. You can undo this in Settings.`,
+          icon: EyeOff,
+          onPress: () => void submitFeedback(hiddenArtist).catch(showError),
+        },
+      ]}
+    />
+  );
+}

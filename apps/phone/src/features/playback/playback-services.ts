@@ -1,0 +1,126 @@
+import {
+  endpoints,
+  type ApiClient,
+  type FeedCard,
+  type Page,
+  type PageQuery,
+  type Track,
+} from '@music-discovery/contract';
+import type { QueryClient } from '@tanstack/react-query';
+import { hasErrorCode } from '../../api/describe-error.ts';
+import { cacheTracks } from '../../api/entity-cache.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { QueuedWrite } from '../../offline/queued-writes.ts';
+import { createStoredValue, type KeyValueStorage } from '../../offline/stored-value.ts';
+import type { WriteQueue } from '../../offline/write-queue.ts';
+import { BurstCache } from './burst-cache.ts';
+import { DiscoverFeed, type SavedFeed } from './discover-feed.ts';
+import { PlaybackController, type PlaybackDependencies } from './playback-controller.ts';
+
+interface UserContext {
+  viewerId: string;
+  api: ApiClient;
+  queryClient: QueryClient;
+  storage: KeyValueStorage;
+  writeQueue: WriteQueue<QueuedWrite>;
+  recordEvent: PlaybackDependencies['recordEvent'];
+}
+
+export interface PlaybackServices {
+  controller: PlaybackController;
+  burstCache: BurstCache;
+  discoverFeed: DiscoverFeed;
+  /** Takes tracks out of Discover and out of the playing queue, after a deletion or a block. */
+  removeTracks: (shouldRemove: (track: Track) => boolean) => void;
+  restoreStoredData: () => Promise<void>;
+  stop: () => void;
+  deleteStoredData: () => Promise<void>;
+}
+
+/** Connects playback to one user's API client, caches and write queue. */
+export function createPlaybackServices(
+  { audioPlayer, createUuid, deviceStatus, openBurstDirectory }: Dependencies,
+  { viewerId, api, queryClient, storage, writeQueue, recordEvent }: UserContext,
+): PlaybackServices {
+  const storedFeed = createStoredValue<SavedFeed>(storage, { key: 'discover-feed', formatVersion: 1 });
+  const burstCache = new BurstCache(openBurstDirectory(viewerId));
+  const discoverFeed = new DiscoverFeed(loadFeedPage);
+  const controller = new PlaybackController({
+    audioPlayer,
+    burstCache,
+    createUuid,
+    recordEvent,
+    refreshTrack,
+    isOnline: () => deviceStatus.getState().isOnline,
+    reportPlay: (playId, report) => writeQueue.enqueueWrite({ kind: 'play', playId, report }),
+  });
+  let stopSavingFeed: (() => void) | undefined;
+
+  async function loadFeedPage(query: PageQuery): Promise<Page<FeedCard>> {
+    // The server ranks with the likes and skips that it has received.
+    await writeQueue.flushWrites();
+    const requestTimeMs = Date.now();
+    const page = await api.callEndpoint(endpoints.getFeed, { query });
+    cacheTracks(
+      queryClient,
+      page.items.map((card) => card.track),
+      requestTimeMs,
+    );
+    return page;
+  }
+
+  async function refreshTrack(trackId: string): Promise<Track | null> {
+    const requestTimeMs = Date.now();
+    try {
+      const track = await api.callEndpoint(endpoints.getTrack, { params: { trackId } });
+      cacheTracks(queryClient, [track], requestTimeMs);
+      return track.state === 'published' ? track : null;
+    } catch (error) {
+      if (hasErrorCode(error, 'not_found')) return null;
+      throw error;
+    }
+  }
+
+  function removeTracks(shouldRemove: (track: Track) => boolean): void {
+    discoverFeed.queue.removeTracks(shouldRemove);
+    controller.removeTracks(shouldRemove);
+  }
+
+  /** A stored card's track can have been removed since, and its cached Burst would still play. */
+  function verifyTracksWhenPlayed(tracks: Track[]): void {
+    const unverifiedIds = new Set(tracks.map((track) => track.id));
+    controller.store.subscribe(({ nowPlaying }) => {
+      if (nowPlaying && unverifiedIds.delete(nowPlaying.track.id))
+        void removeTrackIfUnavailable(nowPlaying.track);
+    });
+  }
+
+  async function removeTrackIfUnavailable(storedTrack: Track): Promise<void> {
+    const track = await refreshTrack(storedTrack.id).catch(() => storedTrack);
+    if (!track) removeTracks(({ id }) => id === storedTrack.id);
+  }
+
+  async function restoreStoredData(): Promise<void> {
+    const [savedFeed] = await Promise.all([storedFeed.readValue(), burstCache.restore()]);
+    if (savedFeed) {
+      const tracks = savedFeed.cards.map((card) => card.track);
+      // A request time of 0 keeps any entry that the query cache has restored.
+      cacheTracks(queryClient, tracks, 0);
+      verifyTracksWhenPlayed(tracks);
+      discoverFeed.restoreCards(savedFeed);
+    }
+    stopSavingFeed = discoverFeed.subscribeToSavedFeed((feed) => void storedFeed.writeValue(feed));
+  }
+
+  function stop(): void {
+    controller.stop();
+    stopSavingFeed?.();
+  }
+
+  async function deleteStoredData(): Promise<void> {
+    burstCache.clear();
+    await storedFeed.removeValue();
+  }
+
+  return { controller, burstCache, discoverFeed, removeTracks, restoreStoredData, stop, deleteStoredData };
+}

@@ -1,0 +1,32 @@
+import type { Role } from '@music-discovery/contract';
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../ui/text.tsx';
+import { color, radius, size, spacing } from '../../ui/tokens.ts';
+import { formatOpenCall } from '../tracks/format-open-call.ts';
+
+export function OpenCallCard({ role }: { role: Role }): ReactNode {
+  return (
+    <View style={styles.card}>
+      <MicVocal size={size.iconSmall} color={color.textPrimary} />
+      <Text variant="label" style={styles.label}>
+        {formatOpenCall(role)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: size.touchTarget,
+    padding: spacing.sm,
+    paddingLeft: spacing.gutter,
+    borderRadius: radius.card,
+    backgroundColor: color.controlFill,
+  },
+  label: { flex: 1 },
+});

@@ -1,0 +1,85 @@
+import { genreLabels } from '@music-discovery/contract';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useOpenInTab } from '../../navigation/use-open-in-tab.ts';
+import { Avatar } from '../../ui/avatar.tsx';
+import { pluralizeNoun } from '../../ui/format.ts';
+import { Pressable } from '../../ui/pressable.tsx';
+import { StatsRow } from '../../ui/stats-row.tsx';
+import { Text } from '../../ui/text.tsx';
+import { size, spacing } from '../../ui/tokens.ts';
+import { TrackTitle } from '../tracks/track-title.tsx';
+import { useLike } from '../tracks/use-like.ts';
+import { useTrack } from '../tracks/use-track.ts';
+import { OpenCallCard } from './open-call-card.tsx';
+import { PublishStatus } from './publish-status.tsx';
+import { SongActions } from './song-actions.tsx';
+import { SongControls } from './song-controls.tsx';
+import { SongCover } from './song-cover.tsx';
+import type { SongDetails } from './song-details.ts';
+
+export function SongContent({ track }: { track: SongDetails }): ReactNode {
+  const openInTab = useOpenInTab();
+  const { artist } = track;
+  const isPublished = track.state === 'published';
+
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <SongCover trackId={track.id} coverUrl={track.coverUrl} />
+      <View>
+        <TrackTitle title={track.title} isExplicit={track.explicit} />
+        <Pressable
+          role="link"
+          accessibilityLabel={artist.displayName}
+          onPress={() => openInTab(`/users/${artist.id}`)}
+          style={styles.artist}
+        >
+          <Avatar url={artist.avatarUrl} name={artist.displayName} size={24} />
+          <Text variant="bodyStrong" numberOfLines={1} style={styles.artistName}>
+            {artist.displayName}
+          </Text>
+          <Text>· {genreLabels[track.genre]}</Text>
+        </Pressable>
+        {isPublished && <SongStats trackId={track.id} />}
+      </View>
+      {isPublished && track.lookingFor && <OpenCallCard role={track.lookingFor} />}
+      {isPublished ? <SongControls track={track} /> : <PublishStatus track={track} />}
+      <SongActions track={track} />
+    </ScrollView>
+  );
+}
+
+function SongStats({ trackId }: { trackId: string }): ReactNode {
+  const playCount = useTrack(trackId, (track) => track.playCount) ?? 0;
+  const top8Count = useTrack(trackId, (track) => track.top8Count) ?? 0;
+  const { likeCount } = useLike(trackId);
+
+  return (
+    <StatsRow
+      stats={[
+        { count: playCount, label: pluralizeNoun(playCount, 'play') },
+        { count: likeCount, label: pluralizeNoun(likeCount, 'like') },
+        { count: top8Count, label: pluralizeNoun(top8Count, 'Top 8') },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.sm,
+  },
+  artist: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    minHeight: size.touchTarget,
+  },
+  artistName: { flexShrink: 1 },
+});

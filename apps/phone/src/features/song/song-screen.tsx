@@ -1,0 +1,81 @@
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { describeError, hasErrorCode } from '../../api/describe-error.ts';
+import { useRefetchOnReturn } from '../../api/use-refetch-on-return.ts';
+import { useIsOnline } from '../../offline/use-is-online.ts';
+import { useUserServices } from '../../session/session-context.tsx';
+import { CoverBackdrop } from '../../ui/cover-backdrop.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { ErrorState } from '../../ui/error-state.tsx';
+import { OfflineBanner } from '../../ui/offline-banner.tsx';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { selectListTrackId, usePlaybackState, useTrackPlayback } from '../playback/use-playback.ts';
+import { PlayerPlaceholder } from '../tracks/player-placeholder.tsx';
+import { createTrackQueryOptions } from '../tracks/use-track.ts';
+import { SongContent } from './song-content.tsx';
+import { selectSongDetails, type SongDetails } from './song-details.ts';
+
+const processingPollIntervalMs = 1000;
+
+/** The route's track. If that is playing when the queue moves on, the screen moves on with it. */
+function useShownTrackId(): string {
+  const { trackId } = useLocalSearchParams<{ trackId: string }>();
+  const playingId = usePlaybackState(selectListTrackId);
+  const [previous, setPrevious] = useState({ shownId: trackId, playingId });
+  if (playingId === previous.playingId) return previous.shownId;
+
+  const shownId =
+    playingId !== null && previous.playingId === previous.shownId ? playingId : previous.shownId;
+  setPrevious({ shownId, playingId });
+  return shownId;
+}
+
+export function SongScreen(): ReactNode {
+  const router = useRouter();
+  const { api } = useUserServices();
+  const isOnline = useIsOnline();
+  const trackId = useShownTrackId();
+  const { isCurrent } = useTrackPlayback(trackId);
+  const { data, error, refetch } = useQuery({
+    ...createTrackQueryOptions<SongDetails>(api, trackId),
+    select: selectSongDetails,
+    refetchInterval: (query) => query.state.data?.state === 'processing' && processingPollIntervalMs,
+  });
+  useRefetchOnReturn(refetch);
+
+  // A malformed link has an invalid id. A cached copy of a removed track must not be shown.
+  const isUnavailable = hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_input');
+  const track = isUnavailable ? undefined : data;
+
+  function renderContent(): ReactNode {
+    if (track) return <SongContent key={track.id} track={track} />;
+    if (isUnavailable)
+      return (
+        <EmptyState
+          title="Song unavailable"
+          message="It may have been removed."
+          action={{ label: 'Go back', onPress: () => router.back() }}
+        />
+      );
+    if (error)
+      return (
+        <ErrorState message="Can't load this song" description={describeError(error)} onRetry={refetch} />
+      );
+    return <PlayerPlaceholder />;
+  }
+
+  return (
+    <Screen backdrop={<CoverBackdrop url={track?.thumbnailUrl} />}>
+      <ScreenHeader
+        variant="compact"
+        title={isCurrent ? 'Now playing' : 'Song'}
+        backIcon="collapse"
+        onBack={() => router.back()}
+      />
+      {!isOnline && <OfflineBanner message="Full songs need a connection." />}
+      {renderContent()}
+    </Screen>
+  );
+}

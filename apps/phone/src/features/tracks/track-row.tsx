@@ -1,0 +1,114 @@
+import { useRouter } from 'expo-router';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CoverArt } from '../../ui/cover-art.tsx';
+import { Pressable } from '../../ui/pressable.tsx';
+import { Text } from '../../ui/text.tsx';
+import { color, size, spacing } from '../../ui/tokens.ts';
+import { usePlayTrack, type QueueList } from '../playback/use-play-track.ts';
+import { useTrackPlayback } from '../playback/use-playback.ts';
+import { ExplicitBadge } from './explicit-badge.tsx';
+import { TrackMenuButton } from './track-menu-button.tsx';
+import { useOfflineNote } from './use-offline-note.ts';
+import { useTrack } from './use-track.ts';
+
+interface TrackRowProps {
+  trackId: string;
+  /** The list whose remaining tracks are queued after this one. */
+  list?: QueueList;
+  rank?: number;
+  /** Defaults to a `TrackMenuButton`. Pass null for none. */
+  trailing?: ReactNode;
+  /** Replaces the default, which plays the track, or opens Song if it is already playing. */
+  onPress?: () => void;
+}
+
+export function TrackRow({ trackId, list, rank, trailing, onPress }: TrackRowProps): ReactNode {
+  const router = useRouter();
+  const playTrack = usePlayTrack();
+  const { isCurrent, isPlaying } = useTrackPlayback(trackId);
+  const track = useTrack(trackId, ({ id, title, artist, explicit, thumbnailUrl, burstUrl }) => ({
+    id,
+    title,
+    artistName: artist.displayName,
+    explicit,
+    thumbnailUrl,
+    burstUrl,
+  }));
+  const offlineNote = useOfflineNote(track);
+  if (!track) return null;
+
+  function playOrOpenTrack(): void {
+    if (isPlaying) router.push(`/tracks/${trackId}`);
+    else playTrack(trackId, { list });
+  }
+
+  const isDimmed = offlineNote?.isPlayable === false;
+  const idleColor = isDimmed ? 'textSecondary' : 'textPrimary';
+  const titleColor = isCurrent ? 'accent' : idleColor;
+  const details = [
+    rank && `Number ${rank}`,
+    track.explicit && 'Explicit',
+    isPlaying && 'Playing',
+    offlineNote?.text,
+  ];
+
+  return (
+    <View style={styles.row}>
+      <Pressable
+        accessibilityLabel={`${track.title} by ${track.artistName}`}
+        aria-valuetext={details.filter(Boolean).join(', ')}
+        onPress={onPress ?? playOrOpenTrack}
+        style={styles.content}
+      >
+        {rank !== undefined && (
+          <Text variant="heading" color={titleColor} align="center" isTabular style={styles.rank}>
+            {rank}
+          </Text>
+        )}
+        <CoverArt url={track.thumbnailUrl} isDimmed={isDimmed} />
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <Text variant="bodyStrong" color={titleColor} numberOfLines={1} style={styles.shrinkable}>
+              {track.title}
+            </Text>
+            {track.explicit && <ExplicitBadge />}
+          </View>
+          <View style={[styles.line, styles.wrapping]}>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {offlineNote ? `${track.artistName} ·` : track.artistName}
+            </Text>
+            {offlineNote && (
+              <View style={styles.line}>
+                <offlineNote.icon size={size.iconInline} color={color.textSecondary} />
+                <Text variant="caption" color="textSecondary">
+                  {offlineNote.text}
+                </Text>
+              </View>
+            )}
+          </View>
+        </View>
+        {isPlaying && <AudioLines size={size.iconSmall} color={color.accent} />}
+      </Pressable>
+      {trailing === undefined ? <TrackMenuButton trackId={trackId} /> : trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A 44 pt icon button supplies the rest of the right gutter.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.gutter,
+    paddingRight: 6,
+  },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: size.row },
+  rank: { minWidth: 22 },
+  lines: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.xs },
+  wrapping: { flexWrap: 'wrap' },
+  shrinkable: { flexShrink: 1 },
+});
