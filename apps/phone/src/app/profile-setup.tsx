@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../navigation/not-found-screen.tsx';
+export { ProfileSetupScreen as default } from '../features/profile-form/profile-setup-screen.tsx';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../navigation/not-found-screen.tsx';
+export { SignInScreen as default } from '../features/sign-in/sign-in-screen.tsx';

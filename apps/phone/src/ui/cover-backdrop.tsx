@@ -7,8 +7,8 @@ import { color, durationMs, getTranslucentBackground } from './tokens.ts';
 const blurRadius = 48;
 
 interface CoverBackdropProps {
-  /** A change of `url` crossfades. */
-  url: string | null | undefined;
+  /** A URL, or an imported image. A change crossfades. */
+  url: string | number | null | undefined;
   /** Defaults to the height of the parent. */
   height?: number;
 }

@@ -1,0 +1,4 @@
+/** `items` without `item` if it is there, and with it at the end otherwise. */
+export function toggleItem<Item>(items: Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((otherItem) => otherItem !== item) : [...items, item];
+}
