@@ -1,0 +1,13 @@
+import { expect } from 'vitest';
+import { test } from './fixtures.ts';
+import { dragElement } from './touch.ts';
+
+test('closes a sheet that is dragged down', async ({ openApp }) => {
+  const page = await openApp({ path: '/edit-profile', userName: 'mika' });
+  await page.getByRole('button', { name: 'Change photo' }).tap();
+  const sheetTitle = page.getByRole('heading', { name: 'Profile photo' });
+
+  await dragElement(sheetTitle, { y: 150 });
+
+  await expect.poll(() => sheetTitle.count()).toBe(0);
+});

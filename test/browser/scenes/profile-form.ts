@@ -1,0 +1,56 @@
+import path from 'node:path';
+
+const photoPath = path.join(import.meta.dirname, '../../../dev/server/demo/artwork/avatars/mika.webp');
+
+export const scenes = [
+  {
+    name: 'profile-setup',
+    userName: 'noor',
+    async open({ page }) {
+      await page.goto('/');
+      const fileChooser = page.waitForEvent('filechooser');
+      await page.getByRole('button', { name: 'Add photo' }).tap();
+      await (await fileChooser).setFiles(photoPath);
+      await page.getByLabel('Display name').fill('Noor Halden');
+      for (const name of ['Vocalist', 'R&B', 'Pop']) await page.getByRole('checkbox', { name }).tap();
+      await page.getByLabel('Handle').fill('noor_halden');
+      await page.getByText('Available').waitFor();
+      await page.getByRole('heading').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'profile-setup-invalid',
+    userName: 'noor',
+    async open({ page }) {
+      await page.goto('/');
+      await page.getByLabel('Handle').fill('odilevarn');
+      await page.getByText('That handle is taken.').waitFor();
+      await page.getByRole('button', { name: 'Start listening' }).tap();
+    },
+  },
+  {
+    name: 'edit-profile',
+    async open({ page }) {
+      await page.goto('/edit-profile');
+      await page.getByLabel('Bio').waitFor();
+    },
+  },
+  {
+    name: 'edit-profile-links',
+    async open({ page }) {
+      await page.goto('/edit-profile');
+      await page.getByRole('button', { name: 'TikTok' }).tap();
+      await page.getByRole('button', { name: 'Save' }).tap();
+      await page.getByRole('button', { name: 'Website' }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'edit-profile-discard',
+    async open({ page }) {
+      await page.goto('/edit-profile');
+      await page.getByLabel('Display name').fill('نور الهدى عبد الرحمن والفرقة الموسيقية الكبرى');
+      await page.getByRole('button', { name: 'Back' }).tap();
+      await page.getByText('Discard your changes?').waitFor();
+    },
+  },
+];
