@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createTestDevice } from '../../test/test-device.ts';
 import { createSignedInUser, createTrack } from '../../test/test-server.ts';
 import { SessionController } from '../session/session-controller.ts';
