@@ -1,8 +1,11 @@
+import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { LogBox, Platform } from 'react-native';
 import { createDeviceDependencies } from '../../apps/phone/src/adapters/device-dependencies.ts';
 import { registerApp } from '../../apps/phone/src/register-app.tsx';
 import { browserDependencies } from './browser-dependencies.ts';
+import { fakePushNotifications } from './fake-push-notifications.ts';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -10,8 +13,15 @@ const isBrowser = Platform.OS === 'web';
 const apiHost = isBrowser ? location.hostname : new URL(`http://${Constants.expoConfig?.hostUri}`).hostname;
 const apiPort = Number(process.env.EXPO_PUBLIC_API_PORT ?? 3000);
 
+// expo-notifications warns on import that Expo Go receives no pushes. The fake takes its place there.
+LogBox.ignoreLogs([/expo-notifications.*Expo Go/]);
+
+// In a browser, a social sign-in returns to a pop-up window, which must hand its URL to the app's window.
+maybeCompleteAuthSession();
+
 registerApp({
   ...createDeviceDependencies(`http://${apiHost}:${apiPort}`),
   ...(isBrowser && browserDependencies),
+  ...((isBrowser || isRunningInExpoGo()) && { pushNotifications: fakePushNotifications }),
   analytics: { recordEvent: (eventName, properties) => console.info('Analytics:', eventName, properties) },
 });

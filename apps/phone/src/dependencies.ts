@@ -5,6 +5,8 @@ import type { FileStorage } from './features/files/file-storage.ts';
 import type { MediaPicker } from './features/files/media-picker.ts';
 import type { AudioPlayer } from './features/playback/audio-player.ts';
 import type { BurstDirectory } from './features/playback/burst-cache.ts';
+import type { PushNotifications } from './features/push/push-notifications.ts';
+import type { AuthBrowser } from './features/social-sign-in/auth-browser.ts';
 import type { DeviceStatusStore } from './offline/device-status.ts';
 import type { KeyValueStorage } from './offline/stored-value.ts';
 
@@ -15,6 +17,7 @@ export interface Dependencies {
   /** Null in a build without a Mixpanel token. */
   analytics: Analytics | null;
   audioPlayer: AudioPlayer;
+  authBrowser: AuthBrowser;
   createUuid: () => string;
   createWebSocket: (url: string) => WebSocket;
   deviceStatus: DeviceStatusStore;
@@ -22,6 +25,7 @@ export interface Dependencies {
   fileStorage: FileStorage;
   mediaPicker: MediaPicker;
   openBurstDirectory: (userId: string) => BurstDirectory;
+  pushNotifications: PushNotifications;
   secureStorage: KeyValueStorage;
   storage: KeyValueStorage;
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
 import { FakeAudioPlayer } from './fake-audio-player.ts';
+import { FakeAuthBrowser } from './fake-auth-browser.ts';
 import { FakeMediaPicker } from './fake-media-picker.ts';
 import { FakeNetwork } from './fake-network.ts';
+import { FakePushNotifications } from './fake-push-notifications.ts';
 import { InMemoryBurstDirectory } from './in-memory-burst-directory.ts';
 import { InMemoryFileStorage } from './in-memory-file-storage.ts';
 import { createInMemoryStorage } from './in-memory-storage.ts';
@@ -19,6 +21,7 @@ export function createTestDevice() {
     analytics: { recordEvent: jest.fn() },
     audioPlayer: new FakeAudioPlayer(),
     burstDirectory,
+    authBrowser: new FakeAuthBrowser(),
     createUuid: randomUUID,
     createWebSocket: network.createWebSocket,
     deviceStatus,
@@ -27,6 +30,7 @@ export function createTestDevice() {
     mediaPicker: new FakeMediaPicker(fileStorage),
     network,
     openBurstDirectory: () => burstDirectory,
+    pushNotifications: new FakePushNotifications(),
     secureStorage: createInMemoryStorage(),
     storage: createInMemoryStorage(),
   };

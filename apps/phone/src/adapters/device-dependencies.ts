@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import type { Dependencies } from '../dependencies.ts';
+import { deviceAuthBrowser } from './device-auth-browser.ts';
 import { deviceFileStorage } from './device-file-storage.ts';
 import { deviceMediaPicker } from './device-media-picker.ts';
+import { devicePushNotifications } from './device-push-notifications.ts';
 import { createDeviceStatusStore } from './device-status-store.ts';
 import { createExpoAudioPlayer } from './expo-audio-player.ts';
 import { openExpoBurstDirectory } from './expo-burst-directory.ts';
@@ -13,6 +15,7 @@ export function createDeviceDependencies(apiBaseUrl: string): Omit<Dependencies,
   return {
     apiBaseUrl,
     audioPlayer: createExpoAudioPlayer(),
+    authBrowser: deviceAuthBrowser,
     createUuid: randomUUID,
     createWebSocket: (url) => new WebSocket(url),
     deviceStatus: createDeviceStatusStore(apiBaseUrl),
@@ -20,6 +23,7 @@ export function createDeviceDependencies(apiBaseUrl: string): Omit<Dependencies,
     fileStorage: deviceFileStorage,
     mediaPicker: deviceMediaPicker,
     openBurstDirectory: openExpoBurstDirectory,
+    pushNotifications: devicePushNotifications,
     secureStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
     storage: AsyncStorage,
   };

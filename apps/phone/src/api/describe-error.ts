@@ -14,6 +14,7 @@ const errorMessages: Partial<Record<ErrorCode, string>> = {
   handle_taken: 'That handle is taken.',
   upload_not_ready: "Your file isn't ready yet. Try again in a moment.",
   track_removed: 'This track has been removed.',
+  undo_unavailable: "That has been deleted for good, so it can't be restored.",
   body_too_large: "That's too long. Shorten it and try again.",
   file_too_large: 'That file is too large. Pick a smaller one.',
   service_unavailable: "We can't reach the server. Try again in a moment.",

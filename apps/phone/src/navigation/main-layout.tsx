@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { PushNavigation } from '../features/push/push-navigation.tsx';
 import { useRejectedWriteToasts } from '../offline/use-rejected-write-toasts.ts';
 import { SignedInProvider } from '../session/session-context.tsx';
 
@@ -7,6 +8,7 @@ export function MainLayout(): ReactNode {
   return (
     <SignedInProvider>
       <MainStack />
+      <PushNavigation />
     </SignedInProvider>
   );
 }

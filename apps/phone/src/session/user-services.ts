@@ -4,6 +4,7 @@ import { createQueryClient } from '../api/query-client.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { AnalyticsEventName } from '../features/analytics/analytics.ts';
 import { createPlaybackServices, type PlaybackServices } from '../features/playback/playback-services.ts';
+import { PushRegistration } from '../features/push/push-registration.ts';
 import { QueryCachePersister } from '../offline/query-cache-persister.ts';
 import { getWriteKey, sendWrite, type QueuedWrite } from '../offline/queued-writes.ts';
 import { createStoredValue, createUserStorage, type KeyValueStorage } from '../offline/stored-value.ts';
@@ -21,6 +22,7 @@ export interface UserServices {
   viewerId: string;
   api: ApiClient;
   playback: PlaybackServices;
+  pushRegistration: PushRegistration;
   queryClient: QueryClient;
   storage: KeyValueStorage;
   writeQueue: WriteQueue<QueuedWrite>;
@@ -39,6 +41,7 @@ export function createUserServices(
 ): UserServices {
   const { analytics, deviceStatus } = dependencies;
   const storage = createUserStorage(dependencies.storage, viewerId);
+  const pushRegistration = new PushRegistration(dependencies, api);
   const queryClient = createQueryClient();
   const queryCachePersister = new QueryCachePersister(queryClient, storage, deviceStatus);
   const writeQueue = new WriteQueue<QueuedWrite>({
@@ -66,9 +69,11 @@ export function createUserServices(
     await queryCachePersister.start();
     await writeQueue.start();
     await playback.restoreStoredData();
+    pushRegistration.start();
   }
 
   function stop(): void {
+    pushRegistration.stop();
     playback.stop();
     writeQueue.stop();
     queryCachePersister.stop();
@@ -78,12 +83,14 @@ export function createUserServices(
     await writeQueue.deleteWrites();
     await playback.deleteStoredData();
     await queryCachePersister.deleteStoredQueries();
+    await dependencies.pushNotifications.dismissNotifications();
   }
 
   return {
     viewerId,
     api,
     playback,
+    pushRegistration,
     queryClient,
     storage,
     writeQueue,

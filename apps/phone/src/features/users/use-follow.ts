@@ -9,13 +9,14 @@ interface Follow {
 
 /** The server's follow state with the user's pending write applied. */
 export function useFollow(userId: string): Follow {
-  const { writeQueue } = useUserServices();
+  const { pushRegistration, writeQueue } = useUserServices();
   const user = useUser(userId);
   const pendingFollow = usePendingFollow(userId);
   const isFollowed = pendingFollow?.isFollowed ?? user?.isFollowed ?? false;
 
   function toggleFollow(): void {
     writeQueue.enqueueWrite({ kind: 'follow', userId, isFollowed: !isFollowed });
+    if (!isFollowed) void pushRegistration.requestPermissionOnce();
   }
 
   return { isFollowed, toggleFollow };

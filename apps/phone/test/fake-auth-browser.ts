@@ -1,0 +1,20 @@
+import { appSignInUrl } from '@music-discovery/contract';
+import { hash, randomBytes } from 'node:crypto';
+
+/** Follows the server's redirects, as the system browser does. */
+export class FakeAuthBrowser {
+  getRedirectUrl() {
+    return appSignInUrl;
+  }
+
+  async createPkcePair() {
+    const codeVerifier = randomBytes(32).toString('base64url');
+    return { codeVerifier, codeChallenge: hash('sha256', codeVerifier, 'base64url') };
+  }
+
+  async openAuthSession(url, redirectUrl) {
+    if (url.startsWith(redirectUrl)) return url;
+    const response = await nodeFetch(url, { redirect: 'manual' });
+    return this.openAuthSession(response.headers.get('location'), redirectUrl);
+  }
+}
