@@ -3,6 +3,7 @@ import type { Dependencies } from '../../apps/phone/src/dependencies.ts';
 import { openBrowserBurstDirectory } from './browser-burst-directory.ts';
 import { browserFileStorage } from './browser-file-storage.ts';
 import { browserMediaPicker } from './browser-media-picker.ts';
+import { browserSharing } from './browser-sharing.ts';
 
 /** Replaces the adapters whose native modules have no browser implementation. */
 export const browserDependencies = {
@@ -10,4 +11,5 @@ export const browserDependencies = {
   mediaPicker: browserMediaPicker,
   openBurstDirectory: openBrowserBurstDirectory,
   secureStorage: AsyncStorage,
+  sharing: browserSharing,
 } satisfies Partial<Dependencies>;

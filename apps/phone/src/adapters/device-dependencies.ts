@@ -6,6 +6,7 @@ import { deviceAuthBrowser } from './device-auth-browser.ts';
 import { deviceFileStorage } from './device-file-storage.ts';
 import { deviceMediaPicker } from './device-media-picker.ts';
 import { devicePushNotifications } from './device-push-notifications.ts';
+import { deviceSharing } from './device-sharing.ts';
 import { createDeviceStatusStore } from './device-status-store.ts';
 import { createExpoAudioPlayer } from './expo-audio-player.ts';
 import { openExpoBurstDirectory } from './expo-burst-directory.ts';
@@ -25,6 +26,7 @@ export function createDeviceDependencies(apiBaseUrl: string): Omit<Dependencies,
     openBurstDirectory: openExpoBurstDirectory,
     pushNotifications: devicePushNotifications,
     secureStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+    sharing: deviceSharing,
     storage: AsyncStorage,
   };
 }

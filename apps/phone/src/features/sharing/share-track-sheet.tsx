@@ -1,0 +1,82 @@
+import type { Track } from '@music-discovery/contract';
+import Copy from 'lucide-react-native/icons/copy';
+import Link from 'lucide-react-native/icons/link';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDependencies } from '../../dependencies.ts';
+import { useUserServices } from '../../session/session-context.tsx';
+import { BottomSheet } from '../../ui/bottom-sheet.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useShowToast } from '../../ui/toast.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { ShareVideoPreview } from './share-video-preview.tsx';
+import { ShareVideoStatus, videoDisabledMessage } from './share-video-status.tsx';
+import { useShareErrorToast } from './use-share-error-toast.ts';
+
+interface ShareTrackSheetProps {
+  track: Track;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function ShareTrackSheet({ track, isOpen, onClose }: ShareTrackSheetProps): ReactNode {
+  const { sharing } = useDependencies();
+  const { recordEvent } = useUserServices();
+  const showToast = useShowToast();
+  const showErrorToast = useShareErrorToast();
+
+  /** On iOS an open sheet would cover the system share sheet. */
+  function closeAndShare(shareTrack: () => Promise<void>): void {
+    onClose();
+    recordEvent('share', track);
+    shareTrack().catch(showErrorToast);
+  }
+
+  async function copyLink(): Promise<void> {
+    await sharing.copyLink(track.shareUrl);
+    showToast({ message: 'Link copied' });
+  }
+
+  const footer = (
+    <>
+      {track.isShareVideoEnabled && (
+        <ShareVideoStatus
+          track={track}
+          isActive={isOpen}
+          onReady={(video) => closeAndShare(() => sharing.shareFile(video))}
+        />
+      )}
+      <View style={styles.actions}>
+        <Button
+          label="Copy link"
+          variant="secondary"
+          icon={Copy}
+          onPress={() => closeAndShare(copyLink)}
+          style={styles.action}
+        />
+      </View>
+      <Button
+        label="Share link only"
+        size="large"
+        icon={Link}
+        onPress={() => closeAndShare(() => sharing.shareLink(track.shareUrl))}
+      />
+    </>
+  );
+
+  return (
+    <BottomSheet title="Share this Burst" isOpen={isOpen} onClose={onClose} footer={footer}>
+      {track.isShareVideoEnabled ? (
+        <ShareVideoPreview track={track} />
+      ) : (
+        <Text color="textSecondary">{videoDisabledMessage}</Text>
+      )}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1 },
+});
