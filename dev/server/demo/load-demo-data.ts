@@ -1,4 +1,5 @@
 import { runWithDatabase, type Database } from '@music-discovery/server/src/database/database.ts';
+import { buildFeedModel } from '@music-discovery/server/src/features/feed/model/build-model.ts';
 import { updateGenreScores } from '@music-discovery/server/src/features/genres/update-genre-scores.ts';
 import { sql } from 'kysely';
 import { findFreePort, loopbackAddress } from '../network.ts';
@@ -50,6 +51,7 @@ export async function loadDemoData(storage: DevStorage): Promise<void> {
     await addChat(context);
     clock.setAge({});
     await updateGenreScores(dependencies);
+    await buildFeedModel(dependencies.database);
     await dependencies.database.schema.dropSchema(markerSchemaName).execute();
   } finally {
     await close();

@@ -1,13 +1,17 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useOpenPendingLink } from '../features/links/use-open-pending-link.ts';
 import { PushNavigation } from '../features/push/push-navigation.tsx';
+import { ShareTrackProvider } from '../features/sharing/share-track-context.tsx';
 import { useRejectedWriteToasts } from '../offline/use-rejected-write-toasts.ts';
 import { SignedInProvider } from '../session/session-context.tsx';
 
 export function MainLayout(): ReactNode {
   return (
     <SignedInProvider>
-      <MainStack />
+      <ShareTrackProvider>
+        <MainStack />
+      </ShareTrackProvider>
       <PushNavigation />
     </SignedInProvider>
   );
@@ -15,6 +19,7 @@ export function MainLayout(): ReactNode {
 
 /** The tabs, and above them the screens that cover the tab bar. */
 function MainStack(): ReactNode {
+  useOpenPendingLink();
   useRejectedWriteToasts();
 
   return (

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { PendingLinkProvider } from '../features/links/pending-link.tsx';
 import { useSession, useSessionState } from '../session/session-context.tsx';
 import { ErrorState } from '../ui/error-state.tsx';
 import { useAppFonts } from '../ui/fonts.ts';
@@ -30,7 +31,9 @@ export function RootLayout(): ReactNode {
         <ThemeProvider value={navigationTheme}>
           <ToastProvider>
             <StatusBar style="light" />
-            <RootStack />
+            <PendingLinkProvider>
+              <RootStack />
+            </PendingLinkProvider>
           </ToastProvider>
         </ThemeProvider>
       </KeyboardProvider>

@@ -1,4 +1,3 @@
-import type { Track } from '@music-discovery/contract';
 import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
@@ -10,33 +9,36 @@ import { Button } from '../../ui/button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
 import { spacing } from '../../ui/tokens.ts';
+import { useTrack } from '../tracks/use-track.ts';
 import { ShareVideoPreview } from './share-video-preview.tsx';
 import { ShareVideoStatus, videoDisabledMessage } from './share-video-status.tsx';
 import { useShareErrorToast } from './use-share-error-toast.ts';
 
 interface ShareTrackSheetProps {
-  track: Track;
+  trackId: string;
   isOpen: boolean;
   onClose: () => void;
 }
 
-export function ShareTrackSheet({ track, isOpen, onClose }: ShareTrackSheetProps): ReactNode {
+export function ShareTrackSheet({ trackId, isOpen, onClose }: ShareTrackSheetProps): ReactNode {
   const { sharing } = useDependencies();
   const { recordEvent } = useUserServices();
   const showToast = useShowToast();
   const showErrorToast = useShareErrorToast();
+  const track = useTrack(trackId, (cachedTrack) => cachedTrack);
+  if (!track) return null;
 
   /** On iOS an open sheet would cover the system share sheet. */
-  function closeAndShare(shareTrack: () => Promise<void>): void {
+  const closeAndShare = (shareTrack: () => Promise<void>): void => {
     onClose();
     recordEvent('share', track);
     shareTrack().catch(showErrorToast);
-  }
+  };
 
-  async function copyLink(): Promise<void> {
+  const copyLink = async (): Promise<void> => {
     await sharing.copyLink(track.shareUrl);
     showToast({ message: 'Link copied' });
-  }
+  };
 
   const footer = (
     <>

@@ -1,0 +1,1 @@
+export { SharedLinkScreen as default } from '../../features/links/shared-link-screen.tsx';

@@ -1,0 +1,37 @@
+import { endpoints } from '@music-discovery/contract';
+import { useIsFocused, useRouter } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { describeError } from '../../api/describe-error.ts';
+import { useOpenInTab } from '../../navigation/use-open-in-tab.ts';
+import { useUserServices } from '../../session/session-context.tsx';
+import { useShowToast } from '../../ui/toast.tsx';
+import { usePendingLink, type SharedLink } from './pending-link.tsx';
+
+/** Opens the pending link's song or profile, once the signed-in screens are showing. */
+export function useOpenPendingLink(): void {
+  const router = useRouter();
+  const openInTab = useOpenInTab();
+  const isFocused = useIsFocused();
+  const showToast = useShowToast();
+  const { api } = useUserServices();
+  const { link, setLink } = usePendingLink();
+
+  async function openProfile(handle: string): Promise<void> {
+    try {
+      const profile = await api.callEndpoint(endpoints.getProfileByHandle, { params: { handle } });
+      openInTab(`/users/${profile.id}`);
+    } catch (error) {
+      showToast({ message: `Can't open this profile. ${describeError(error)}` });
+    }
+  }
+
+  const openLink = useEffectEvent((sharedLink: SharedLink) => {
+    setLink(null);
+    if ('trackId' in sharedLink) router.push({ pathname: '/tracks/[trackId]', params: sharedLink });
+    else void openProfile(sharedLink.handle);
+  });
+
+  useEffect(() => {
+    if (link && isFocused) openLink(link);
+  }, [link, isFocused]);
+}
