@@ -33,6 +33,7 @@ function describeReason(reason: FeedReason): ReasonDescription {
     case 'liked_by_followees':
       return { icon: <UsersRound {...iconProps} />, text: 'Liked by people you follow' };
     case 'new_track':
+    case 'new_in_genre':
       return { icon: <Sparkles {...iconProps} color={color.accent} />, text: 'New release' };
     case 'popular_in_genre':
       return { icon: <TrendingUp {...iconProps} />, text: 'Popular in', subject: genreLabels[reason.genre] };
