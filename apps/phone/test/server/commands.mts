@@ -3,6 +3,7 @@ import { createSession } from '../../../server/src/features/auth/sessions.ts';
 import { createJobHandlers } from '../../../server/src/job-handlers.ts';
 import { createTrack, createUser, insertRow } from '../../../server/test/factories.ts';
 import { deleteAllRows } from '../../../server/test/test-database.ts';
+import { createPlaybackCommands } from './playback-commands.mts';
 
 /** What a screen test can run in the server process with `runServerCommand`. Values travel as JSON. */
 export function createCommands(dependencies) {
@@ -37,6 +38,7 @@ export function createCommands(dependencies) {
       createTrack(database, { createdAt: clock.getNow(), publishedAt: clock.getNow(), ...overrides }),
     insertRow: (table, values) => insertRow(database, table, { createdAt: clock.getNow(), ...values }),
     selectRows: (table) => database.selectFrom(table).selectAll().execute(),
+    ...createPlaybackCommands(dependencies),
   };
 
   const jobHandlers = Object.fromEntries(
