@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 
@@ -25,7 +26,7 @@ function matchSubstring(column: RawBuilder<string>, text: string): RawBuilder<bo
 
 /** True if `column` contains each of `words`, in any order. */
 export function matchWords(column: RawBuilder<string>, words: string[]): RawBuilder<boolean> {
-  const conditions = words.map((word) => matchSubstring(column, word));
+  const conditions = uniq(words).map((word) => matchSubstring(column, word));
   return sql<boolean>`(${sql.join(conditions, sql` AND `)})`;
 }
 
