@@ -2,6 +2,7 @@ import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { deleteUserSessions } from '../auth/sessions.ts';
 import { deleteChatActivity } from '../chat/delete-chat-activity.ts';
+import { deleteFeedActivity } from '../feed/delete-feed-activity.ts';
 import { deleteSocialActivity } from '../removal/delete-social-activity.ts';
 import { removeTracks } from '../removal/remove-tracks.ts';
 import { deleteIdentities } from '../social-sign-in/identities.ts';
@@ -41,7 +42,7 @@ async function eraseUser(transaction: Database, userId: string, now: Date): Prom
     .execute();
 }
 
-/** Takes effect at once. The hourly job for expired files deletes the tracks' and uploads' files and rows. */
+/** Takes effect at once. The hourly job for expired files then deletes the files, file names and track titles. */
 export async function deleteAccount(
   { clock, database, jobQueue }: Pick<Dependencies, 'clock' | 'database' | 'jobQueue'>,
   userId: string,
@@ -52,6 +53,7 @@ export async function deleteAccount(
     await deleteSocialActivity(transaction, userId);
     await deleteOwnTracks(transaction, userId, now);
     await deleteChatActivity(transaction, userId);
+    await deleteFeedActivity(transaction, userId);
     await transaction.deleteFrom('reports').where('userId', '=', userId).execute();
     await transaction
       .deleteFrom('pushHistory')
