@@ -11,6 +11,9 @@ import { logRequest } from './http/request-log.ts';
 import { createRouter } from './http/router.ts';
 import { registerRoutes } from './routes.ts';
 
+/** A phone that loses its network during an upload or a download does not close the connection. */
+const idleConnectionTimeoutMs = 120_000;
+
 export async function createApp(dependencies: Dependencies): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const app = fastify({
@@ -20,6 +23,7 @@ export async function createApp(dependencies: Dependencies): Promise<FastifyInst
     genReqId: () => randomUUID(),
     trustProxy: dependencies.config.TRUSTED_PROXIES,
     bodyLimit: limits.maxJsonBytes,
+    connectionTimeout: idleConnectionTimeoutMs,
     frameworkErrors: handleError,
   });
   app.setValidatorCompiler(validatorCompiler);

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { StartupError } from '../../config.ts';
 
 const defaultTimeoutMs = 180_000;
+const probeTimeoutMs = 20_000;
 /** A damaged file logs one line per frame, and only the last lines say why the program stopped. */
 const maxStderrLength = 4000;
 
@@ -52,12 +53,14 @@ async function runProgram(
     if (!child.killed) throw error;
     throw new Error(`${program} exceeded its timeout of ${timeoutMs} ms`, { cause: error });
   }
-  if (child.exitCode === 0) return { stdout: Buffer.concat(outputChunks), stderr };
+
+  // ffmpeg 5 exits with 0 if the disk fills up while it finishes a file.
+  const isSystemError =
+    child.signalCode !== null || child.exitCode === interruptedExitCode || systemErrorPattern.test(stderr);
+  if (child.exitCode === 0 && !isSystemError) return { stdout: Buffer.concat(outputChunks), stderr };
 
   const message = `${program} exited with ${child.signalCode ?? child.exitCode}: ${stderr}`;
-  const isInterrupted = child.signalCode !== null || child.exitCode === interruptedExitCode;
-  const isInputError = !isInterrupted && inputErrorPattern.test(stderr) && !systemErrorPattern.test(stderr);
-  throw isInputError ? new FfmpegInputError(message) : new Error(message);
+  throw !isSystemError && inputErrorPattern.test(stderr) ? new FfmpegInputError(message) : new Error(message);
 }
 
 /** Runs ffmpeg without a shell, and kills it after `timeoutMs`. */
@@ -66,7 +69,7 @@ export function runFfmpeg(ffmpegArguments: string[], options?: RunOptions): Prom
 }
 
 export function runFfprobe(ffprobeArguments: string[]): Promise<ProgramOutput> {
-  return runProgram('ffprobe', ffprobeArguments);
+  return runProgram('ffprobe', ffprobeArguments, { timeoutMs: probeTimeoutMs });
 }
 
 /**

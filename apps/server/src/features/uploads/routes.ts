@@ -11,9 +11,6 @@ import { receiveUpload } from './receive-upload.ts';
 type UploadDependencies = UrlDependencies &
   Pick<Dependencies, 'database' | 'jobQueue' | 'mediaStore' | 'rateLimiter'>;
 
-/** A phone that loses its network does not close the connection. */
-const idleTimeoutMs = 120_000;
-
 /** `scope` is a plugin's own instance, so the other routes keep their JSON parser. */
 function registerUploadUrlRoute(scope: FastifyInstance, dependencies: UploadDependencies): void {
   scope.addContentTypeParser('*', (_request, _body, done) => done(null));
@@ -29,7 +26,6 @@ function registerUploadUrlRoute(scope: FastifyInstance, dependencies: UploadDepe
     schema: { summary: "Receives an upload's raw bytes", params: uploadParamsSchema },
     handler: async ({ params: { uploadId }, query, headers, raw: body }, reply) => {
       requireSignedUrl(dependencies, buildUploadPath(uploadId), query);
-      reply.raw.setTimeout(idleTimeoutMs, () => body.socket.destroy());
       try {
         await receiveUpload(dependencies, { uploadId, body, contentLength: headers['content-length'] });
       } finally {
