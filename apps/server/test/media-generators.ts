@@ -52,7 +52,7 @@ export function convertMedia(bytes, extension, { inputArguments = [], outputArgu
 
 /** Stereo AAC-LC, which the server stream-copies. `extraArguments` are further ffmpeg output options. */
 export function generateToneM4a(durationSeconds, extraArguments = []) {
-  const encoderArguments = '-ac 2 -ar 44100 -b:a 96k -aac_coder fast -aac_pns 0 -aac_is 0'.split(' ');
+  const encoderArguments = '-ac 2 -ar 44100 -q:a 1 -aac_coder fast -aac_pns 0 -aac_is 0'.split(' ');
   return convertMedia(generateToneWav(durationSeconds), 'm4a', {
     outputArguments: [...encoderArguments, ...extraArguments],
   });

@@ -1,6 +1,9 @@
-/** At this bit rate the fast coder needs neither noise substitution nor intensity stereo, which are slow. */
+/**
+ * About 256 kbit/s for music, which needs neither noise substitution nor intensity stereo. With `-b:a`
+ * instead of `-q:a`, a signal that cannot fill the bit rate has each frame encoded up to five times.
+ */
 export const aacEncoderArguments = [
-  ...['-c:a', 'aac', '-b:a', '256k'],
+  ...['-c:a', 'aac', '-q:a', '2.5'],
   ...['-aac_coder', 'fast', '-aac_pns', '0', '-aac_is', '0'],
 ];
 

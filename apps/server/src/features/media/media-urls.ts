@@ -57,8 +57,9 @@ export function buildOriginalUrl(dependencies: UrlDependencies, trackId: string)
 export function buildAvatarUrl(
   { config }: Pick<UrlDependencies, 'config'>,
   avatarUploadId: string | null,
+  variant: ImageVariant = 'thumbnail',
 ): string | null {
   return avatarUploadId === null
     ? null
-    : `${config.PUBLIC_BASE_URL}/media/avatars/${avatarUploadId}/thumbnail.jpg`;
+    : `${config.PUBLIC_BASE_URL}/media/avatars/${avatarUploadId}/${variant}.jpg`;
 }
