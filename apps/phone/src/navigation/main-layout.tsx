@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useOpenPendingLink } from '../features/links/use-open-pending-link.ts';
 import { PushNavigation } from '../features/push/push-navigation.tsx';
 import { ShareTrackProvider } from '../features/sharing/share-track-context.tsx';
+import { Top8Provider } from '../features/top8/top8-context.tsx';
 import { useRejectedWriteToasts } from '../offline/use-rejected-write-toasts.ts';
 import { SignedInProvider } from '../session/session-context.tsx';
 
@@ -10,7 +11,9 @@ export function MainLayout(): ReactNode {
   return (
     <SignedInProvider>
       <ShareTrackProvider>
-        <MainStack />
+        <Top8Provider>
+          <MainStack />
+        </Top8Provider>
       </ShareTrackProvider>
       <PushNavigation />
     </SignedInProvider>
