@@ -1,6 +1,8 @@
+import { StartupError } from '@music-discovery/server/src/config.ts';
 import { requireFfmpeg } from '@music-discovery/server/src/features/media/ffmpeg.ts';
 import { runEntryPoint } from '@music-discovery/server/src/run-entry-point.ts';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { getDemoEmail } from './demo/catalogue.ts';
 import { isDemoDataNeeded, loadDemoData } from './demo/load-demo-data.ts';
@@ -24,6 +26,10 @@ await runEntryPoint(async () => {
   if (await isDemoDataNeeded(storage.databaseUrl)) {
     console.log('Publishing the demo catalogue. This happens once.');
     await loadDemoData(storage);
+  } else if (!existsSync(storage.dataDirectory)) {
+    throw new StartupError(
+      'The database has accounts, but their files are not in dev/server/.data: drop the database, or set DATABASE_URL to a new one',
+    );
   }
 
   const server = await startDevServer({ ...storage, host: config.HOST, port: config.PORT });
