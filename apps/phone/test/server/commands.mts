@@ -4,6 +4,7 @@ import { createJobHandlers } from '../../../server/src/job-handlers.ts';
 import { createTrack, createUser, insertRow } from '../../../server/test/factories.ts';
 import { deleteAllRows } from '../../../server/test/test-database.ts';
 import { createPlaybackCommands } from './playback-commands.mts';
+import { createSharingCommands } from './sharing-commands.mts';
 
 /** What a screen test can run in the server process with `runServerCommand`. Values travel as JSON. */
 export function createCommands(dependencies) {
@@ -39,6 +40,7 @@ export function createCommands(dependencies) {
     insertRow: (table, values) => insertRow(database, table, { createdAt: clock.getNow(), ...values }),
     selectRows: (table) => database.selectFrom(table).selectAll().execute(),
     ...createPlaybackCommands(dependencies),
+    ...createSharingCommands(dependencies),
   };
 
   const jobHandlers = Object.fromEntries(

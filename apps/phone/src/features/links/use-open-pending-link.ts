@@ -2,7 +2,6 @@ import { endpoints } from '@music-discovery/contract';
 import { useIsFocused, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { describeError } from '../../api/describe-error.ts';
-import { useOpenInTab } from '../../navigation/use-open-in-tab.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
 import { usePendingLink, type SharedLink } from './pending-link.tsx';
@@ -10,7 +9,6 @@ import { usePendingLink, type SharedLink } from './pending-link.tsx';
 /** Opens the pending link's song or profile, once the signed-in screens are showing. */
 export function useOpenPendingLink(): void {
   const router = useRouter();
-  const openInTab = useOpenInTab();
   const isFocused = useIsFocused();
   const showToast = useShowToast();
   const { api } = useUserServices();
@@ -19,7 +17,9 @@ export function useOpenPendingLink(): void {
   async function openProfile(handle: string): Promise<void> {
     try {
       const profile = await api.callEndpoint(endpoints.getProfileByHandle, { params: { handle } });
-      openInTab(`/users/${profile.id}`);
+      // A profile opens inside the tabs, which other screens can cover.
+      if (router.canDismiss()) router.dismissAll();
+      router.push(`/users/${profile.id}`);
     } catch (error) {
       showToast({ message: `Can't open this profile. ${describeError(error)}` });
     }
