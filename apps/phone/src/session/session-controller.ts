@@ -84,6 +84,14 @@ export class SessionController {
     await state.services.deleteSessionData();
   }
 
+  async deleteAccount(): Promise<void> {
+    const state = this.#getSignedInState();
+    if (!state) return;
+    await state.services.api.callEndpoint(endpoints.deleteAccount, {});
+    await this.#closeSession({ isExpired: false });
+    await state.services.deleteSessionData();
+  }
+
   /** Takes what the server returned after a change to the profile or the settings. */
   updateUser(changes: Partial<CurrentUser>): void {
     const state = this.#getSignedInState();

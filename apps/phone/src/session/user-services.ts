@@ -27,6 +27,8 @@ export interface UserServices {
   storage: KeyValueStorage;
   writeQueue: WriteQueue<QueuedWrite>;
   recordEvent: (eventName: AnalyticsEventName, track: Pick<Track, 'id' | 'genre'>) => void;
+  /** Whether a sign-out would discard something that the user did. */
+  hasUnsentChanges: () => boolean;
   /** Restores stored state. No screen is shown before it resolves, so it must not wait for the network. */
   start: () => Promise<void>;
   /** Ends all activity and keeps stored state, as for an expired session. */
@@ -65,6 +67,10 @@ export function createUserServices(
     recordEvent,
   });
 
+  function hasUnsentChanges(): boolean {
+    return writeQueue.store.getState().writes.some((write) => write.kind !== 'play');
+  }
+
   async function start(): Promise<void> {
     await queryCachePersister.start();
     await writeQueue.start();
@@ -95,6 +101,7 @@ export function createUserServices(
     storage,
     writeQueue,
     recordEvent,
+    hasUnsentChanges,
     start,
     stop,
     deleteSessionData,
