@@ -1,4 +1,4 @@
-import { ApiError, type ErrorCode } from '@music-discovery/contract';
+import { ApiError, limits, type ErrorCode } from '@music-discovery/contract';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { NetworkError } from './api-client.ts';
 
@@ -15,6 +15,9 @@ const errorMessages: Partial<Record<ErrorCode, string>> = {
   upload_not_ready: "Your file isn't ready yet. Try again in a moment.",
   track_removed: 'This track has been removed.',
   undo_unavailable: "That has been deleted for good, so it can't be restored.",
+  request_recently_declined: `Your last request was declined. You can ask again ${limits.declinedRequestWaitDays} days after that.`,
+  request_not_pending: 'That request is no longer open.',
+  group_full: `A group holds up to ${limits.maxGroupMemberCount} people.`,
   body_too_large: "That's too long. Shorten it and try again.",
   file_too_large: 'That file is too large. Pick a smaller one.',
   service_unavailable: "We can't reach the server. Try again in a moment.",

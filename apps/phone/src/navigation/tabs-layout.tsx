@@ -7,6 +7,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import type { ColorValue } from 'react-native';
+import { useInboxCounts } from '../features/chat/use-inbox.ts';
 import { MiniPlayer } from '../features/song/mini-player.tsx';
 import { TabBar } from '../ui/tab-bar.tsx';
 
@@ -15,6 +16,8 @@ function createIconRenderer(Icon: LucideIcon): (props: { color: ColorValue; size
 }
 
 export function TabsLayout(): ReactNode {
+  const { incomingRequestCount, unreadMessageCount } = useInboxCounts();
+
   return (
     <Tabs
       backBehavior="initialRoute"
@@ -37,7 +40,11 @@ export function TabsLayout(): ReactNode {
       <Tabs.Screen name="(genres)" options={{ title: 'Genres', tabBarIcon: createIconRenderer(Disc3) }} />
       <Tabs.Screen
         name="(inbox)"
-        options={{ title: 'Inbox', tabBarIcon: createIconRenderer(MessageCircle) }}
+        options={{
+          title: 'Inbox',
+          tabBarIcon: createIconRenderer(MessageCircle),
+          tabBarBadge: incomingRequestCount + unreadMessageCount,
+        }}
       />
       <Tabs.Screen
         name="(profile)"

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createQueryClient } from '../api/query-client.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { AnalyticsEventName } from '../features/analytics/analytics.ts';
+import { createChatServices, type ChatServices } from '../features/chat/chat-services.ts';
 import { createPlaybackServices, type PlaybackServices } from '../features/playback/playback-services.ts';
 import { PushRegistration } from '../features/push/push-registration.ts';
 import { QueryCachePersister } from '../offline/query-cache-persister.ts';
@@ -21,6 +22,7 @@ interface UserSession {
 export interface UserServices {
   viewerId: string;
   api: ApiClient;
+  chat: ChatServices;
   playback: PlaybackServices;
   pushRegistration: PushRegistration;
   queryClient: QueryClient;
@@ -39,7 +41,7 @@ export interface UserServices {
 
 export function createUserServices(
   dependencies: Dependencies,
-  { viewerId, api, getSettings }: UserSession,
+  { viewerId, api, getAccessToken, getSettings }: UserSession,
 ): UserServices {
   const { analytics, deviceStatus } = dependencies;
   const storage = createUserStorage(dependencies.storage, viewerId);
@@ -71,9 +73,12 @@ export function createUserServices(
     return writeQueue.store.getState().writes.some((write) => write.kind !== 'play');
   }
 
+  const chat = createChatServices(dependencies, { api, getAccessToken, queryClient, storage });
+
   async function start(): Promise<void> {
     await queryCachePersister.start();
     await writeQueue.start();
+    await chat.outbox.start();
     await playback.restoreStoredData();
     pushRegistration.start();
   }
@@ -81,12 +86,14 @@ export function createUserServices(
   function stop(): void {
     pushRegistration.stop();
     playback.stop();
+    chat.stop();
     writeQueue.stop();
     queryCachePersister.stop();
   }
 
   async function deleteSessionData(): Promise<void> {
     await writeQueue.deleteWrites();
+    await chat.outbox.deleteStoredMessages();
     await playback.deleteStoredData();
     await queryCachePersister.deleteStoredQueries();
     await dependencies.pushNotifications.dismissNotifications();
@@ -95,6 +102,7 @@ export function createUserServices(
   return {
     viewerId,
     api,
+    chat,
     playback,
     pushRegistration,
     queryClient,

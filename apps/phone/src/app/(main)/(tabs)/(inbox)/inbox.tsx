@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../navigation/not-found-screen.tsx';
+export { InboxScreen as default } from '../../../../features/chat/inbox-screen.tsx';

@@ -1,0 +1,1 @@
+export { ChatSettingsScreen as default } from '../../../../features/chat/chat-settings-screen.tsx';

@@ -1,0 +1,49 @@
+import { endpoints } from '@music-discovery/contract';
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { describeError } from '../../api/describe-error.ts';
+import { Button } from '../../ui/button.tsx';
+import { InlineError } from '../../ui/inline-error.tsx';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { ConversationLoader, type ConversationProps } from './conversation-loader.tsx';
+import { MemberPicker } from './member-picker.tsx';
+import { useChatMutation } from './use-chat-mutation.ts';
+
+export function AddMembersScreen(): ReactNode {
+  return <ConversationLoader content={AddMembers} />;
+}
+
+function AddMembers({ conversation }: ConversationProps): ReactNode {
+  const router = useRouter();
+  const [memberIds, setMemberIds] = useState<string[]>([]);
+  const addition = useChatMutation((api) =>
+    api.callEndpoint(endpoints.addGroupMembers, {
+      params: { conversationId: conversation.id },
+      body: { memberIds },
+    }),
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title="Add people" variant="compact" onBack={router.back} />
+      <MemberPicker
+        currentIds={conversation.memberIds}
+        selectedIds={memberIds}
+        onSelectedIdsChange={setMemberIds}
+        footer={
+          <>
+            {addition.error && <InlineError message={describeError(addition.error)} />}
+            <Button
+              label="Add to group"
+              size="large"
+              disabled={memberIds.length === 0}
+              isLoading={addition.isPending}
+              onPress={() => addition.mutate(undefined, { onSuccess: () => router.back() })}
+            />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

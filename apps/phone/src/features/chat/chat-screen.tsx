@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOnline } from '../../offline/use-is-online.ts';
+import { OfflineBanner } from '../../ui/offline-banner.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { ConnectButton } from '../connections/connect-button.tsx';
+import { ChatHeader } from './chat-header.tsx';
+import { Composer } from './composer.tsx';
+import { ConversationLoader, type ConversationProps } from './conversation-loader.tsx';
+import { MessageList } from './message-list.tsx';
+
+export function ChatScreen(): ReactNode {
+  return <ConversationLoader content={Chat} />;
+}
+
+function Chat({ conversation }: ConversationProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+
+  return (
+    <Screen>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top} style={styles.flexible}>
+        <ChatHeader conversation={conversation} />
+        {!isOnline && (
+          <View style={styles.banner}>
+            <OfflineBanner message="Messages will be sent when you reconnect." />
+          </View>
+        )}
+        <View style={styles.flexible}>
+          <MessageList conversation={conversation} />
+        </View>
+        {conversation.isReadOnly ? (
+          <ReadOnlyNotice conversation={conversation} />
+        ) : (
+          <Composer conversationId={conversation.id} />
+        )}
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+function ReadOnlyNotice({ conversation }: ConversationProps): ReactNode {
+  const [peer] = conversation.previewMembers;
+
+  return (
+    <View style={styles.notice}>
+      <Text variant="caption" color="textSecondary" style={styles.flexible}>
+        You're no longer connected, so you can't send messages here.
+      </Text>
+      {peer && <ConnectButton user={peer} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  banner: { paddingTop: spacing.sm },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
+});

@@ -1,0 +1,127 @@
+import { endpoints } from '@music-discovery/contract';
+import { useRouter } from 'expo-router';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Pencil from 'lucide-react-native/icons/pencil';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useUserServices } from '../../session/session-context.tsx';
+import { ConfirmationSheet } from '../../ui/confirmation-sheet.tsx';
+import { pluralizeNoun } from '../../ui/format.ts';
+import { MenuRow } from '../../ui/menu-row.tsx';
+import { OverlappingAvatars } from '../../ui/overlapping-avatars.tsx';
+import { RowGroup } from '../../ui/row-group.tsx';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { SectionHeader } from '../../ui/section-header.tsx';
+import { SwitchRow } from '../../ui/switch-row.tsx';
+import { Text } from '../../ui/text.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { formatConversationTitle } from './chat-format.ts';
+import { ConversationLoader, type ConversationProps } from './conversation-loader.tsx';
+import { MemberRow } from './member-row.tsx';
+import { RenameGroupSheet } from './rename-group-sheet.tsx';
+import { useChatMutation } from './use-chat-mutation.ts';
+
+export function ChatSettingsScreen(): ReactNode {
+  return <ConversationLoader content={ChatSettings} />;
+}
+
+function ChatSettings({ conversation }: ConversationProps): ReactNode {
+  const router = useRouter();
+  const { id, isMuted, kind, memberIds, previewMembers } = conversation;
+  const muting = useChatMutation(
+    (api, shouldMute: boolean) =>
+      api.callEndpoint(shouldMute ? endpoints.muteConversation : endpoints.unmuteConversation, {
+        params: { conversationId: id },
+      }),
+    { failureMessage: "That setting wasn't saved." },
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title="Chat settings" variant="compact" onBack={router.back} />
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <View style={styles.summary}>
+          <OverlappingAvatars users={previewMembers} size={88} />
+          <Text variant="title" align="center">
+            {formatConversationTitle(conversation)}
+          </Text>
+        </View>
+        <View style={styles.controls}>
+          <RowGroup>
+            <SwitchRow
+              label="Mute"
+              description="No notifications or badge for this chat."
+              value={muting.isPending ? muting.variables : isMuted}
+              disabled={muting.isPending}
+              onValueChange={muting.mutate}
+            />
+          </RowGroup>
+          {kind === 'group' && <GroupActions conversation={conversation} />}
+        </View>
+        <SectionHeader title={`${memberIds.length} ${pluralizeNoun(memberIds.length, 'member')}`} />
+        {memberIds.map((userId) => (
+          <MemberRow key={userId} conversation={conversation} userId={userId} />
+        ))}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+function GroupActions({ conversation }: ConversationProps): ReactNode {
+  const router = useRouter();
+  const { viewerId } = useUserServices();
+  const [openSheet, setOpenSheet] = useState<'rename' | 'leave'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const leaving = useChatMutation(
+    (api) =>
+      api.callEndpoint(endpoints.removeGroupMember, {
+        params: { conversationId: conversation.id, userId: viewerId },
+      }),
+    { onSuccess: () => router.dismissAll(), failureMessage: "You're still in the group." },
+  );
+
+  return (
+    <>
+      <RowGroup>
+        <MenuRow
+          label="Add people"
+          icon={UserRoundPlus}
+          onPress={() => router.navigate(`/conversations/${conversation.id}/add-members`)}
+        />
+        {conversation.ownerId === viewerId && (
+          <MenuRow label="Rename group" icon={Pencil} onPress={() => setOpenSheet('rename')} />
+        )}
+        <MenuRow
+          label="Leave group"
+          icon={LogOut}
+          isDestructive
+          trailingIcon={null}
+          disabled={leaving.isPending}
+          onPress={() => setOpenSheet('leave')}
+        />
+      </RowGroup>
+      <RenameGroupSheet conversation={conversation} isOpen={openSheet === 'rename'} onClose={closeSheet} />
+      <ConfirmationSheet
+        isOpen={openSheet === 'leave'}
+        onClose={closeSheet}
+        title="Leave this group?"
+        message="You'll lose its messages, even if someone adds you again."
+        confirmLabel="Leave"
+        isDestructive
+        onConfirm={leaving.mutate}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+  },
+  controls: { gap: spacing.md, padding: spacing.gutter },
+});

@@ -1,0 +1,107 @@
+import { limits, type UserSummary } from '@music-discovery/contract';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PagedListView } from '../../lists/paged-list-view.tsx';
+import { useOpenInTab } from '../../navigation/use-open-in-tab.ts';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { Pressable } from '../../ui/pressable.tsx';
+import { Text } from '../../ui/text.tsx';
+import { color, opacity, size, spacing } from '../../ui/tokens.ts';
+import { useConnections } from '../connections/use-connections.ts';
+import { UserLabel } from '../connections/user-label.tsx';
+
+interface MemberPickerProps {
+  /** The group's present members, who are shown as selected and cannot be changed. */
+  currentIds: string[];
+  selectedIds: string[];
+  onSelectedIdsChange: (selectedIds: string[]) => void;
+  /** Scrolls with the list. */
+  header?: ReactElement;
+  /** Stays below the list and above the keyboard. */
+  footer: ReactNode;
+}
+
+/** Selects among the user's connections, up to the size of a group. */
+export function MemberPicker({
+  currentIds,
+  selectedIds,
+  onSelectedIdsChange,
+  header,
+  footer,
+}: MemberPickerProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const openInTab = useOpenInTab();
+  const connections = useConnections();
+  const isFull = currentIds.length + selectedIds.length >= limits.maxGroupMemberCount;
+
+  function renderRow(user: UserSummary): ReactElement {
+    const isMember = currentIds.includes(user.id);
+    const isChecked = isMember || selectedIds.includes(user.id);
+    const isDisabled = isMember || (isFull && !isChecked);
+    const toggledIds = isChecked ? selectedIds.filter((id) => id !== user.id) : [...selectedIds, user.id];
+
+    return (
+      <Pressable
+        role="checkbox"
+        accessibilityLabel={user.displayName}
+        aria-checked={isChecked}
+        disabled={isDisabled}
+        onPress={() => onSelectedIdsChange(toggledIds)}
+        style={[styles.row, isDisabled && styles.disabled]}
+      >
+        <UserLabel user={user} detail={isMember ? 'In the group' : undefined} />
+        {isChecked ? (
+          <CircleCheck size={28} color={color.onAccent} fill={color.accent} />
+        ) : (
+          <Circle size={28} color={color.outline} strokeWidth={1.5} />
+        )}
+      </Pressable>
+    );
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top} style={styles.picker}>
+      <PagedListView
+        list={connections}
+        keyExtractor={(user) => user.id}
+        renderItem={({ item }) => renderRow(item)}
+        ListHeaderComponent={header}
+        keyboardDismissMode="on-drag"
+        placeholderThumbnail="avatar"
+        errorMessage="Can't load your connections"
+        emptyState={
+          <EmptyState
+            title="No connections yet"
+            message="Groups are made of people you're connected with."
+            action={{ label: 'Find people', onPress: () => openInTab('/explore') }}
+          />
+        }
+      />
+      <View style={styles.footer}>
+        {isFull && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {`A group holds up to ${limits.maxGroupMemberCount} people.`}
+          </Text>
+        )}
+        {footer}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: size.row,
+    paddingHorizontal: spacing.gutter,
+  },
+  disabled: { opacity: opacity.disabled },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+});

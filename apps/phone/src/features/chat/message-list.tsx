@@ -1,0 +1,86 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { describeError } from '../../api/describe-error.ts';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { ErrorState } from '../../ui/error-state.tsx';
+import { Skeleton } from '../../ui/skeleton.tsx';
+import { radius, spacing } from '../../ui/tokens.ts';
+import type { ConversationProps } from './conversation-loader.tsx';
+import { buildMessageRows, type MessageRow } from './message-rows.ts';
+import { SentMessage } from './sent-message.tsx';
+import { UnsentMessage } from './unsent-message.tsx';
+import { useMarkRead, useMessages } from './use-messages.ts';
+import { useUnsentMessages } from './use-outbox.ts';
+
+/** New messages scroll into view only within this distance of the newest one, not while reading history. */
+const visibleContentPosition = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+
+export function MessageList({ conversation }: ConversationProps): ReactNode {
+  const listRef = useRef<FlatList<MessageRow>>(null);
+  const { messages, error, refetch, hasOlder, olderError, loadOlder } = useMessages(conversation.id);
+  const unsentMessages = useUnsentMessages(conversation.id);
+  useMarkRead(conversation.id, messages);
+
+  const lastUnsentId = unsentMessages.at(-1)?.id;
+  useEffect(() => {
+    if (lastUnsentId) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [lastUnsentId]);
+
+  const rows = buildMessageRows(messages ?? [], unsentMessages);
+
+  /** Shown above the oldest message. */
+  function renderStatus(): ReactNode {
+    if (!messages && error) {
+      return (
+        <ErrorState message="Can't load messages" description={describeError(error)} onRetry={refetch} />
+      );
+    }
+    if (hasOlder && olderError)
+      return <ErrorState message="Can't load earlier messages" onRetry={loadOlder} />;
+    if (!messages || hasOlder) return <MessagePlaceholders />;
+    if (rows.length > 0 || conversation.isReadOnly) return null;
+    return <EmptyState title="No messages yet" message="Say hello, or open with a song." />;
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      accessibilityLabel="Messages"
+      inverted
+      data={rows}
+      keyExtractor={(row) => row.message.id}
+      renderItem={({ item: row }) =>
+        row.kind === 'sent' ? (
+          <SentMessage {...row} isGroup={conversation.kind === 'group'} />
+        ) : (
+          <UnsentMessage message={row.message} />
+        )
+      }
+      ListFooterComponent={<View>{renderStatus()}</View>}
+      onEndReached={loadOlder}
+      initialNumToRender={16}
+      maintainVisibleContentPosition={visibleContentPosition}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function MessagePlaceholders(): ReactNode {
+  return (
+    <View accessible role="progressbar" accessibilityLabel="Loading" aria-busy style={styles.placeholders}>
+      <Skeleton width="58%" height={42} borderRadius={radius.sheet} />
+      <View style={styles.ownPlaceholder}>
+        <Skeleton width="44%" height={42} borderRadius={radius.sheet} />
+      </View>
+      <Skeleton width="70%" height={42} borderRadius={radius.sheet} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  placeholders: { gap: spacing.sm, paddingVertical: spacing.sm },
+  ownPlaceholder: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,71 @@
+import { endpoints, limits } from '@music-discovery/contract';
+import { Redirect, useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeError } from '../../api/describe-error.ts';
+import { useUserServices } from '../../session/session-context.tsx';
+import { Button } from '../../ui/button.tsx';
+import { FieldLabel } from '../../ui/field-label.tsx';
+import { InlineError } from '../../ui/inline-error.tsx';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { UnsavedChangesGuard } from '../../ui/unsaved-changes-guard.tsx';
+import { GroupNameField, isGroupNameValid } from './group-name-field.tsx';
+import { MemberPicker } from './member-picker.tsx';
+import { useChatMutation } from './use-chat-mutation.ts';
+
+const minSelectedCount = limits.minGroupMemberCount - 1;
+
+export function NewGroupScreen(): ReactNode {
+  const router = useRouter();
+  const { viewerId } = useUserServices();
+  const [name, setName] = useState('');
+  const [memberIds, setMemberIds] = useState<string[]>([]);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const creation = useChatMutation((api) =>
+    api.callEndpoint(endpoints.createConversation, { body: { kind: 'group', name, memberIds } }),
+  );
+  if (creation.data) return <Redirect href={`/conversations/${creation.data.id}`} />;
+
+  const hasEnoughMembers = memberIds.length >= minSelectedCount;
+
+  function submitGroup(): void {
+    setIsSubmitted(true);
+    if (hasEnoughMembers && isGroupNameValid(name)) creation.mutate();
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="New group" variant="compact" onBack={router.back} />
+      <View style={styles.name}>
+        <GroupNameField name={name} onNameChange={setName} isSubmitted={isSubmitted} />
+      </View>
+      <MemberPicker
+        currentIds={[viewerId]}
+        selectedIds={memberIds}
+        onSelectedIdsChange={setMemberIds}
+        header={
+          <View style={styles.membersLabel}>
+            <FieldLabel label="Members" hint={`${memberIds.length} selected`} />
+          </View>
+        }
+        footer={
+          <>
+            {isSubmitted && !hasEnoughMembers && (
+              <InlineError message={`Pick at least ${minSelectedCount} people.`} />
+            )}
+            {creation.error && <InlineError message={describeError(creation.error)} />}
+            <Button label="Create group" size="large" isLoading={creation.isPending} onPress={submitGroup} />
+          </>
+        }
+      />
+      <UnsavedChangesGuard hasUnsavedChanges={name !== '' || memberIds.length > 0} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  membersLabel: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+});

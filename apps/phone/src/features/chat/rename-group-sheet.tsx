@@ -1,0 +1,48 @@
+import { endpoints } from '@music-discovery/contract';
+import { useState, type ReactNode } from 'react';
+import { describeError } from '../../api/describe-error.ts';
+import { BottomSheet } from '../../ui/bottom-sheet.tsx';
+import { Button } from '../../ui/button.tsx';
+import { InlineError } from '../../ui/inline-error.tsx';
+import type { ConversationProps } from './conversation-loader.tsx';
+import { GroupNameField, isGroupNameValid } from './group-name-field.tsx';
+import { useChatMutation } from './use-chat-mutation.ts';
+
+interface RenameGroupSheetProps extends ConversationProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function RenameGroupSheet({ conversation, isOpen, onClose }: RenameGroupSheetProps): ReactNode {
+  const [name, setName] = useState(conversation.name ?? '');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const renaming = useChatMutation(
+    (api) =>
+      api.callEndpoint(endpoints.renameGroup, {
+        params: { conversationId: conversation.id },
+        body: { name },
+      }),
+    { onSuccess: onClose },
+  );
+
+  function submitName(): void {
+    setIsSubmitted(true);
+    if (isGroupNameValid(name)) renaming.mutate();
+  }
+
+  return (
+    <BottomSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title="Rename group"
+      footer={
+        <>
+          {renaming.error && <InlineError message={describeError(renaming.error)} />}
+          <Button label="Save" size="large" isLoading={renaming.isPending} onPress={submitName} />
+        </>
+      }
+    >
+      <GroupNameField name={name} onNameChange={setName} isSubmitted={isSubmitted} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,116 @@
+import type { ConversationSummary } from '@music-discovery/contract';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../offline/use-is-online.ts';
+import { useUserServices } from '../../session/session-context.tsx';
+import { BottomSheet } from '../../ui/bottom-sheet.tsx';
+import { Button } from '../../ui/button.tsx';
+import { InlineError } from '../../ui/inline-error.tsx';
+import { OverlappingAvatars } from '../../ui/overlapping-avatars.tsx';
+import { Text } from '../../ui/text.tsx';
+import { color, size, spacing } from '../../ui/tokens.ts';
+import { formatConversationTitle, formatSendFailure } from './chat-format.ts';
+import { SheetList } from './sheet-list.tsx';
+import { useConversations } from './use-inbox.ts';
+import { useSendMessage, useUnsentMessages } from './use-outbox.ts';
+
+interface SendInChatSheetProps {
+  trackId: string;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** Stays open after a send, so that one song can go to several chats. */
+export function SendInChatSheet({ trackId, isOpen, onClose }: SendInChatSheetProps): ReactNode {
+  return (
+    <BottomSheet isOpen={isOpen} onClose={onClose} title="Send in chat">
+      <RecipientList trackId={trackId} />
+    </BottomSheet>
+  );
+}
+
+function RecipientList({ trackId }: { trackId: string }): ReactNode {
+  const conversations = useConversations();
+
+  return (
+    <SheetList
+      list={{
+        ...conversations,
+        items: conversations.items?.filter((conversation) => !conversation.isReadOnly),
+      }}
+      renderItem={(conversation) => (
+        <RecipientRow key={conversation.id} conversation={conversation} trackId={trackId} />
+      )}
+      emptyMessage="No chats yet. Tap Connect on someone's profile to start one."
+      errorMessage="Can't load your chats"
+    />
+  );
+}
+
+function RecipientRow({
+  conversation,
+  trackId,
+}: {
+  conversation: ConversationSummary;
+  trackId: string;
+}): ReactNode {
+  const { outbox } = useUserServices().chat;
+  const sendMessage = useSendMessage(conversation.id);
+  const [messageId, setMessageId] = useState<string>();
+  const unsentMessage = useUnsentMessages(conversation.id).find((message) => message.id === messageId);
+  const failedMessage = unsentMessage && 'errorCode' in unsentMessage ? unsentMessage : undefined;
+  const title = formatConversationTitle(conversation);
+
+  return (
+    <View style={styles.row}>
+      <OverlappingAvatars users={conversation.previewMembers} size={size.touchTarget} ringColor="surface" />
+      <View style={styles.lines}>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {title}
+        </Text>
+        <InlineError message={failedMessage && formatSendFailure(failedMessage.errorCode)} />
+      </View>
+      {messageId === undefined && (
+        <Button
+          label="Send"
+          variant="secondary"
+          accessibilityLabel={`Send to ${title}`}
+          onPress={() => setMessageId(sendMessage({ body: '', trackId }))}
+        />
+      )}
+      {messageId !== undefined && !failedMessage && <SendStatus isSent={!unsentMessage} />}
+      {failedMessage && (
+        <Button label="Retry" variant="secondary" onPress={() => outbox.retryFailedMessage(failedMessage)} />
+      )}
+    </View>
+  );
+}
+
+function SendStatus({ isSent }: { isSent: boolean }): ReactNode {
+  const pendingText = useIsOnline() ? 'Sending…' : 'Will send';
+  const Icon = isSent ? Check : Clock;
+  const colorName = isSent ? 'accent' : 'textSecondary';
+
+  return (
+    <View aria-live="polite" style={styles.status}>
+      <Icon size={size.iconSmall} color={color[colorName]} />
+      <Text variant="label" color={colorName}>
+        {isSent ? 'Sent' : pendingText}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 60,
+    paddingHorizontal: spacing.gutter,
+  },
+  lines: { flex: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,8 @@
+import { useDependencies } from '../../dependencies.ts';
+import { useShowToast } from '../../ui/toast.tsx';
+
+export function useCopyMessage(): (body: string) => void {
+  const { sharing } = useDependencies();
+  const showToast = useShowToast();
+  return (body) => void sharing.copyLink(body).then(() => showToast({ message: 'Copied' }));
+}

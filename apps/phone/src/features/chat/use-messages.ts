@@ -1,0 +1,65 @@
+import { endpoints, type Message } from '@music-discovery/contract';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useDependencies } from '../../dependencies.ts';
+import { useUserServices } from '../../session/session-context.tsx';
+import { chatKeys } from './chat-keys.ts';
+import { loadHistory, loadOlderMessages, trimHistory } from './message-history.ts';
+
+interface Messages {
+  /** Newest first. Undefined until they are loaded or restored. */
+  messages: Message[] | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+  hasOlder: boolean;
+  olderError: Error | null;
+  loadOlder: () => void;
+}
+
+export function useMessages(conversationId: string): Messages {
+  const { api, queryClient } = useUserServices();
+  const { data, error, refetch } = useQuery({
+    queryKey: chatKeys.messages(conversationId),
+    queryFn: () => loadHistory({ api, queryClient }, conversationId),
+  });
+  const olderLoad = useMutation({
+    mutationFn: () => loadOlderMessages({ api, queryClient }, conversationId),
+  });
+  useEffect(() => () => trimHistory(queryClient, conversationId), [conversationId, queryClient]);
+
+  return {
+    messages: data?.items,
+    error,
+    refetch,
+    hasOlder: Boolean(data?.nextCursor),
+    olderError: olderLoad.error,
+    loadOlder: () => {
+      if (!olderLoad.isPending) olderLoad.mutate();
+    },
+  };
+}
+
+/** Marks `messages` as read while the user can see them. */
+export function useMarkRead(conversationId: string, messages: Message[] | undefined): void {
+  const { api, chat, viewerId } = useUserServices();
+  const isFocused = useIsFocused();
+  const canReport = useStore(
+    useDependencies().deviceStatus,
+    (status) => status.isOnline && status.isForeground,
+  );
+  const lastSequenceNumber = messages?.find((message) => message.senderId !== viewerId)?.sequenceNumber;
+  const { mutate: markRead } = useMutation({
+    mutationFn: (sequenceNumber: number) =>
+      api.callEndpoint(endpoints.markConversationRead, {
+        params: { conversationId },
+        body: { sequenceNumber },
+      }),
+    onSuccess: chat.scheduleInboxRefresh,
+  });
+
+  useEffect(() => {
+    if (isFocused && canReport && lastSequenceNumber !== undefined) markRead(lastSequenceNumber);
+  }, [canReport, isFocused, lastSequenceNumber, markRead]);
+}

@@ -1,0 +1,82 @@
+import type { PendingConnectionRequest } from '@music-discovery/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/button.tsx';
+import { formatShortRelativeTime } from '../../ui/format.ts';
+import { Text } from '../../ui/text.tsx';
+import { color, radius, spacing } from '../../ui/tokens.ts';
+import { TrackCard } from '../chat/track-card.tsx';
+import { PersonRow } from './person-row.tsx';
+import { useResolveRequest } from './use-connections.ts';
+
+interface RequestRowProps {
+  request: PendingConnectionRequest;
+}
+
+export function IncomingRequestCard({
+  request: { id, user, note, track, createdAt },
+}: RequestRowProps): ReactNode {
+  const {
+    mutate: resolveRequest,
+    isPending,
+    variables: resolution,
+  } = useResolveRequest(id, user.displayName);
+
+  return (
+    <View style={styles.card}>
+      <PersonRow user={user} detail={formatShortRelativeTime(createdAt)} />
+      <View style={styles.content}>
+        {note !== null && <Text>{note}</Text>}
+        {track && <TrackCard trackId={track.id} />}
+        <View style={styles.buttons}>
+          <Button
+            label="Decline"
+            accessibilityLabel={`Decline ${user.displayName}`}
+            variant="secondary"
+            disabled={isPending}
+            isLoading={isPending && resolution === 'decline'}
+            onPress={() => resolveRequest('decline')}
+            style={styles.button}
+          />
+          <Button
+            label="Accept"
+            accessibilityLabel={`Accept ${user.displayName}`}
+            disabled={isPending}
+            isLoading={isPending && resolution === 'accept'}
+            onPress={() => resolveRequest('accept')}
+            style={styles.button}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+export function OutgoingRequestRow({ request: { id, user, createdAt } }: RequestRowProps): ReactNode {
+  const { mutate: resolveRequest, isPending } = useResolveRequest(id, user.displayName);
+
+  return (
+    <PersonRow user={user} detail={formatShortRelativeTime(createdAt)}>
+      <Button
+        label="Cancel"
+        accessibilityLabel={`Cancel request to ${user.displayName}`}
+        variant="secondary"
+        isLoading={isPending}
+        onPress={() => resolveRequest('cancel')}
+      />
+    </PersonRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginHorizontal: spacing.gutter,
+    marginVertical: 6,
+    paddingTop: 6,
+    borderRadius: radius.card,
+    backgroundColor: color.surface,
+  },
+  content: { gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.xs },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});
