@@ -70,7 +70,8 @@ export function createUserServices(
   });
 
   function hasUnsentChanges(): boolean {
-    return writeQueue.store.getState().writes.some((write) => write.kind !== 'play');
+    const hasUnsentWrites = writeQueue.store.getState().writes.some((write) => write.kind !== 'play');
+    return hasUnsentWrites || chat.outbox.countUnsentMessages() > 0;
   }
 
   const chat = createChatServices(dependencies, { api, getAccessToken, queryClient, storage });

@@ -1,3 +1,4 @@
+import { fakeSocialSignIn } from '../../../../dev/server/fake-social-sign-in.ts';
 import { getCurrentUser } from '../../../server/src/features/account/account.ts';
 import { createSession } from '../../../server/src/features/auth/sessions.ts';
 import { createJobHandlers } from '../../../server/src/job-handlers.ts';
@@ -22,10 +23,15 @@ export function createCommands(dependencies) {
     async resetServer() {
       clock.offsetMs = 0;
       queueFaults.clear();
+      dependencies.socialSignIn.providers = {};
       await deleteAllRows(database);
     },
     advanceTime: (duration) => clock.advanceTime(duration),
     getLatestCode: (email) => mailer.getLatestCode(email),
+    /** Enables Google as a provider that signs everyone in as `identity`. */
+    setGoogleIdentity(identity) {
+      dependencies.socialSignIn.providers.google = { ...fakeSocialSignIn.providers.google, verifyCallback: async () => identity };
+    },
     runJob: (queueName) => realJobHandlers[queueName]({}),
     /** With 'throw' the queue's jobs fail, with 'drop' they never run, and with null they work again. */
     setQueueFault: (queueName, fault) => queueFaults.set(queueName, fault),

@@ -1,0 +1,1 @@
+export { CurationScreen as default } from '../../../../../features/curation/curation-screen.tsx';

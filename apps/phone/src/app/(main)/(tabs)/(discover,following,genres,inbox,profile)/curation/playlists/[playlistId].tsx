@@ -1,0 +1,1 @@
+export { PlaylistEditorScreen as default } from '../../../../../../features/curation/playlist-editor-screen.tsx';

@@ -1,0 +1,1 @@
+export { HiddenArtistsScreen as default } from '../../../../../features/settings/hidden-artists-screen.tsx';

@@ -1,0 +1,120 @@
+import { endpoints, limits } from '@music-discovery/contract';
+import Search from 'lucide-react-native/icons/search';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDebouncedValue } from '../../api/use-debounced-value.ts';
+import { useTrackList } from '../../lists/entity-lists.ts';
+import { useUserServices } from '../../session/session-context.tsx';
+import { Button } from '../../ui/button.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { TextField } from '../../ui/text-field.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { TrackList } from '../tracks/track-list.tsx';
+import { useTrack } from '../tracks/use-track.ts';
+import { playlistsQueryKey, usePlaylistMutation } from './use-playlist-mutation.ts';
+
+/** The playlist's tracks or, while the field has text, the search results. Each row has Add or Remove. */
+export function PlaylistTracks({ playlistId }: { playlistId: string }): ReactNode {
+  const { api } = useUserServices();
+  const [searchText, setSearchText] = useState('');
+  const query = useDebouncedValue(searchText.trim());
+  const entries = useTrackList([...playlistsQueryKey, playlistId, 'tracks'], (cursor) =>
+    api.callEndpoint(endpoints.listFeaturedTracks, {
+      params: { playlistId },
+      query: { cursor, limit: limits.maxPageSize },
+    }),
+  );
+
+  // A search result's button depends on the whole playlist, so every page is loaded.
+  const loadNextPage = useEffectEvent(entries.loadNextPage);
+  useEffect(() => loadNextPage(), [entries.nextCursor]);
+
+  function renderEntryButton(trackId: string): ReactNode {
+    const isIncluded = entries.items?.includes(trackId) ?? false;
+    return <EntryButton key={trackId} playlistId={playlistId} trackId={trackId} isIncluded={isIncluded} />;
+  }
+
+  return (
+    <>
+      <View style={styles.search}>
+        <TextField
+          label="Search songs to add"
+          placeholder="Search songs to add"
+          isLabelHidden
+          shape="pill"
+          icon={Search}
+          autoCorrect={false}
+          enterKeyHint="search"
+          maxLength={limits.maxSearchQueryLength}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      {query === '' ? (
+        <TrackList
+          list={entries}
+          renderTrailing={renderEntryButton}
+          emptyState={
+            <EmptyState title="No songs yet" message="Search by title or artist to add the first one." />
+          }
+        />
+      ) : (
+        <SearchResults query={query} renderTrailing={renderEntryButton} />
+      )}
+    </>
+  );
+}
+
+interface SearchResultsProps {
+  query: string;
+  renderTrailing: (trackId: string) => ReactNode;
+}
+
+function SearchResults({ query, renderTrailing }: SearchResultsProps): ReactNode {
+  const { api } = useUserServices();
+  const results = useTrackList(['searchTracks', query], (cursor) =>
+    api.callEndpoint(endpoints.searchTracks, { query: { query, cursor } }),
+  );
+
+  return (
+    <TrackList
+      list={results}
+      renderTrailing={renderTrailing}
+      keyboardDismissMode="on-drag"
+      emptyState={
+        <EmptyState title="No songs found" message="Check the spelling, or try the artist's name." />
+      }
+    />
+  );
+}
+
+interface EntryButtonProps {
+  playlistId: string;
+  trackId: string;
+  isIncluded: boolean;
+}
+
+function EntryButton({ isIncluded, ...params }: EntryButtonProps): ReactNode {
+  const { api } = useUserServices();
+  const title = useTrack(params.trackId, (track) => track.title);
+  const { mutate: toggleEntry, isPending } = usePlaylistMutation(() =>
+    api.callEndpoint(isIncluded ? endpoints.removeFeaturedTrack : endpoints.addFeaturedTrack, { params }),
+  );
+  const label = isIncluded ? 'Remove' : 'Add';
+
+  return (
+    <Button
+      label={label}
+      accessibilityLabel={`${label} ${title}`}
+      variant={isIncluded ? 'secondary' : 'inverse'}
+      disabled={isPending}
+      onPress={() => toggleEntry()}
+      style={styles.entryButton}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  entryButton: { minWidth: 92, marginRight: 10 },
+});

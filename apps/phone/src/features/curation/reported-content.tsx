@@ -1,0 +1,100 @@
+import type { Report, Track, UserSummary } from '@music-discovery/contract';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../ui/avatar.tsx';
+import { CoverArt } from '../../ui/cover-art.tsx';
+import { Pressable } from '../../ui/pressable.tsx';
+import { RowLabel } from '../../ui/row-label.tsx';
+import { Text } from '../../ui/text.tsx';
+import { color, radius, size, spacing } from '../../ui/tokens.ts';
+import { PlayPauseButton } from '../playback/play-pause-button.tsx';
+import { usePlayTrack } from '../playback/use-play-track.ts';
+import { usePlayback, useTrackPlayback } from '../playback/use-playback.ts';
+
+export function ReportedContent({ report: { content, reportedUser } }: { report: Report }): ReactNode {
+  switch (content.kind) {
+    case 'track':
+      if (content.track) return <PlayableTrack track={content.track} />;
+      return (
+        <View style={styles.row}>
+          <CoverArt url={null} />
+          <RowLabel
+            label={content.title || 'Deleted song'}
+            description={`${reportedUser.displayName} · Unavailable`}
+          />
+        </View>
+      );
+    case 'user':
+      return (
+        <>
+          <ReportedUser user={reportedUser} />
+          <Quotation text={[content.bio, ...content.links.map((link) => link.url)].join('\n').trim()} />
+        </>
+      );
+    case 'message':
+      return (
+        <>
+          <ReportedUser user={reportedUser} />
+          <Quotation text={content.body} />
+          {content.track && <PlayableTrack track={content.track} />}
+        </>
+      );
+  }
+}
+
+function PlayableTrack({ track }: { track: Track }): ReactNode {
+  const router = useRouter();
+  const { controller } = usePlayback();
+  const playTrack = usePlayTrack();
+  const { isCurrent, isPlaying } = useTrackPlayback(track.id);
+
+  return (
+    <View style={styles.row}>
+      <Pressable
+        accessibilityLabel={`${track.title} by ${track.artist.displayName}`}
+        onPress={() => router.push(`/tracks/${track.id}`)}
+        style={[styles.row, styles.link]}
+      >
+        <CoverArt url={track.thumbnailUrl} />
+        <RowLabel label={track.title} description={track.artist.displayName} />
+      </Pressable>
+      <PlayPauseButton
+        subject="song"
+        variant="primary"
+        isPlaying={isPlaying}
+        onPress={() => (isCurrent ? controller.togglePause() : playTrack(track.id))}
+      />
+    </View>
+  );
+}
+
+function ReportedUser({ user }: { user: UserSummary }): ReactNode {
+  const router = useRouter();
+
+  return (
+    <Pressable
+      accessibilityLabel={user.displayName}
+      onPress={() => router.push(`/users/${user.id}`)}
+      style={styles.row}
+    >
+      <Avatar url={user.avatarUrl} name={user.displayName} size={size.thumbnail} />
+      <RowLabel label={user.displayName} description={`@${user.handle}`} />
+    </Pressable>
+  );
+}
+
+function Quotation({ text }: { text: string | null }): ReactNode {
+  if (!text) return null;
+  return (
+    <View style={styles.quotation}>
+      <Text selectable>{text}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  link: { flex: 1 },
+  quotation: { padding: spacing.md, borderRadius: radius.field, backgroundColor: color.surfaceRaised },
+});
