@@ -15,13 +15,13 @@ function requireNotTooLong(durationMs: number): void {
   }
 }
 
-function requireValidDuration(durationMs: number, declaredDurationMs: number | null): void {
+function requireValidDuration(durationMs: number, { codecDelayMs, declaredDurationMs }: AudioProbe): void {
   if (durationMs === 0) throw new InvalidFileError('audio_unreadable', 'No sample is decodable');
   // ffmpeg exits with 0 when a file ends early.
   if (declaredDurationMs !== null && declaredDurationMs - durationMs > maxMissingDurationMs) {
     throw new InvalidFileError('audio_truncated', `${durationMs} of ${declaredDurationMs} ms are decodable`);
   }
-  if (durationMs < limits.minAudioDurationMs) {
+  if (durationMs + codecDelayMs < limits.minAudioDurationMs) {
     throw new InvalidFileError(
       'audio_too_short',
       `${durationMs} ms is under ${limits.minAudioDurationMs} ms`,
@@ -32,7 +32,10 @@ function requireValidDuration(durationMs: number, declaredDurationMs: number | n
 
 /** One decode has two outputs: the stream file, and float samples on the standard output. */
 function buildConversionArguments(probe: AudioProbe, originalPath: string, streamPath: string): string[] {
-  const selectionArguments = ['-map', '0:a:0', '-t', `${decodeLimitMs}ms`];
+  const selectionArguments = [
+    ...['-map', '0:a:0', '-t', `${decodeLimitMs}ms`],
+    ...(probe.codecDelayMs > 0 ? ['-ss', `${probe.codecDelayMs}ms`] : []),
+  ];
   const stereoArguments = [
     ...['-ac', '2', '-ar', String(probe.streamSampleRate)],
     // An MP4's timestamps can start late or have gaps. Renumbering makes time equal the sample count.
@@ -58,7 +61,7 @@ export async function convertAudio(originalPath: string, streamPath: string): Pr
     await runFfmpeg(buildConversionArguments(probe, originalPath, streamPath), {
       onOutput: (chunk) => analyzer.appendBytes(chunk),
     });
-    requireValidDuration(analyzer.getDurationMs(), probe.declaredDurationMs);
+    requireValidDuration(analyzer.getDurationMs(), probe);
     return analyzer.finishAnalysis();
   } catch (error) {
     throw error instanceof FfmpegInputError ? new InvalidFileError('audio_unreadable', error.message) : error;

@@ -7,6 +7,8 @@ import { readDeclaredWavDurationMs } from './wav-header.ts';
 
 const minSampleRate = 8000;
 const samplesPerAacFrame = 1024;
+/** The usual encoder delay of 576 samples, plus the decoder's 529. */
+const mp3DelaySampleCount = 1105;
 /** An encoder's delay and padding add up to less than this. */
 export const maxEncoderPaddingMs = 100;
 
@@ -32,6 +34,8 @@ export interface AudioProbe {
   /** Whether the packets can go into the stream file without being encoded again. */
   canCopyPackets: boolean;
   streamSampleRate: StreamSampleRate;
+  /** The silence that the codec puts before the first sample and that ffmpeg does not remove. */
+  codecDelayMs: number;
   /** What the file's header states. Null if there is only an estimate. */
   declaredDurationMs: number | null;
 }
@@ -74,11 +78,14 @@ export async function probeAudio(filePath: string): Promise<AudioProbe> {
   const streamSampleRate = stream.sample_rate % 11_025 === 0 ? 44_100 : 48_000;
   // Encoders of compressed WAV write an unreliable byte rate.
   const isPcmWav = format.format_name === 'wav' && stream.codec_name?.startsWith('pcm_');
+  // ffmpeg removes an MP3's delay only if a header states it, and then reports it as `start_time`.
+  const hasMp3Delay = format.format_name === 'mp3' && stream.start_time === 0;
   return {
     isMp4: format.format_name.includes('mp4'),
     canCopyPackets:
       isContinuousAac(stream) && stream.channels === 2 && stream.sample_rate === streamSampleRate,
     streamSampleRate,
+    codecDelayMs: hasMp3Delay ? Math.round((1000 * mp3DelaySampleCount) / stream.sample_rate) : 0,
     declaredDurationMs: isPcmWav
       ? readDeclaredWavDurationMs(await readFile(filePath))
       : getDeclaredDurationMs(stream, stderr),

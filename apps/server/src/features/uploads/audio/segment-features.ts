@@ -4,9 +4,9 @@ import FFT from 'fft.js';
 export const segmentDurationMs = 500;
 export const pitchClassCount = 12;
 
-/** Brings 44.1 and 48 kHz down to about 9 kHz, at which one FFT spans most of a segment. */
-const decimationFactor = 5;
-const fftSize = 4096;
+/** Brings 44.1 and 48 kHz down to about 6 kHz, at which one FFT spans most of a segment. */
+const decimationFactor = 8;
+const fftSize = 2048;
 const minFrequencyHz = 65;
 const maxFrequencyHz = 2100;
 
@@ -28,7 +28,9 @@ function decimateToMono(stereoSamples: Float32Array, monoSamples: Float64Array):
   const groupSize = 2 * decimationFactor;
   for (let index = 0; index < monoSamples.length; index++) {
     let sum = 0;
-    for (let offset = 0; offset < groupSize; offset++) sum += stereoSamples[index * groupSize + offset] ?? 0;
+    for (let offset = index * groupSize; offset < (index + 1) * groupSize; offset += 2) {
+      sum += (stereoSamples[offset] ?? 0) + (stereoSamples[offset + 1] ?? 0);
+    }
     monoSamples[index] = sum / groupSize;
   }
 }
@@ -50,7 +52,7 @@ export function createFeatureExtractor(sampleRate: number): (samples: Float32Arr
     (binIndex) => ({ binIndex, pitchClass: getPitchClass(binIndex * binWidthHz) }),
   );
   const fft = new FFT(fftSize);
-  const monoSamples = new Float64Array((decimatedRate * segmentDurationMs) / 1000);
+  const monoSamples = new Float64Array(Math.floor((decimatedRate * segmentDurationMs) / 1000));
   const windowedSamples = new Float64Array(fftSize);
   const spectrum = new Float64Array(2 * fftSize);
 

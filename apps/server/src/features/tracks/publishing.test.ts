@@ -1,0 +1,203 @@
+import { parse as parseContentDisposition } from 'content-disposition';
+import { pick } from 'es-toolkit';
+import { expect, vi } from 'vitest';
+import { generateWav, getToneSample } from '../../../test/media-generators.ts';
+import {
+  decodeAudio,
+  measureDurationMs,
+  measureLoudness,
+  measureToneStartMs,
+} from '../../../test/media-measurements.ts';
+import { getDefaultAudio, test } from '../../../test/publishing-fixtures.ts';
+import { createStoredTrack } from '../../../test/stored-tracks.ts';
+import { JobQueue } from '../../jobs/job-queue.ts';
+
+/** Runs `action` after the next job has loaded its track and before it writes its result. */
+function runDuringNextJob(mediaStore, action) {
+  vi.spyOn(mediaStore, 'readFile').mockImplementationOnce(async (key) => {
+    await action();
+    return mediaStore.readFile(key);
+  });
+}
+
+test('publishes a Burst that starts at burstStartMs', async ({ createPublishedTrack, downloadFile }) => {
+  const track = await createPublishedTrack({ burstStartMs: 10_400 });
+
+  const samples = await decodeAudio(await downloadFile(track.burstUrl));
+
+  expect(Math.abs(measureToneStartMs(samples) - 10_400)).toBeLessThan(20);
+});
+
+test('cuts a full 15 s at the very end of a track', async ({
+  artist,
+  createDraft,
+  downloadFile,
+  runJobs,
+}) => {
+  const draft = await createDraft();
+  const params = { trackId: draft.id };
+  await artist.client.updateTrack({ params, body: { burstStartMs: draft.durationMs - 15_000 } });
+  await artist.client.publishTrack({ params });
+  await runJobs();
+
+  const samples = await decodeAudio(await downloadFile((await artist.client.getTrack({ params })).burstUrl));
+
+  expect(Math.abs(measureDurationMs(samples) - 15_000)).toBeLessThan(25);
+});
+
+test('brings a quiet passage of a loud track to -14 LUFS', async ({ createPublishedTrack, downloadFile }) => {
+  const getSample = (seconds) => (seconds < 10 ? 0.9 : 0.005) * getToneSample(seconds);
+  const track = await createPublishedTrack({
+    audio: generateWav({ durationSeconds: 30, getSample }),
+    burstStartMs: 12_000,
+  });
+
+  const { lufs } = await measureLoudness(await downloadFile(track.burstUrl));
+
+  expect(lufs).toBeCloseTo(-14, 0);
+});
+
+test('stops raising a Burst when its peaks near -1 dBFS', async ({ createPublishedTrack, downloadFile }) => {
+  const getSample = (seconds) => 0.3 * Math.exp(-200 * (seconds % 1)) * getToneSample(seconds);
+  const track = await createPublishedTrack({ audio: generateWav({ durationSeconds: 30, getSample }) });
+
+  const { peakDbfs } = await measureLoudness(await downloadFile(track.burstUrl));
+
+  expect(peakDbfs).toBeCloseTo(-1.5, 0);
+});
+
+test('serves the old Burst until a moved one is cut', async ({
+  artist,
+  createPublishedTrack,
+  downloadFile,
+  runJobs,
+}) => {
+  const track = await createPublishedTrack();
+  const params = { trackId: track.id };
+
+  const editedTrack = await artist.client.updateTrack({ params, body: { burstStartMs: 3500 } });
+  expect(editedTrack).toMatchObject({ state: 'published', burstUrl: track.burstUrl });
+  await runJobs();
+
+  const samples = await decodeAudio(await downloadFile((await artist.client.getTrack({ params })).burstUrl));
+  expect(Math.abs(measureToneStartMs(samples) - 3500)).toBeLessThan(20);
+});
+
+test('publishes the later Burst when it moves during the cut', async ({
+  artist,
+  createDraft,
+  mediaStore,
+  runJobs,
+}) => {
+  const params = { trackId: (await createDraft()).id };
+  await artist.client.publishTrack({ params });
+  runDuringNextJob(mediaStore, () => artist.client.updateTrack({ params, body: { burstStartMs: 3500 } }));
+
+  await runJobs();
+
+  expect(await artist.client.getTrack({ params })).toMatchObject({
+    state: 'published',
+    burstUrl: expect.stringContaining('/3500.m4a'),
+  });
+});
+
+test('does not publish a track that is deleted during the cut', async ({
+  artist,
+  createDraft,
+  database,
+  mediaStore,
+  runJobs,
+}) => {
+  const params = { trackId: (await createDraft()).id };
+  await artist.client.publishTrack({ params });
+  runDuringNextJob(mediaStore, () => artist.client.deleteTrack({ params }));
+
+  await runJobs();
+
+  expect(await database.selectFrom('tracks').select('state').execute()).toEqual([{ state: 'removed' }]);
+});
+
+test('publishes a failed track on retry', async ({ artist, createDraft, database, runJobs }) => {
+  const params = { trackId: (await createDraft()).id };
+  await database.updateTable('tracks').set({ state: 'failed' }).execute();
+
+  await artist.client.publishTrack({ params });
+  await runJobs();
+
+  expect((await artist.client.getTrack({ params })).state).toBe('published');
+});
+
+test('returns to the served Burst when a moved one cannot be cut', async ({
+  artist,
+  dependencies,
+  jobHandlers,
+}) => {
+  const track = await createStoredTrack(dependencies, { artistId: artist.id });
+  const params = { trackId: track.id };
+  await artist.client.updateTrack({ params, body: { burstStartMs: 3500 } });
+
+  await jobHandlers['fail-burst']({ trackId: track.id, burstStartMs: 3500 });
+
+  expect(await artist.client.getTrack({ params })).toMatchObject({
+    state: 'published',
+    burstStartMs: track.burstStartMs,
+  });
+});
+
+test('leaves nothing processing once jobs have used all their retries', async ({
+  artist,
+  databaseUrl,
+  dependencies,
+  fetch,
+  jobHandlers,
+  mediaStore,
+  onTestFinished,
+}) => {
+  const draft = await createStoredTrack(dependencies, {
+    artistId: artist.id,
+    state: 'draft',
+    publishedAt: null,
+  });
+  await artist.client.publishTrack({ params: { trackId: draft.id } });
+  const upload = await artist.client.createUpload({
+    body: { kind: 'audio', fileName: 'a.mp3', sizeBytes: 1 },
+  });
+  await fetch(upload.uploadUrl, { method: 'PUT', body: Buffer.alloc(1) });
+  mediaStore.readFile = () => Promise.reject(new Error('The store is unreachable'));
+
+  const workerQueue = new JobQueue('worker', databaseUrl, dependencies.logger);
+  onTestFinished(() => workerQueue.stop());
+  await workerQueue.start();
+  await workerQueue.startWorkers(
+    pick(jobHandlers, ['cut-burst', 'fail-burst', 'process-audio', 'fail-upload']),
+  );
+
+  const getOutcomes = async () => [
+    (await artist.client.getTrack({ params: { trackId: draft.id } })).state,
+    (await artist.client.getUpload({ params: { uploadId: upload.id } })).errorCode,
+  ];
+  await expect.poll(getOutcomes, { interval: 500, timeout: 50_000 }).toEqual(['failed', 'processing_failed']);
+});
+
+test('lets the owner download the original byte for byte', async ({ artist, createDraft, downloadFile }) => {
+  const { downloadUrl } = await artist.client.getTrackOriginal({
+    params: { trackId: (await createDraft()).id },
+  });
+
+  expect((await downloadFile(downloadUrl)).equals(await getDefaultAudio())).toBe(true);
+});
+
+test('names the download as uploaded, without separators or control characters', async ({
+  artist,
+  createDraft,
+  fetch,
+}) => {
+  const draft = await createDraft({ fileName: '../夜 🎵 "100%"\r\n.m4a' });
+  const { downloadUrl } = await artist.client.getTrackOriginal({ params: { trackId: draft.id } });
+
+  const { type, parameters } = parseContentDisposition(
+    (await fetch(downloadUrl)).headers.get('content-disposition'),
+  );
+
+  expect([type, parameters.filename]).toEqual(['attachment', '.._夜 🎵 "100%"__.m4a']);
+});
