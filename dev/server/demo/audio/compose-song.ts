@@ -28,12 +28,12 @@ interface Section {
 }
 
 const sections: Section[] = [
-  { name: 'intro', barCount: 2, gain: 0.55, parts: ['chords'] },
+  { name: 'intro', barCount: 2, gain: 0.9, parts: ['chords'] },
   { name: 'intro', barCount: 2, gain: 0.6, parts: ['chords', 'hiHat', 'bass'] },
   { name: 'verse', barCount: 3, gain: 0.7, parts: ['chords', 'hiHat', 'bass', 'kick', 'melody'] },
   { name: 'break', barCount: 1, gain: 0.6, parts: ['chords', 'snare'] },
   { name: 'chorus', barCount: 8, gain: 1, parts: ['chords', 'hiHat', 'bass', 'kick', 'snare', 'melody'] },
-  { name: 'outro', barCount: 2, gain: 0.5, parts: ['chords', 'melody'] },
+  { name: 'outro', barCount: 2, gain: 0.7, parts: ['chords', 'melody'] },
 ];
 
 const partGains: Record<Part, number> = {

@@ -65,7 +65,12 @@ function encodeM4a(samples: Float32Array): Promise<Buffer<ArrayBuffer>> {
     await runFfmpeg(
       [
         ['-f', 'f32le', '-ar', String(sampleRate), '-i', 'song.pcm'],
-        ['-af', 'aformat=channel_layouts=stereo,haas=side_gain=0.3:level_out=0.55', '-ar', '44100'],
+        [
+          '-af',
+          'aformat=channel_layouts=stereo,haas=side_gain=0.3,alimiter=limit=0.6:level_out=0.85',
+          '-ar',
+          '44100',
+        ],
         ['-b:a', '112k', '-aac_coder', 'fast', '-aac_pns', '0', '-aac_is', '0', '-aac_ms', '0', 'song.m4a'],
       ].flat(),
       { workingDirectory },

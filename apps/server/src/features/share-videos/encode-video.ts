@@ -65,8 +65,10 @@ export async function encodeVideo(
       ['-i', 'frame.png', '-i', 'colors.png', '-i', 'mask.png', ...buildAudioInputArguments('burst.m4a')],
       ['-filter_complex', buildFilterGraph(), '-map', '[video]', '-map', '3:a'],
       ['-c:v', 'libx264', '-preset', 'ultrafast', '-qp', '24', '-r', String(framesPerSecond)],
+      // The default of one thread per core costs more CPU, and would slow down the publishing jobs.
+      ['-threads', '2', '-filter_complex_threads', '1'],
       ['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
-      ['-c:a', 'aac', '-aac_coder', 'fast', '-b:a', '128k'],
+      ['-c:a', 'aac', '-b:a', '128k', '-aac_coder', 'fast', '-aac_pns', '0', '-aac_is', '0'],
       ['-map_metadata', '-1', '-movflags', '+faststart', 'video.mp4'],
     ].flat(),
     { workingDirectory },
