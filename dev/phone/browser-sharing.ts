@@ -22,5 +22,5 @@ export const browserSharing: Sharing = {
     return Promise.resolve();
   },
 
-  copyLink: deviceSharing.copyLink,
+  copyText: deviceSharing.copyText,
 };

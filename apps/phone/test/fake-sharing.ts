@@ -5,7 +5,7 @@ export class FakeSharing implements Sharing {
   /** Each is `{ uri, fileName, bytes }`. */
   readonly sharedFiles = [];
   readonly sharedLinks: string[] = [];
-  readonly copiedLinks: string[] = [];
+  readonly copiedTexts: string[] = [];
   readonly #fetch;
 
   constructor(fetch) {
@@ -26,7 +26,7 @@ export class FakeSharing implements Sharing {
     this.sharedLinks.push(url);
   }
 
-  async copyLink(url: string) {
-    this.copiedLinks.push(url);
+  async copyText(text: string) {
+    this.copiedTexts.push(text);
   }
 }

@@ -24,7 +24,7 @@ export const deviceSharing: Sharing = {
     await Share.share({ message: url });
   },
 
-  async copyLink(url) {
-    await setStringAsync(url);
+  async copyText(text) {
+    await setStringAsync(text);
   },
 };

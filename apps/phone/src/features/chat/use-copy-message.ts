@@ -4,5 +4,5 @@ import { useShowToast } from '../../ui/toast.tsx';
 export function useCopyMessage(): (body: string) => void {
   const { sharing } = useDependencies();
   const showToast = useShowToast();
-  return (body) => void sharing.copyLink(body).then(() => showToast({ message: 'Copied' }));
+  return (body) => void sharing.copyText(body).then(() => showToast({ message: 'Copied' }));
 }

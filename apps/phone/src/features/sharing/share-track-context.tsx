@@ -1,4 +1,5 @@
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, Fragment, use, useState, type ReactNode } from 'react';
+import { SendInChatSheet } from '../chat/send-in-chat-sheet.tsx';
 import { ShareTrackSheet } from './share-track-sheet.tsx';
 
 type ShareTrack = (trackId: string) => void;
@@ -12,19 +13,33 @@ export function useShareTrack(): ShareTrack {
   return shareTrack;
 }
 
-/** The sheet is outside every screen, so it keeps its track when playback advances behind it. */
+/** The sheets are outside every screen, so they keep their track when playback advances behind them. */
 export function ShareTrackProvider({ children }: { children: ReactNode }): ReactNode {
-  const [sheet, setSheet] = useState<{ trackId: string; isOpen: boolean } | null>(null);
+  const [trackId, setTrackId] = useState<string | null>(null);
+  const [openSheetName, setOpenSheetName] = useState<'share' | 'chat' | null>(null);
+
+  function shareTrack(sharedTrackId: string): void {
+    setTrackId(sharedTrackId);
+    setOpenSheetName('share');
+  }
 
   return (
-    <ShareTrackContext value={(trackId) => setSheet({ trackId, isOpen: true })}>
+    <ShareTrackContext value={shareTrack}>
       {children}
-      {sheet && (
-        <ShareTrackSheet
-          key={sheet.trackId}
-          {...sheet}
-          onClose={() => setSheet({ ...sheet, isOpen: false })}
-        />
+      {trackId !== null && (
+        <Fragment key={trackId}>
+          <ShareTrackSheet
+            trackId={trackId}
+            isOpen={openSheetName === 'share'}
+            onClose={() => setOpenSheetName(null)}
+            onSendInChat={() => setOpenSheetName('chat')}
+          />
+          <SendInChatSheet
+            trackId={trackId}
+            isOpen={openSheetName === 'chat'}
+            onClose={() => setOpenSheetName(null)}
+          />
+        </Fragment>
       )}
     </ShareTrackContext>
   );

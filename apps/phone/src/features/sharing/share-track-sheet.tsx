@@ -1,5 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
+import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../dependencies.ts';
@@ -18,9 +19,10 @@ interface ShareTrackSheetProps {
   trackId: string;
   isOpen: boolean;
   onClose: () => void;
+  onSendInChat: () => void;
 }
 
-export function ShareTrackSheet({ trackId, isOpen, onClose }: ShareTrackSheetProps): ReactNode {
+export function ShareTrackSheet({ trackId, isOpen, onClose, onSendInChat }: ShareTrackSheetProps): ReactNode {
   const { sharing } = useDependencies();
   const { recordEvent } = useUserServices();
   const showToast = useShowToast();
@@ -36,7 +38,7 @@ export function ShareTrackSheet({ trackId, isOpen, onClose }: ShareTrackSheetPro
   };
 
   const copyLink = async (): Promise<void> => {
-    await sharing.copyLink(track.shareUrl);
+    await sharing.copyText(track.shareUrl);
     showToast({ message: 'Link copied' });
   };
 
@@ -50,6 +52,13 @@ export function ShareTrackSheet({ trackId, isOpen, onClose }: ShareTrackSheetPro
         />
       )}
       <View style={styles.actions}>
+        <Button
+          label="Send in chat"
+          variant="secondary"
+          icon={Send}
+          onPress={onSendInChat}
+          style={styles.action}
+        />
         <Button
           label="Copy link"
           variant="secondary"

@@ -16,5 +16,5 @@ export interface Sharing {
   downloadFile: (request: DownloadRequest) => Promise<DownloadedFile>;
   shareFile: (file: DownloadedFile) => Promise<void>;
   shareLink: (url: string) => Promise<void>;
-  copyLink: (url: string) => Promise<void>;
+  copyText: (text: string) => Promise<void>;
 }
