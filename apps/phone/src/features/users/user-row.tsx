@@ -27,9 +27,9 @@ export function UserRow({ userId, detail, trailing, onPress }: UserRowProps): Re
   if (!user) return null;
 
   const [firstRole] = user.roles;
-  const subtitle = [firstRole && roleLabels[firstRole], detail ?? `@${user.handle}`]
-    .filter(Boolean)
-    .join(' · ');
+  // `detail` can be the role itself.
+  const subtitleParts = new Set([firstRole && roleLabels[firstRole], detail ?? `@${user.handle}`]);
+  const subtitle = [...subtitleParts].filter(Boolean).join(' · ');
   const followButton = userId !== viewerId && (
     <FollowButton userId={userId} displayName={user.displayName} style={styles.followButton} />
   );

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../navigation/not-found-screen.tsx';
+export { FollowingScreen as default } from '../../../../features/following/following-screen.tsx';

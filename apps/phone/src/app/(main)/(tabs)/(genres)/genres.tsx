@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../navigation/not-found-screen.tsx';
+export { GenresScreen as default } from '../../../../features/genres/genres-screen.tsx';

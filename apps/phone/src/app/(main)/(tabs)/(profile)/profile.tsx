@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../navigation/not-found-screen.tsx';
+export { ProfileTabScreen as default } from '../../../../features/profile/profile-screen.tsx';

@@ -1,0 +1,1 @@
+export { OpenCallsScreen as default } from '../../../../../features/explore/open-calls-screen.tsx';

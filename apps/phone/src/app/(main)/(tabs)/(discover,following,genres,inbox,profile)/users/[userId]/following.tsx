@@ -1,0 +1,1 @@
+export { FolloweesScreen as default } from '../../../../../../features/profile/follow-list-screens.tsx';

@@ -1,0 +1,1 @@
+export { LikedTracksScreen as default } from '../../../../features/following/liked-tracks-screen.tsx';

@@ -1,0 +1,1 @@
+export { NewReleasesScreen as default } from '../../../../features/following/new-releases-screen.tsx';

@@ -1,0 +1,31 @@
+import { useState, type ReactNode } from 'react';
+import { useDebouncedValue } from '../../api/use-debounced-value.ts';
+import { StackHeader } from '../../navigation/stack-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Recommendations } from './recommendations.tsx';
+import { RoleFilter, useRoleFilter } from './role-filter.tsx';
+import { SearchField } from './search-field.tsx';
+import { SearchResults, UserSearchResults } from './search-results.tsx';
+
+export function ExploreScreen(): ReactNode {
+  const [text, setText] = useState('');
+  // A lone "@" is the start of a handle, not yet a query.
+  const query = useDebouncedValue(text.trim() === '@' ? '' : text.trim());
+  const { role, onRoleChange } = useRoleFilter();
+
+  /** The keys return a list to its top when the query or the role changes. */
+  function renderContent(): ReactNode {
+    if (query === '') return <Recommendations key={role} role={role} />;
+    if (role) return <UserSearchResults key={`${role}:${query}`} query={query} role={role} />;
+    return <SearchResults key={query} query={query} />;
+  }
+
+  return (
+    <Screen>
+      <StackHeader title="Explore" offlineMessage="Search needs a connection." />
+      <SearchField value={text} onChangeText={setText} />
+      <RoleFilter role={role} onRoleChange={onRoleChange} />
+      {renderContent()}
+    </Screen>
+  );
+}

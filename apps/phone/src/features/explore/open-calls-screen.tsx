@@ -1,0 +1,51 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PagedListView } from '../../lists/paged-list-view.tsx';
+import { StackHeader } from '../../navigation/stack-header.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { useOpenCalls } from './explore-lists.ts';
+import { OpenCallCard } from './open-call-card.tsx';
+import { RoleFilter, useRoleFilter } from './role-filter.tsx';
+
+const cellPadding = spacing.md / 2;
+
+export function OpenCallsScreen(): ReactNode {
+  const router = useRouter();
+  const { role, onRoleChange } = useRoleFilter();
+  const list = useOpenCalls(role);
+
+  return (
+    <Screen>
+      <StackHeader title="Open calls" offlineMessage="Go online to send a request." />
+      <RoleFilter role={role} onRoleChange={onRoleChange} />
+      <PagedListView
+        key={role}
+        list={list}
+        numColumns={2}
+        errorMessage="Can't load open calls"
+        emptyState={
+          <EmptyState
+            title="No open calls right now"
+            message="Say who you're looking for when you publish a track."
+            action={{ label: 'Upload a track', onPress: () => router.push('/upload') }}
+          />
+        }
+        keyExtractor={(trackId) => trackId}
+        renderItem={({ item: trackId }) => (
+          <View style={styles.cell}>
+            <OpenCallCard trackId={trackId} list={list} />
+          </View>
+        )}
+        contentContainerStyle={styles.grid}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: spacing.gutter - cellPadding, paddingBottom: cellPadding },
+  cell: { flexGrow: 1, padding: cellPadding },
+});

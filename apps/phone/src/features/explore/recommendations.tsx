@@ -1,0 +1,55 @@
+import type { Role } from '@music-discovery/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListSectionHeader } from '../../lists/list-section-header.tsx';
+import { truncateList } from '../../lists/truncate-list.ts';
+import { spacing } from '../../ui/tokens.ts';
+import { TrackCarousel } from '../tracks/track-carousel.tsx';
+import { useOpenCalls, useSuggestions } from './explore-lists.ts';
+import { OpenCallCard } from './open-call-card.tsx';
+import { SuggestionList } from './suggestion-list.tsx';
+
+const maxSuggestionCount = 10;
+
+/** What Explore shows until the user types: open calls, then suggested users. */
+export function Recommendations({ role }: { role: Role | undefined }): ReactNode {
+  const openCalls = useOpenCalls(role);
+  const suggestions = useSuggestions(role);
+  const params = role && { role };
+
+  return (
+    <SuggestionList
+      list={truncateList(suggestions, maxSuggestionCount)}
+      refetchHeader={openCalls.refetch}
+      ListHeaderComponent={
+        <>
+          {openCalls.items?.length !== 0 && (
+            <View style={styles.openCalls}>
+              <ListSectionHeader
+                title="Open to collaborate"
+                list={openCalls}
+                href={{ pathname: '/explore/open-calls', params }}
+              />
+              <TrackCarousel
+                list={openCalls}
+                errorMessage="Can't load open calls"
+                emptyState={null}
+                cardHeightRatio={1.36}
+                renderCard={(trackId) => <OpenCallCard trackId={trackId} list={openCalls} />}
+              />
+            </View>
+          )}
+          <ListSectionHeader
+            title="People to follow"
+            list={suggestions}
+            href={{ pathname: '/explore/suggestions', params }}
+          />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  openCalls: { marginBottom: spacing.sm },
+});

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TabHeader } from '../../navigation/tab-header.tsx';
+import { useUserServices } from '../../session/session-context.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { ListSectionHeader } from '../../lists/list-section-header.tsx';
+import { TrackCarousel } from '../tracks/track-carousel.tsx';
+import { FollowArtistsState } from './empty-states.tsx';
+import { LikedTrackList } from './liked-track-list.tsx';
+import { ReleaseCard } from './release-card.tsx';
+import { useFollowingTracks } from './use-following-tracks.ts';
+import { useLikedTracks } from './use-liked-tracks.ts';
+
+const maxLikedRowCount = 10;
+
+export function FollowingScreen(): ReactNode {
+  const { viewerId } = useUserServices();
+  const followingTracks = useFollowingTracks();
+  const likedTracks = useLikedTracks(viewerId);
+
+  return (
+    <Screen>
+      <TabHeader title="Following" />
+      <LikedTrackList
+        list={likedTracks}
+        maxRowCount={maxLikedRowCount}
+        refetchHeader={followingTracks.refetch}
+        ListHeaderComponent={
+          <>
+            <ListSectionHeader title="New from your artists" list={followingTracks} href="/new-releases" />
+            <View style={styles.carousel}>
+              <TrackCarousel
+                list={followingTracks}
+                errorMessage="Can't load new songs"
+                emptyState={<FollowArtistsState />}
+                cardHeightRatio={1.3}
+                renderCard={(trackId, width) => (
+                  <ReleaseCard trackId={trackId} list={followingTracks} width={width} />
+                )}
+              />
+            </View>
+            <ListSectionHeader title="Liked songs" list={likedTracks} href="/liked-songs" />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  carousel: { marginTop: 2, marginBottom: spacing.sm },
+});

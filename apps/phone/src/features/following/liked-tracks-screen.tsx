@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { StackHeader } from '../../navigation/stack-header.tsx';
+import { useUserServices } from '../../session/session-context.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { PlayAllButton } from '../tracks/play-all-button.tsx';
+import { LikedTrackList } from './liked-track-list.tsx';
+import { useLikedTracks } from './use-liked-tracks.ts';
+
+export function LikedTracksScreen(): ReactNode {
+  const list = useLikedTracks(useUserServices().viewerId);
+
+  return (
+    <Screen>
+      <StackHeader title="Liked songs" actions={<PlayAllButton list={list} />} />
+      <LikedTrackList list={list} />
+    </Screen>
+  );
+}

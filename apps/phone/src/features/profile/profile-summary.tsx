@@ -1,0 +1,68 @@
+import { genreLabels, roleLabels, type Profile } from '@music-discovery/contract';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Avatar } from '../../ui/avatar.tsx';
+import { pluralizeNoun } from '../../ui/format.ts';
+import { StatsRow } from '../../ui/stats-row.tsx';
+import { Text } from '../../ui/text.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { useFollow } from '../users/use-follow.ts';
+import { ProfileActions } from './profile-actions.tsx';
+import { ProfileLinks } from './profile-links.tsx';
+
+const minRegularWindowWidth = 360;
+const maxLargeNameLength = 13;
+
+/** Who the user is, and what the viewer can do about them. */
+export function ProfileSummary({ profile }: { profile: Profile }): ReactNode {
+  const router = useRouter();
+  const isNarrow = useWindowDimensions().width < minRegularWindowWidth;
+  const { isFollowed } = useFollow(profile.id);
+
+  // The count includes the viewer's pending follow or unfollow.
+  const followerCount = profile.followerCount - Number(profile.isFollowed) + Number(isFollowed);
+  const isNameLarge = !isNarrow && profile.displayName.length <= maxLargeNameLength;
+  const tags = [
+    profile.roles.map((role) => roleLabels[role]).join(', '),
+    profile.genres.map((genre) => genreLabels[genre]).join(', '),
+  ].filter(Boolean);
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.identity}>
+        <Avatar url={profile.avatarUrl} name={profile.displayName} size={isNarrow ? 68 : 84} />
+        <View style={styles.lines}>
+          <Text role="heading" variant={isNameLarge ? 'display' : 'title'}>
+            {profile.displayName}
+          </Text>
+          {tags.length > 0 && <Text variant="caption">{tags.join(' · ')}</Text>}
+          <StatsRow
+            labelColor="textPrimary"
+            stats={[
+              {
+                count: followerCount,
+                label: pluralizeNoun(followerCount, 'follower'),
+                onPress: () => router.push(`/users/${profile.id}/followers`),
+              },
+              {
+                count: profile.followingCount,
+                label: 'following',
+                onPress: () => router.push(`/users/${profile.id}/following`),
+              },
+            ]}
+          />
+        </View>
+      </View>
+      {profile.bio !== '' && <Text>{profile.bio}</Text>}
+      {profile.links.length > 0 && <ProfileLinks links={profile.links} />}
+      <ProfileActions profile={profile} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: 10 },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.gutter },
+  lines: { flex: 1, gap: 2 },
+});

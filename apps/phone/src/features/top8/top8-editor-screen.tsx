@@ -1,0 +1,70 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeError } from '../../api/describe-error.ts';
+import { useIsOnline } from '../../offline/use-is-online.ts';
+import { useUserServices } from '../../session/session-context.tsx';
+import { Button } from '../../ui/button.tsx';
+import { CoverBackdrop } from '../../ui/cover-backdrop.tsx';
+import { ErrorState } from '../../ui/error-state.tsx';
+import { OfflineBanner } from '../../ui/offline-banner.tsx';
+import { RowPlaceholders } from '../../ui/row-placeholders.tsx';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { StarBadge } from '../../ui/star-badge.tsx';
+import { Text } from '../../ui/text.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { useFirstThumbnailUrl } from '../tracks/use-first-thumbnail-url.ts';
+import { EditorList } from './editor-list.tsx';
+import { SaveStatus } from './save-status.tsx';
+import { useTop8 } from './use-top8.ts';
+
+const backdropHeight = 340;
+
+export function Top8EditorScreen(): ReactNode {
+  const router = useRouter();
+  const isOnline = useIsOnline();
+  const { trackIds, error, refetch } = useTop8(useUserServices().viewerId);
+  const backdropUrl = useFirstThumbnailUrl(trackIds);
+
+  function renderList(): ReactNode {
+    if (trackIds) return <EditorList trackIds={trackIds} />;
+    if (error)
+      return (
+        <ErrorState message="Can't load your Top 8" description={describeError(error)} onRetry={refetch} />
+      );
+    return <RowPlaceholders />;
+  }
+
+  return (
+    <Screen backdrop={<CoverBackdrop url={backdropUrl} height={backdropHeight} />}>
+      <ScreenHeader onBack={() => router.back()} actions={trackIds && <SaveStatus />} />
+      {!isOnline && <OfflineBanner message="Your changes will sync later." />}
+      <View style={styles.introduction}>
+        <View accessible role="heading" accessibilityLabel="Your Top 8" style={styles.title}>
+          <Text variant="display">Your Top</Text>
+          <StarBadge size={44} />
+        </View>
+        <Text>
+          {trackIds?.length === 0
+            ? 'The eight songs that say who you are.'
+            : 'Drag to reorder. Swipe left to remove.'}
+        </Text>
+      </View>
+      <View style={styles.list}>{renderList()}</View>
+      <Button label="Done" size="large" onPress={() => router.back()} style={styles.doneButton} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {
+    gap: 2,
+    marginTop: -spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.md,
+  },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  list: { flex: 1, overflow: 'hidden' },
+  doneButton: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
+});
