@@ -1,7 +1,7 @@
 import type { BurstDirectory, BurstFile } from '../src/features/playback/burst-cache.ts';
 
 export class InMemoryBurstDirectory implements BurstDirectory {
-  files: (BurstFile & { bytes: Uint8Array })[] = [];
+  files: (BurstFile & { url: string })[] = [];
   private readonly downloadBytes: (url: string) => Promise<Uint8Array>;
 
   constructor(downloadBytes: (url: string) => Promise<Uint8Array>) {
@@ -13,7 +13,8 @@ export class InMemoryBurstDirectory implements BurstDirectory {
   }
 
   async downloadFile(url: string, name: string) {
-    const file = { name, uri: `file:///bursts/${name}`, bytes: await this.downloadBytes(url) };
+    await this.downloadBytes(url);
+    const file = { name, uri: `file:///bursts/${name}`, url };
     this.files = [...this.files, file];
     return file;
   }

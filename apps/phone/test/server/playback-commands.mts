@@ -8,7 +8,6 @@ import {
   measureToneStartMs,
 } from '../../../server/test/media-measurements.ts';
 
-/** File contents travel as base64. */
 export function createPlaybackCommands({ clock, database, mediaStore }) {
   async function createTrackWithBurstFile(overrides) {
     const track = await createTrack(database, { publishedAt: clock.getNow(), ...overrides });
@@ -28,13 +27,14 @@ export function createPlaybackCommands({ clock, database, mediaStore }) {
         ),
       ),
 
+    /** Both files are returned as base64. */
     generateToneAndCover: async (durationSeconds) => ({
       audio: (await generateToneM4a(durationSeconds)).toString('base64'),
       cover: (await generateImage()).toString('base64'),
     }),
 
-    async measureTone(audio) {
-      const samples = await decodeAudio(Buffer.from(audio, 'base64'));
+    async measureTone(url) {
+      const samples = await decodeAudio(await (await fetch(url)).bytes());
       return { startMs: measureToneStartMs(samples), durationMs: measureDurationMs(samples) };
     },
   };

@@ -1,0 +1,116 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  findCardTitle,
+  playAudio,
+  swipeDiscover,
+  waitForCachedBursts,
+} from '../../../test/discover-actions.ts';
+import { renderApp, setDeviceStatus } from '../../../test/render-app.tsx';
+import { createSignedInUser, createTrack, runServerCommand } from '../../../test/test-server.ts';
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openSong({ isOwner = false, ...trackOverrides } = {}) {
+  const user = await createSignedInUser();
+  const track = await createTrack({ ...(isOwner && { artistId: user.id }), ...trackOverrides });
+  const { device } = await renderApp({ user, url: `/tracks/${track.id}` });
+  return { device, track, user };
+}
+
+async function openDiscover() {
+  await runServerCommand('createTracksWithBurstFiles', 2);
+  const { device, session } = await renderApp({ user: await createSignedInUser() });
+  await waitForCachedBursts(device, 2);
+  return { device, session, title: await findCardTitle() };
+}
+
+test('keeps a full song playing in the mini player after returning to Discover', async () => {
+  const { device, title } = await openDiscover();
+  await pressButton('Full song');
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', { name: `Now playing: ${title}` })).toBeOnTheScreen();
+  expect(device.audioPlayer.getPlayingUri()).toContain('/audio.m4a');
+});
+
+test('replaces a full song with a Burst when Discover is swiped', async () => {
+  const { device } = await openDiscover();
+  await pressButton('Full song');
+  await pressButton('Close');
+
+  await swipeDiscover();
+
+  expect(device.audioPlayer.getPlayingUri()).toContain('file:///bursts/');
+  expect(screen.queryByRole('button', { name: /^Now playing/ })).toBeNull();
+});
+
+test('plays the cached Burst instead of the full song while offline', async () => {
+  const { device } = await openDiscover();
+  await setDeviceStatus(device, { isOnline: false });
+
+  await pressButton('Full song');
+  await playAudio(device, 2000);
+
+  expect(screen.getByRole('slider', { name: 'Position' })).toHaveAccessibilityValue({ text: '1:02 of 3:00' });
+});
+
+test('stops the audio and deletes the cached Bursts at sign-out', async () => {
+  const { device, session } = await openDiscover();
+  await pressButton('Full song');
+
+  await session.signOut();
+
+  expect(device.audioPlayer.getPlayingUri()).toBeNull();
+  expect(device.burstDirectory.files).toEqual([]);
+});
+
+test('seeks with the accessibility action', async () => {
+  const { device } = await openSong();
+  await pressButton('Play song');
+  await playAudio(device, 5000);
+
+  await fireEvent(screen.getByRole('slider', { name: 'Position' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  expect(device.audioPlayer.getPlayingSource().positionMs).toBe(15_000);
+});
+
+test('says that a removed song is unavailable', async () => {
+  await openSong({ state: 'removed', removedAt: new Date() });
+
+  expect(await screen.findByText('Song unavailable')).toBeOnTheScreen();
+});
+
+test("shows no Edit or Delete for another user's track", async () => {
+  await openSong();
+  await screen.findByRole('button', { name: 'Play song' });
+
+  expect(screen.queryByRole('button', { name: /Edit|Delete/ })).toBeNull();
+});
+
+test('deletes the track once its owner confirms', async () => {
+  const { user } = await openSong({ isOwner: true });
+  await pressButton('Delete');
+  expect((await user.client.listOwnTracks({ query: {} })).items).toHaveLength(1);
+
+  await pressButton('Delete track');
+
+  expect(await screen.findByRole('tab', { name: 'Discover' })).toBeOnTheScreen();
+  expect((await user.client.listOwnTracks({ query: {} })).items).toEqual([]);
+});
+
+test('processes a failed track again on Retry', async () => {
+  await runServerCommand('setQueueFault', 'cut-burst', 'drop');
+  await openSong({ isOwner: true, state: 'failed', publishedAt: null, servedBurstStartMs: null });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('progressbar', { name: 'Processing' })).toBeOnTheScreen();
+  await waitFor(async () =>
+    expect(await runServerCommand('selectRows', 'tracks')).toMatchObject([{ state: 'processing' }]),
+  );
+});
