@@ -12,6 +12,8 @@ import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import type { DiscoverItem } from '../playback/discover-feed.ts';
 import { usePlayTrack } from '../playback/use-play-track.ts';
+import { ShareTrackButton } from '../sharing/share-track-button.tsx';
+import { Top8Button } from '../top8/top8-button.tsx';
 import { LikeButton } from '../tracks/like-button.tsx';
 import { TrackActionButton } from '../tracks/track-action-button.tsx';
 import { TrackTitle } from '../tracks/track-title.tsx';
@@ -81,6 +83,8 @@ export function DiscoverCard({ item, index, onOpenFeedback }: DiscoverCardProps)
       <BurstProgress item={item} />
       <View style={styles.actions}>
         <LikeButton trackId={track.id} caption="count" />
+        <Top8Button trackId={track.id} />
+        <ShareTrackButton trackId={track.id} />
         <TrackActionButton label="More" icon={Ellipsis} onPress={onOpenFeedback} />
         <Button
           label="Full song"

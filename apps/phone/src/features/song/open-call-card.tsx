@@ -2,17 +2,28 @@ import type { Role } from '@music-discovery/contract';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useUserServices } from '../../session/session-context.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, radius, size, spacing } from '../../ui/tokens.ts';
+import { ConnectButton } from '../connections/connect-button.tsx';
 import { formatOpenCall } from '../tracks/format-open-call.ts';
+import type { SongDetails } from './song-details.ts';
 
-export function OpenCallCard({ role }: { role: Role }): ReactNode {
+interface OpenCallCardProps {
+  role: Role;
+  artist: SongDetails['artist'];
+}
+
+export function OpenCallCard({ role, artist }: OpenCallCardProps): ReactNode {
+  const { viewerId } = useUserServices();
+
   return (
     <View style={styles.card}>
       <MicVocal size={size.iconSmall} color={color.textPrimary} />
       <Text variant="label" style={styles.label}>
         {formatOpenCall(role)}
       </Text>
+      {artist.id !== viewerId && <ConnectButton user={artist} variant="outline" />}
     </View>
   );
 }

@@ -42,7 +42,7 @@ export function SongContent({ track }: { track: SongDetails }): ReactNode {
         </Pressable>
         {isPublished && <SongStats trackId={track.id} />}
       </View>
-      {isPublished && track.lookingFor && <OpenCallCard role={track.lookingFor} />}
+      {isPublished && track.lookingFor && <OpenCallCard role={track.lookingFor} artist={artist} />}
       {isPublished ? <SongControls track={track} /> : <PublishStatus track={track} />}
       <SongActions track={track} />
     </ScrollView>

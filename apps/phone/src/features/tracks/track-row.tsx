@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,11 +5,12 @@ import { CoverArt } from '../../ui/cover-art.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, size, spacing } from '../../ui/tokens.ts';
-import { usePlayTrack, type QueueList } from '../playback/use-play-track.ts';
+import type { QueueList } from '../playback/use-play-track.ts';
 import { useTrackPlayback } from '../playback/use-playback.ts';
 import { ExplicitBadge } from './explicit-badge.tsx';
 import { TrackMenuButton } from './track-menu-button.tsx';
 import { useOfflineNote } from './use-offline-note.ts';
+import { usePlayOrOpenTrack } from './use-play-or-open-track.ts';
 import { useTrack } from './use-track.ts';
 
 interface TrackRowProps {
@@ -18,15 +18,16 @@ interface TrackRowProps {
   /** The list whose remaining tracks are queued after this one. */
   list?: QueueList;
   rank?: number;
+  /** Defaults to the artist's name. */
+  subtitle?: string;
   /** Defaults to a `TrackMenuButton`. Pass null for none. */
   trailing?: ReactNode;
   /** Replaces the default, which plays the track, or opens Song if it is already playing. */
   onPress?: () => void;
 }
 
-export function TrackRow({ trackId, list, rank, trailing, onPress }: TrackRowProps): ReactNode {
-  const router = useRouter();
-  const playTrack = usePlayTrack();
+export function TrackRow({ trackId, list, rank, subtitle, trailing, onPress }: TrackRowProps): ReactNode {
+  const playOrOpenTrack = usePlayOrOpenTrack(trackId, list);
   const { isCurrent, isPlaying } = useTrackPlayback(trackId);
   const track = useTrack(trackId, ({ id, title, artist, explicit, thumbnailUrl, burstUrl }) => ({
     id,
@@ -39,16 +40,12 @@ export function TrackRow({ trackId, list, rank, trailing, onPress }: TrackRowPro
   const offlineNote = useOfflineNote(track);
   if (!track) return null;
 
-  function playOrOpenTrack(): void {
-    if (isPlaying) router.push(`/tracks/${trackId}`);
-    else playTrack(trackId, { list });
-  }
-
   const isDimmed = offlineNote?.isPlayable === false;
   const idleColor = isDimmed ? 'textSecondary' : 'textPrimary';
   const titleColor = isCurrent ? 'accent' : idleColor;
   const details = [
     rank && `Number ${rank}`,
+    subtitle,
     track.explicit && 'Explicit',
     isPlaying && 'Playing',
     offlineNote?.text,
@@ -77,7 +74,8 @@ export function TrackRow({ trackId, list, rank, trailing, onPress }: TrackRowPro
           </View>
           <View style={[styles.line, styles.wrapping]}>
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {offlineNote ? `${track.artistName} ·` : track.artistName}
+              {subtitle ?? track.artistName}
+              {offlineNote && ' ·'}
             </Text>
             {offlineNote && (
               <View style={styles.line}>
