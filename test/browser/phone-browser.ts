@@ -30,6 +30,8 @@ export async function launchPhoneBrowser() {
       `--host-resolver-rules=MAP localhost:${exportedApiPort} ${loopbackAddress}:${apiPort}`,
       '--autoplay-policy=no-user-gesture-required',
       '--font-render-hinting=none',
+      // Without a GPU, software compositing costs far less than an emulated one.
+      '--disable-gpu',
     ],
   });
 

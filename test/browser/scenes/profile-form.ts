@@ -5,22 +5,21 @@ const photoPath = path.join(import.meta.dirname, '../../../dev/server/demo/artwo
 export const scenes = [
   {
     name: 'profile-setup',
-    userName: 'noor',
+    userName: 'signe',
     async open({ page }) {
       await page.goto('/');
-      const fileChooser = page.waitForEvent('filechooser');
+      page.on('filechooser', (fileChooser) => fileChooser.setFiles(photoPath));
       await page.getByRole('button', { name: 'Add photo' }).tap();
-      await (await fileChooser).setFiles(photoPath);
-      await page.getByLabel('Display name').fill('Noor Halden');
+      await page.getByLabel('Display name').fill('Signe Halden');
       for (const name of ['Vocalist', 'R&B', 'Pop']) await page.getByRole('checkbox', { name }).tap();
-      await page.getByLabel('Handle').fill('noor_halden');
+      await page.getByLabel('Handle').fill('signe_halden');
       await page.getByText('Available').waitFor();
       await page.getByRole('heading').scrollIntoViewIfNeeded();
     },
   },
   {
     name: 'profile-setup-invalid',
-    userName: 'noor',
+    userName: 'signe',
     async open({ page }) {
       await page.goto('/');
       await page.getByLabel('Handle').fill('odilevarn');

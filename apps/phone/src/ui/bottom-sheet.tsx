@@ -98,7 +98,7 @@ function SheetPanel({ isOpen, onClose, title, footer, children }: BottomSheetPro
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         pointerEvents="box-none"
-        style={[styles.keyboardArea, { paddingTop: insets.top + spacing.md }]}
+        style={[styles.keyboardArea, { paddingTop: insets.top + spacing.section }]}
       >
         <Animated.View style={[styles.shrinkable, openStyle]}>
           <Animated.View style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }, dragStyle]}>

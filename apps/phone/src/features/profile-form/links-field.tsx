@@ -75,7 +75,9 @@ function LinkInput({ control, kind, linkIndex, onRemove }: LinkInputProps): Reac
       autoCorrect={false}
       value={value}
       onChangeText={onChange}
-      errorMessage={error && `Enter a link like ${linkExamples[kind]}, or remove it.`}
+      errorMessage={
+        error && (value.trim() ? `Enter a link like ${linkExamples[kind]}` : 'Enter the link, or remove it.')
+      }
       trailing={
         <IconButton
           icon={X}
