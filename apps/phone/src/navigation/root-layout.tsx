@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PendingLinkProvider } from '../features/links/pending-link.tsx';
 import { useSession, useSessionState } from '../session/session-context.tsx';
 import { ErrorState } from '../ui/error-state.tsx';
@@ -27,16 +28,19 @@ export function RootLayout(): ReactNode {
 
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
-        <ThemeProvider value={navigationTheme}>
-          <ToastProvider>
-            <StatusBar style="light" />
-            <PendingLinkProvider>
-              <RootStack />
-            </PendingLinkProvider>
-          </ToastProvider>
-        </ThemeProvider>
-      </KeyboardProvider>
+      <SafeAreaProvider>
+        {' '}
+        <KeyboardProvider>
+          <ThemeProvider value={navigationTheme}>
+            <ToastProvider>
+              <StatusBar style="light" />
+              <PendingLinkProvider>
+                <RootStack />
+              </PendingLinkProvider>
+            </ToastProvider>
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
