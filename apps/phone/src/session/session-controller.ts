@@ -90,6 +90,7 @@ export class SessionController {
     await state.services.api.callEndpoint(endpoints.deleteAccount, {});
     await this.#closeSession({ isExpired: false });
     await state.services.deleteSessionData();
+    await state.services.draftStore.deleteAllDrafts();
   }
 
   /** Takes what the server returned after a change to the profile or the settings. */

@@ -4,6 +4,8 @@ import { createQueryClient } from '../api/query-client.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { AnalyticsEventName } from '../features/analytics/analytics.ts';
 import { createChatServices, type ChatServices } from '../features/chat/chat-services.ts';
+import { DraftStore } from '../features/drafts/draft-store.ts';
+import { DraftUploader } from '../features/drafts/draft-uploader.ts';
 import { createPlaybackServices, type PlaybackServices } from '../features/playback/playback-services.ts';
 import { PushRegistration } from '../features/push/push-registration.ts';
 import { QueryCachePersister } from '../offline/query-cache-persister.ts';
@@ -23,6 +25,8 @@ export interface UserServices {
   viewerId: string;
   api: ApiClient;
   chat: ChatServices;
+  draftStore: DraftStore;
+  draftUploader: DraftUploader;
   playback: PlaybackServices;
   pushRegistration: PushRegistration;
   queryClient: QueryClient;
@@ -46,6 +50,8 @@ export function createUserServices(
   const { analytics, deviceStatus } = dependencies;
   const storage = createUserStorage(dependencies.storage, viewerId);
   const pushRegistration = new PushRegistration(dependencies, api);
+  const draftStore = new DraftStore(dependencies, viewerId, storage);
+  const draftUploader = new DraftUploader(api, dependencies.fileStorage, draftStore);
   const queryClient = createQueryClient();
   const queryCachePersister = new QueryCachePersister(queryClient, storage, deviceStatus);
   const writeQueue = new WriteQueue<QueuedWrite>({
@@ -79,6 +85,7 @@ export function createUserServices(
   async function start(): Promise<void> {
     await queryCachePersister.start();
     await writeQueue.start();
+    await draftStore.restoreDrafts();
     await chat.outbox.start();
     await playback.restoreStoredData();
     pushRegistration.start();
@@ -88,6 +95,7 @@ export function createUserServices(
     pushRegistration.stop();
     playback.stop();
     chat.stop();
+    draftUploader.abortUploads();
     writeQueue.stop();
     queryCachePersister.stop();
   }
@@ -104,6 +112,8 @@ export function createUserServices(
     viewerId,
     api,
     chat,
+    draftStore,
+    draftUploader,
     playback,
     pushRegistration,
     queryClient,

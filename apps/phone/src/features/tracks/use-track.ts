@@ -3,7 +3,9 @@ import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { queryKeys } from '../../api/query-keys.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 
-/** For a screen that shows one track, and refetches it when it opens. */
+const processingPollIntervalMs = 500;
+
+/** For a screen that shows one track. It refetches when it opens, and while the track is processing. */
 export function createTrackQueryOptions<Selection = Track>(
   api: ApiClient,
   trackId: string,
@@ -11,6 +13,7 @@ export function createTrackQueryOptions<Selection = Track>(
   return {
     queryKey: queryKeys.track(trackId),
     queryFn: () => api.callEndpoint(endpoints.getTrack, { params: { trackId } }),
+    refetchInterval: (query) => query.state.data?.state === 'processing' && processingPollIntervalMs,
   };
 }
 

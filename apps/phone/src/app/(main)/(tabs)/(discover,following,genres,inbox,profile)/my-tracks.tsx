@@ -1,0 +1,1 @@
+export { MyTracksScreen as default } from '../../../../features/my-tracks/my-tracks-screen.tsx';

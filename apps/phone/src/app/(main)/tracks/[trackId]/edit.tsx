@@ -1,0 +1,1 @@
+export { EditTrackScreen as default } from '../../../../features/track-form/edit-track-screen.tsx';

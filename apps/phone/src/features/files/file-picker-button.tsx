@@ -1,0 +1,50 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ComponentProps, ReactNode } from 'react';
+import { Button } from '../../ui/button.tsx';
+import { InlineError } from '../../ui/inline-error.tsx';
+import { PermissionDeniedSheet } from '../../ui/permission-denied-sheet.tsx';
+import type { LocalFile, PickResult } from './media-picker.ts';
+import { describeUploadError } from './upload-errors.ts';
+
+export interface PickerButtonProps<File = LocalFile> extends Pick<
+  ComponentProps<typeof Button>,
+  'label' | 'variant' | 'size' | 'icon'
+> {
+  /** An error that it throws is shown above the button. */
+  onPick: (file: File) => Promise<void> | void;
+}
+
+interface FilePickerButtonProps<File> extends PickerButtonProps<File> {
+  pickFile: () => Promise<PickResult<File>>;
+  deniedTitle: string;
+  deniedMessage: string;
+}
+
+export function FilePickerButton<File>({
+  pickFile,
+  onPick,
+  deniedTitle,
+  deniedMessage,
+  ...buttonProps
+}: FilePickerButtonProps<File>): ReactNode {
+  const pick = useMutation({
+    mutationFn: async () => {
+      const result = await pickFile();
+      if (result.status === 'picked') await onPick(result.file);
+      return result.status;
+    },
+  });
+
+  return (
+    <>
+      {pick.error && <InlineError message={describeUploadError(pick.error)} />}
+      <Button {...buttonProps} isLoading={pick.isPending} onPress={() => pick.mutate()} />
+      <PermissionDeniedSheet
+        isOpen={pick.data === 'denied'}
+        onClose={pick.reset}
+        title={deniedTitle}
+        message={deniedMessage}
+      />
+    </>
+  );
+}

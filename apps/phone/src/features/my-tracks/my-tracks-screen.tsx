@@ -1,0 +1,133 @@
+import { endpoints, type TrackState } from '@music-discovery/contract';
+import { useQueries, useQuery } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { queryKeys } from '../../api/query-keys.ts';
+import { useRefetchOnReturn } from '../../api/use-refetch-on-return.ts';
+import { useTrackList } from '../../lists/entity-lists.ts';
+import { PagedListView } from '../../lists/paged-list-view.tsx';
+import { useIsOnline } from '../../offline/use-is-online.ts';
+import { useUserServices } from '../../session/session-context.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { OfflineBanner } from '../../ui/offline-banner.tsx';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { SectionHeader } from '../../ui/section-header.tsx';
+import { StatsRow } from '../../ui/stats-row.tsx';
+import { Text } from '../../ui/text.tsx';
+import { color, radius, spacing } from '../../ui/tokens.ts';
+import { useFadingBackdrop } from '../../ui/use-fading-backdrop.tsx';
+import { useDrafts } from '../drafts/use-drafts.ts';
+import { listTrackStats } from '../tracks/track-stats.ts';
+import { useFirstThumbnailUrl } from '../tracks/use-first-thumbnail-url.ts';
+import { createTrackQueryOptions } from '../tracks/use-track.ts';
+import { DraftRow } from './draft-row.tsx';
+import { PublishedTrackRow } from './published-track-row.tsx';
+import { UnpublishedTrackRow } from './unpublished-track-row.tsx';
+
+function useTrackStates(trackIds: string[]): (TrackState | undefined)[] {
+  const { api } = useUserServices();
+  return useQueries({
+    queries: trackIds.map((trackId) => ({ ...createTrackQueryOptions(api, trackId), enabled: false })),
+    combine: (results) => results.map((result) => result.data?.state),
+  });
+}
+
+export function MyTracksScreen(): ReactNode {
+  const router = useRouter();
+  const { api } = useUserServices();
+  const isOnline = useIsOnline();
+  const drafts = useDrafts();
+  const ownTracks = useTrackList(queryKeys.ownTracks, (cursor) =>
+    api.callEndpoint(endpoints.listOwnTracks, { query: { cursor } }),
+  );
+  const totals = useQuery({
+    queryKey: ['ownTrackTotals'],
+    queryFn: () => api.callEndpoint(endpoints.getOwnTrackTotals, {}),
+  });
+  useRefetchOnReturn(totals.refetch);
+
+  const trackIds = ownTracks.items ?? [];
+  const trackStates = useTrackStates(trackIds);
+  const publishedIds = trackIds.filter((_, index) => trackStates[index] === 'published');
+  const unpublishedIds = trackIds.filter((_, index) => trackStates[index] !== 'published');
+  const hasUnpublishedRows = unpublishedIds.length + drafts.length > 0;
+  const { backdrop, setScrollOffset } = useFadingBackdrop(useFirstThumbnailUrl(trackIds));
+
+  function openUpload(): void {
+    router.push('/upload');
+  }
+
+  const header = (
+    <>
+      <View style={styles.summary}>
+        <Text role="heading" variant="display">
+          My Tracks
+        </Text>
+        {totals.data && <StatsRow stats={listTrackStats(totals.data)} labelColor="textPrimary" />}
+      </View>
+      {hasUnpublishedRows && (
+        <View style={styles.card}>
+          {unpublishedIds.map((trackId) => (
+            <UnpublishedTrackRow key={trackId} trackId={trackId} />
+          ))}
+          {drafts.map((draft) => (
+            <DraftRow key={draft.id} draft={draft} />
+          ))}
+        </View>
+      )}
+      {publishedIds.length > 0 && (
+        <SectionHeader
+          title="Published"
+          trailing={
+            <Text variant="caption" color="textSecondary">
+              Tap for insights
+            </Text>
+          }
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen backdrop={backdrop}>
+      <ScreenHeader
+        onBack={router.back}
+        actions={<IconButton icon={Plus} accessibilityLabel="Upload a track" onPress={openUpload} />}
+      />
+      {!isOnline && <OfflineBanner message="Uploading needs a connection. Your drafts are kept." />}
+      <PagedListView
+        list={{ ...ownTracks, items: ownTracks.items && publishedIds }}
+        keyExtractor={(trackId) => trackId}
+        renderItem={({ item: trackId }) => <PublishedTrackRow trackId={trackId} />}
+        ListHeaderComponent={header}
+        refetchHeader={totals.refetch}
+        onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.y)}
+        errorMessage="Can't load your tracks"
+        emptyState={
+          <EmptyState
+            title="Nothing published yet"
+            message="New tracks get extra room in Discover for 72 hours."
+            action={
+              hasUnpublishedRows ? undefined : { label: 'Upload your first track', onPress: openUpload }
+            }
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs, marginHorizontal: spacing.gutter, marginBottom: spacing.md },
+  card: {
+    marginHorizontal: spacing.gutter,
+    marginBottom: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radius.card,
+    backgroundColor: color.surface,
+  },
+});

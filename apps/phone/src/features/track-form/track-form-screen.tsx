@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useIsOnline } from '../../offline/use-is-online.ts';
+import { CoverBackdrop } from '../../ui/cover-backdrop.tsx';
+import { FormScreen } from '../../ui/form-screen.tsx';
+import { OfflineBanner } from '../../ui/offline-banner.tsx';
+
+const backdropHeight = 300;
+
+interface TrackFormScreenProps {
+  coverUrl: string | undefined;
+  header: ReactNode;
+  offlineMessage: string;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** A form that takes its colour from the track's cover. */
+export function TrackFormScreen({
+  coverUrl,
+  header,
+  offlineMessage,
+  footer,
+  children,
+}: TrackFormScreenProps): ReactNode {
+  const isOnline = useIsOnline();
+
+  return (
+    <FormScreen
+      backdrop={<CoverBackdrop url={coverUrl} height={backdropHeight} />}
+      header={
+        <>
+          {header}
+          {!isOnline && <OfflineBanner message={offlineMessage} />}
+        </>
+      }
+      footer={footer}
+    >
+      {children}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import ImageIcon from 'lucide-react-native/icons/image';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useUserServices } from '../../session/session-context.tsx';
+import { Button } from '../../ui/button.tsx';
+import { CoverArt } from '../../ui/cover-art.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import type { LocalFile } from '../files/media-picker.ts';
+import { CoverPickerButton } from '../track-form/cover-picker-button.tsx';
+import { FileCard } from './file-card.tsx';
+import { StepScreen, type StepProps } from './step-screen.tsx';
+
+export function CoverStep({ draft, coverUri }: StepProps): ReactNode {
+  const { draftStore } = useUserServices();
+  const { width: windowWidth } = useWindowDimensions();
+
+  function openDetailsStep(): void {
+    void draftStore.updateDraft(draft.id, { step: 'details' });
+  }
+
+  async function acceptCover(file: LocalFile): Promise<void> {
+    await draftStore.replaceFile(draft.id, 'cover', file);
+    openDetailsStep();
+  }
+
+  return (
+    <StepScreen
+      draft={draft}
+      coverUri={coverUri}
+      title="Add a cover"
+      description="It fills the screen while your Burst plays."
+      footer={
+        <>
+          <CoverPickerButton
+            label={draft.cover ? 'Change cover' : 'Choose from photos'}
+            variant={draft.cover ? 'secondary' : 'primary'}
+            size="large"
+            onPick={acceptCover}
+          />
+          {draft.cover && <Button label="Next: name your track" size="large" onPress={openDetailsStep} />}
+        </>
+      }
+    >
+      {draft.cover ? (
+        <CoverArt url={coverUri} size={windowWidth - 2 * spacing.gutter} />
+      ) : (
+        <FileCard
+          icon={ImageIcon}
+          title="Any photo or artwork"
+          description="Cropped to a square, at least 500 px"
+        />
+      )}
+    </StepScreen>
+  );
+}

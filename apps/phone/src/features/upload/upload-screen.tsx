@@ -1,0 +1,57 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { useIsOnline } from '../../offline/use-is-online.ts';
+import { useUserServices } from '../../session/session-context.tsx';
+import type { Draft, DraftFileKind } from '../drafts/draft-store.ts';
+import { useDraftCoverUri, useDrafts } from '../drafts/use-drafts.ts';
+import { AudioStep } from './audio-step.tsx';
+import { BurstStep } from './burst-step.tsx';
+import { CoverStep } from './cover-step.tsx';
+import { DetailsStep } from './details-step.tsx';
+import { usePublishDraft } from './use-publish-draft.ts';
+
+/** Uploads a file as soon as it is picked, and again when the draft is reopened or the phone reconnects. */
+function useAutomaticUpload(draft: Draft | undefined, kind: DraftFileKind): void {
+  const { draftUploader } = useUserServices();
+  const isOnline = useIsOnline();
+  const draftId = draft?.id;
+  const file = draft?.[kind];
+
+  useEffect(() => {
+    if (isOnline && draftId && file) void draftUploader.uploadDraftFile(draftId, kind, file);
+  }, [draftId, draftUploader, file, isOnline, kind]);
+}
+
+export function UploadScreen(): ReactNode {
+  const router = useRouter();
+  const { draftId } = useLocalSearchParams<{ draftId?: string }>();
+  const draft = useDrafts().find(({ id }) => id === draftId);
+  const coverUri = useDraftCoverUri(draft);
+  const publish = usePublishDraft();
+  useAutomaticUpload(draft, 'audio');
+  useAutomaticUpload(draft, 'cover');
+
+  if (draftId === undefined) return <AudioStep onDraftCreated={(id) => router.setParams({ draftId: id })} />;
+
+  switch (draft?.step) {
+    case 'audio':
+      return <AudioStep draft={draft} coverUri={coverUri} />;
+    case 'cover':
+      return <CoverStep draft={draft} coverUri={coverUri} />;
+    case 'details':
+      return <DetailsStep draft={draft} coverUri={coverUri} />;
+    case 'burst':
+      return (
+        <BurstStep
+          draft={draft}
+          coverUri={coverUri}
+          isPublishing={publish.isPending}
+          publishError={publish.error}
+          onPublish={() => publish.mutate(draft, { onSuccess: ({ id }) => router.replace(`/tracks/${id}`) })}
+        />
+      );
+    case undefined:
+      // The draft was just published, and the Song screen is replacing this one.
+      return null;
+  }
+}
