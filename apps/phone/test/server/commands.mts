@@ -30,7 +30,10 @@ export function createCommands(dependencies) {
     getLatestCode: (email) => mailer.getLatestCode(email),
     /** Enables Google as a provider that signs everyone in as `identity`. */
     setGoogleIdentity(identity) {
-      dependencies.socialSignIn.providers.google = { ...fakeSocialSignIn.providers.google, verifyCallback: async () => identity };
+      dependencies.socialSignIn.providers.google = {
+        ...fakeSocialSignIn.providers.google,
+        verifyCallback: async () => identity,
+      };
     },
     runJob: (queueName) => realJobHandlers[queueName]({}),
     /** With 'throw' the queue's jobs fail, with 'drop' they never run, and with null they work again. */
