@@ -1,17 +1,17 @@
 import { endpoints } from '@music-discovery/contract';
 import { useQuery } from '@tanstack/react-query';
-import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../api/describe-error.ts';
+import { StackHeader } from '../../navigation/stack-header.tsx';
 import { useCurrentUser, useUserServices } from '../../session/session-context.tsx';
 import { ConfirmationSheet } from '../../ui/confirmation-sheet.tsx';
 import { ErrorState } from '../../ui/error-state.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { RowGroup } from '../../ui/row-group.tsx';
 import { RowPlaceholders } from '../../ui/row-placeholders.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SwitchRow } from '../../ui/switch-row.tsx';
 import { spacing } from '../../ui/tokens.ts';
@@ -20,7 +20,6 @@ import { PlaylistTracks } from './playlist-tracks.tsx';
 import { playlistsQueryKey, usePlaylistMutation } from './use-playlist-mutation.ts';
 
 export function PlaylistEditorScreen(): ReactNode {
-  const router = useRouter();
   const { playlistId } = useLocalSearchParams<{ playlistId: string }>();
   const { isCurator } = useCurrentUser();
   const { api } = useUserServices();
@@ -38,7 +37,7 @@ export function PlaylistEditorScreen(): ReactNode {
   if (!playlist) {
     return (
       <Screen>
-        <ScreenHeader onBack={router.back} />
+        <StackHeader title="Playlist" offlineMessage="Curation needs a connection." />
         {error ? (
           <ErrorState
             message="Can't load this playlist"
@@ -59,9 +58,9 @@ export function PlaylistEditorScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader
+      <StackHeader
         title={playlist.title}
-        onBack={router.back}
+        offlineMessage="Curation needs a connection."
         actions={
           <IconButton
             icon={Pencil}

@@ -9,6 +9,7 @@ import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { spacing } from '../../ui/tokens.ts';
+import { useTrackSearch } from '../explore/explore-lists.ts';
 import { TrackList } from '../tracks/track-list.tsx';
 import { useTrack } from '../tracks/use-track.ts';
 import { playlistsQueryKey, usePlaylistMutation } from './use-playlist-mutation.ts';
@@ -71,10 +72,7 @@ interface SearchResultsProps {
 }
 
 function SearchResults({ query, renderTrailing }: SearchResultsProps): ReactNode {
-  const { api } = useUserServices();
-  const results = useTrackList(['searchTracks', query], (cursor) =>
-    api.callEndpoint(endpoints.searchTracks, { query: { query, cursor } }),
-  );
+  const results = useTrackSearch(query);
 
   return (
     <TrackList

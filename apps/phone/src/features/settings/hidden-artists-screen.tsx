@@ -1,19 +1,17 @@
 import { endpoints, type UserSummary } from '@music-discovery/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { describeError } from '../../api/describe-error.ts';
 import { PagedListView } from '../../lists/paged-list-view.tsx';
 import { usePagedList } from '../../lists/use-paged-list.ts';
+import { StackHeader } from '../../navigation/stack-header.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
 import { UserActionRow } from './user-action-row.tsx';
 
 export function HiddenArtistsScreen(): ReactNode {
-  const router = useRouter();
   const { api } = useUserServices();
   const showToast = useShowToast();
   const hiddenArtists = usePagedList(['hiddenArtists'], (cursor) =>
@@ -35,7 +33,7 @@ export function HiddenArtistsScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title="Hidden artists" onBack={router.back} />
+      <StackHeader title="Hidden artists" offlineMessage="Unhiding needs a connection." />
       <PagedListView
         list={hiddenArtists}
         keyExtractor={(artist) => artist.id}

@@ -2,12 +2,10 @@ import { useRouter } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useIsOnline } from '../../offline/use-is-online.ts';
+import { StackHeader } from '../../navigation/stack-header.tsx';
 import { useCurrentUser } from '../../session/session-context.tsx';
 import { MenuRow } from '../../ui/menu-row.tsx';
-import { OfflineBanner } from '../../ui/offline-banner.tsx';
 import { RowGroup } from '../../ui/row-group.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
 import { SwitchRow } from '../../ui/switch-row.tsx';
@@ -19,14 +17,12 @@ import { useSettings } from './use-settings.ts';
 
 export function SettingsScreen(): ReactNode {
   const router = useRouter();
-  const isOnline = useIsOnline();
   const { isCurator } = useCurrentUser();
   const { settings, updateSettings } = useSettings();
 
   return (
     <Screen>
-      <ScreenHeader title="Settings" onBack={router.back} />
-      {!isOnline && <OfflineBanner message="Changing a setting needs a connection." />}
+      <StackHeader title="Settings" offlineMessage="Changing a setting needs a connection." />
       <ScrollView contentContainerStyle={styles.content}>
         {isCurator && (
           <View style={styles.rows}>
