@@ -1,0 +1,332 @@
+import { socketPath } from '@music-discovery/contract';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  createConnectedUser,
+  listMessages,
+  postMessage,
+  pressButton,
+  pressCheckbox,
+  sendText,
+} from '../chat-setup.ts';
+import { renderApp, setDeviceStatus } from '../render-app.tsx';
+import { createSignedInUser, createTrack, serverUrl } from '../test-server.ts';
+
+/** Opens a real socket for `user`, and returns the array that collects its frames. */
+async function recordFrames(user) {
+  const frames = [];
+  const socket = new NodeWebSocket(serverUrl + socketPath);
+  socket.onopen = () =>
+    socket.send(JSON.stringify({ type: 'authenticate', accessToken: user.session.accessToken }));
+  socket.onmessage = ({ data }) => frames.push(JSON.parse(data));
+  await waitFor(() => expect(frames).toContainEqual({ type: 'authenticated' }));
+  return { frames, close: () => socket.close() };
+}
+
+async function createPair() {
+  const user = await createSignedInUser();
+  const peer = await createConnectedUser(user, 'Bex Anoro');
+  return { user, peer, conversationId: peer.conversationId, url: `/conversations/${peer.conversationId}` };
+}
+
+async function createGroup() {
+  const { user, peer } = await createPair();
+  const otherPeer = await createConnectedUser(user, 'Wren Talo');
+  const { id } = await user.client.createConversation({
+    body: { kind: 'group', name: 'Basement Sessions', memberIds: [peer.id, otherPeer.id] },
+  });
+  return { user, peer, params: { conversationId: id }, url: `/conversations/${id}` };
+}
+
+test('check 8: an accepted request opens a chat whose song card the other user can play', async () => {
+  const sender = await createSignedInUser({ displayName: 'Mika Orrel' });
+  const recipient = await createSignedInUser();
+  const track = await createTrack({ artistId: sender.id, title: 'Glass Orchard' });
+  await renderApp({ user: sender, url: `/users/${recipient.id}` });
+  await pressButton('Connect');
+  await pressButton('Send request');
+  await screen.findByRole('button', { name: 'Requested' });
+
+  await renderApp({ user: recipient, url: '/inbox' });
+  await pressButton('Connection requests');
+  await pressButton('Accept Mika Orrel');
+  await screen.findByText('No requests');
+
+  await renderApp({ user: sender, url: `/users/${recipient.id}` });
+  await pressButton('Message');
+  await pressButton('Attach a song');
+  await userEvent.press(await screen.findByRole('tab', { name: 'Your tracks' }));
+  await pressButton('Glass Orchard by Mika Orrel');
+  await pressButton('Send');
+  await screen.findByText(/^Today/);
+
+  const { device } = await renderApp({ user: recipient, url: '/inbox' });
+  await pressButton('Mika Orrel');
+  await pressButton('Play song');
+
+  await waitFor(() => expect(device.audioPlayer.getPlayingUri()).toContain(`/tracks/${track.id}/audio`));
+});
+
+test('check 9: every member of a new group receives messages live', async () => {
+  const user = await createSignedInUser();
+  const names = ['Bex Anoro', 'Kesi Marrow', 'Wren Talo'];
+  const members = await Promise.all(names.map((name) => createConnectedUser(user, name)));
+  const sockets = await Promise.all(members.map(recordFrames));
+  const { device } = await renderApp({ user, url: '/inbox' });
+  await pressButton('New group');
+  await userEvent.paste(await screen.findByLabelText('Group name'), 'Basement Sessions');
+  for (const name of names) await pressCheckbox(name);
+  await pressButton('Create group');
+  await screen.findByText('Say hello, or open with a song.');
+  device.network.interceptRequest = () => Promise.reject(new TypeError('Only the socket is available'));
+
+  await sendText('Thursday?');
+  const [group] = (await members[0].client.listConversations()).items;
+  await postMessage(members[0], group.id, { body: 'Yes!' });
+
+  expect(await screen.findByLabelText('Bex Anoro: Yes!')).toBeOnTheScreen();
+  for (const { frames, close } of sockets) {
+    await waitFor(() => expect(frames.map((frame) => frame.message?.body)).toContain('Thursday?'));
+    close();
+  }
+});
+
+describe('connections', () => {
+  test('sends a note and a song from an open call in three taps', async () => {
+    const user = await createSignedInUser();
+    const artist = await createSignedInUser();
+    const ownTrack = await createTrack({ artistId: user.id, title: 'Glass Orchard' });
+    const openCall = await createTrack({ artistId: artist.id, lookingFor: 'vocalist' });
+    await renderApp({ user, url: `/tracks/${openCall.id}` });
+
+    await pressButton('Connect');
+    await userEvent.paste(await screen.findByLabelText('Note'), 'I sing alto');
+    await pressCheckbox('Glass Orchard');
+    await pressButton('Send request');
+
+    await screen.findByRole('button', { name: 'Requested' });
+    expect((await artist.client.listConnectionRequests()).items).toMatchObject([
+      { note: 'I sing alto', track: { id: ownTrack.id } },
+    ]);
+  });
+
+  test('declines an incoming request', async () => {
+    const user = await createSignedInUser();
+    const sender = await createSignedInUser({ displayName: 'Ilse Corvo' });
+    const sendRequest = () => sender.client.createConnectionRequest({ body: { toId: user.id } });
+    await sendRequest();
+    await renderApp({ user, url: '/connections' });
+
+    await pressButton('Decline Ilse Corvo');
+
+    await screen.findByText('No requests');
+    await expect(sendRequest()).rejects.toMatchObject({ code: 'request_recently_declined' });
+  });
+
+  test('cancels a sent request', async () => {
+    const user = await createSignedInUser();
+    const recipient = await createSignedInUser({ displayName: 'Ilse Corvo' });
+    await user.client.createConnectionRequest({ body: { toId: recipient.id } });
+    await renderApp({ user, url: '/connections' });
+
+    await userEvent.press(await screen.findByRole('tab', { name: 'Sent' }));
+    await pressButton('Cancel request to Ilse Corvo');
+
+    expect(await screen.findByText('No sent requests')).toBeOnTheScreen();
+  });
+
+  test('removes a connection', async () => {
+    const { user } = await createPair();
+    await renderApp({ user, url: '/inbox' });
+
+    await pressButton('Connections');
+    await pressButton('Remove Bex Anoro');
+    await pressButton('Remove connection');
+
+    expect(await screen.findByText('No connections yet')).toBeOnTheScreen();
+  });
+});
+
+describe('messages', () => {
+  test('counts requests and unread messages in the tab badge until the chat is read', async () => {
+    const { user, peer, conversationId } = await createPair();
+    const requester = await createSignedInUser();
+    await renderApp({ user, url: '/inbox' });
+
+    await requester.client.createConnectionRequest({ body: { toId: user.id } });
+    await postMessage(peer, conversationId, { body: 'Hello' });
+    await screen.findByRole('tab', { name: 'Inbox', value: { text: '2 new' } });
+    await pressButton('Bex Anoro');
+    await screen.findByLabelText('Bex Anoro: Hello');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('tab', { name: 'Inbox', value: { text: '1 new' } })).toBeOnTheScreen();
+  });
+
+  test('sends a message that was typed offline once, after a restart', async () => {
+    const { user, peer, conversationId, url } = await createPair();
+    const { device } = await renderApp({ user, url });
+    await screen.findByText('No messages yet');
+    await setDeviceStatus(device, { isOnline: false });
+    await sendText('From the tunnel');
+
+    await renderApp({ device, url });
+    await screen.findByText('Waiting for a connection');
+    await setDeviceStatus(device, { isOnline: true });
+
+    await screen.findByText(/^Today/);
+    expect(screen.getAllByLabelText('You: From the tunnel')).toHaveLength(1);
+    expect(await listMessages(peer, conversationId)).toMatchObject([{ body: 'From the tunnel' }]);
+  });
+
+  test('keeps a draft after a restart', async () => {
+    const { user, url } = await createPair();
+    const { device } = await renderApp({ user, url });
+    await userEvent.paste(await screen.findByPlaceholderText('Message'), 'Half a thought');
+
+    await renderApp({ device, url });
+
+    expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+  });
+
+  test('keeps a refused message for a retry', async () => {
+    const { user, peer, conversationId, url } = await createPair();
+    const { device } = await renderApp({ user, url });
+    await screen.findByText('No messages yet');
+    await setDeviceStatus(device, { isOnline: false });
+    await sendText('Still there?');
+    await peer.client.deleteConnection({ params: { userId: user.id } });
+    await setDeviceStatus(device, { isOnline: true });
+    await screen.findByText("Not sent. You're no longer connected.");
+
+    await user.client.createConnectionRequest({ body: { toId: peer.id } });
+    await peer.client.createConnectionRequest({ body: { toId: user.id } });
+    await pressButton('Retry');
+
+    await screen.findByText(/^Today/);
+    expect(await listMessages(peer, conversationId)).toMatchObject([{ body: 'Still there?' }]);
+  });
+
+  test('asks for the notification permission at the first message', async () => {
+    const { user, url } = await createPair();
+    const { device } = await renderApp({ user, url });
+    await screen.findByText('No messages yet');
+    expect(device.pushNotifications.promptCount).toBe(0);
+
+    await sendText('Hello');
+
+    await waitFor(() => expect(device.pushNotifications.promptCount).toBe(1));
+  });
+
+  test('loads earlier messages at the end of the history', async () => {
+    const { user, peer, conversationId, url } = await createPair();
+    for (let number = 1; number <= 51; number++)
+      await postMessage(peer, conversationId, { body: `${number}` });
+    await renderApp({ user, url });
+    await screen.findByLabelText('Bex Anoro: 51');
+    expect(screen.getByLabelText('Messages').props.data).toHaveLength(50);
+
+    await fireEvent(screen.getByLabelText('Messages'), 'endReached');
+
+    await waitFor(() => expect(screen.getByLabelText('Messages').props.data).toHaveLength(51));
+  });
+
+  test('shows "Song unavailable" for a removed track', async () => {
+    const { user, peer, conversationId, url } = await createPair();
+    const { id: trackId } = await createTrack({ artistId: peer.id });
+    await postMessage(peer, conversationId, { trackId });
+    await peer.client.deleteTrack({ params: { trackId } });
+
+    await renderApp({ user, url });
+
+    expect(await screen.findByText('Song unavailable')).toBeOnTheScreen();
+  });
+
+  test('sends a song from the Song screen', async () => {
+    const { user, peer, conversationId } = await createPair();
+    const { id: trackId } = await createTrack();
+    await renderApp({ user, url: `/tracks/${trackId}` });
+
+    await pressButton(/^Send/);
+    await pressButton('Send to Bex Anoro');
+
+    await screen.findByText('Sent');
+    expect(await listMessages(peer, conversationId)).toMatchObject([{ trackId }]);
+  });
+
+  test('reports a message from its long-press menu', async () => {
+    const { user, peer, conversationId, url } = await createPair();
+    await postMessage(peer, conversationId, { body: 'Buy followers' });
+    await renderApp({ user, url });
+
+    await fireEvent(await screen.findByLabelText('Bex Anoro: Buy followers'), 'longPress');
+    await pressButton('Report message');
+
+    expect(await screen.findByRole('heading', { name: 'Report this message' })).toBeOnTheScreen();
+  });
+});
+
+describe('group settings', () => {
+  test('renames the group', async () => {
+    const { user, url } = await createGroup();
+    await renderApp({ user, url: `${url}/settings` });
+
+    await pressButton('Rename group');
+    await userEvent.paste(await screen.findByLabelText('Group name'), 'Sunday Finds');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Sunday Finds')).toBeOnTheScreen();
+  });
+
+  test('adds a connection', async () => {
+    const { user, url } = await createGroup();
+    await createConnectedUser(user, 'Dov Lumen');
+    await renderApp({ user, url: `${url}/settings` });
+
+    await pressButton('Add people');
+    await pressCheckbox('Dov Lumen');
+    await pressButton('Add to group');
+
+    expect(await screen.findByText('4 members')).toBeOnTheScreen();
+  });
+
+  test('removes a member', async () => {
+    const { user, url } = await createGroup();
+    await renderApp({ user, url: `${url}/settings` });
+
+    await pressButton('Remove Bex Anoro');
+    await pressButton('Remove from group');
+
+    expect(await screen.findByText('2 members')).toBeOnTheScreen();
+  });
+
+  test('mutes the group', async () => {
+    const { user, params, url } = await createGroup();
+    await renderApp({ user, url: `${url}/settings` });
+
+    await userEvent.press(await screen.findByRole('switch', { name: 'Mute' }));
+
+    await screen.findByRole('switch', { name: 'Mute', checked: true, disabled: false });
+    expect(await user.client.getConversation({ params })).toMatchObject({ isMuted: true });
+  });
+
+  test('returns to the Inbox without the group after leaving it', async () => {
+    const { user } = await createGroup();
+    await renderApp({ user, url: '/inbox' });
+
+    for (const name of ['Basement Sessions', 'Chat settings', 'Leave group', 'Leave'])
+      await pressButton(name);
+
+    await screen.findByRole('heading', { name: 'Inbox' });
+    await waitFor(() => expect(screen.queryByText('Basement Sessions')).not.toBeOnTheScreen());
+  });
+
+  test('closes the open chat of a member who is removed', async () => {
+    const { user, peer, params, url } = await createGroup();
+    await renderApp({ user: peer, url });
+    await screen.findByText('No messages yet');
+
+    await user.client.removeGroupMember({ params: { ...params, userId: peer.id } });
+
+    expect(await screen.findByText('Chat unavailable')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,102 @@
+import { endpoints } from '@music-discovery/contract';
+
+function tapButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).tap();
+}
+
+async function openChat(page, title) {
+  await page.goto('/inbox');
+  await tapButton(page, title);
+  await page.getByRole('button', { name: 'Play song' }).waitFor();
+}
+
+export const scenes = [
+  {
+    name: 'inbox',
+    async open({ page }) {
+      await page.goto('/inbox');
+      await page.getByText('Ilse and Tomo want to connect').waitFor();
+    },
+  },
+  {
+    name: 'inbox-empty',
+    userName: 'pia',
+    async open({ page }) {
+      await page.goto('/inbox');
+      await page.getByText('No chats yet').waitFor();
+    },
+  },
+  {
+    name: 'chat-group',
+    async open({ page }) {
+      await openChat(page, 'Basement Sessions');
+      await page.getByPlaceholder('Message').fill('See you at seven');
+    },
+  },
+  {
+    name: 'chat-offline',
+    async open({ page }) {
+      await openChat(page, 'Wren Talo');
+      await page.context().setOffline(true);
+      await page.getByPlaceholder('Message').fill('Going into a tunnel, tell me what you think of the outro');
+      await tapButton(page, 'Send');
+    },
+  },
+  {
+    name: 'chat-read-only',
+    async open({ page, server, session }) {
+      const trackId = await server.getTrackId('Three of Us');
+      await openChat(page, 'Kesi Marrow');
+      await session.callEndpoint(endpoints.deleteTrack, { params: { trackId } });
+      await session.callEndpoint(endpoints.deleteConnection, {
+        params: { userId: await server.getUserId('kesi') },
+      });
+      await page.getByText('Song unavailable').waitFor();
+    },
+  },
+  {
+    name: 'chat-song-picker',
+    async open({ page }) {
+      await openChat(page, 'Bex Anoro');
+      await tapButton(page, 'Attach a song');
+    },
+  },
+  {
+    name: 'chat-settings',
+    async open({ page }) {
+      await openChat(page, 'Basement Sessions');
+      await tapButton(page, 'Chat settings');
+    },
+  },
+  {
+    name: 'chat-new-group',
+    async open({ page }) {
+      await page.goto('/conversations/new');
+      await page.getByLabel('Group name').fill('Thursday Demo');
+      for (const name of ['Bex Anoro', 'Wren Talo']) await page.getByRole('checkbox', { name }).tap();
+    },
+  },
+  {
+    name: 'connections-requests',
+    async open({ page }) {
+      await page.goto('/connections');
+      await page.getByText('Kitchen Tiles').waitFor();
+    },
+  },
+  {
+    name: 'connections-connected',
+    async open({ page }) {
+      await page.goto('/connections?tab=connected');
+      await page.getByText('Bex Anoro').waitFor();
+    },
+  },
+  {
+    name: 'connections-sheet',
+    async open({ page, server }) {
+      await page.goto(`/tracks/${await server.getTrackId('Low Tide Radio')}`);
+      await tapButton(page, 'Connect');
+      await page.getByLabel('Note').fill('Alto here. I already have a harmony for the second verse.');
+      await page.getByRole('checkbox', { name: 'Glass Orchard' }).tap();
+    },
+  },
+];
