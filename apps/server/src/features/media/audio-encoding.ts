@@ -7,6 +7,18 @@ export const aacEncoderArguments = [
   ...['-aac_coder', 'fast', '-aac_pns', '0', '-aac_is', '0'],
 ];
 
+/**
+ * The last filter before the encoder. The fast coder's quantizer overflows on a loud signal that has no
+ * noise at all, such as a solo synthesizer bass. This adds noise that follows the signal 60 dB below it,
+ * far under AAC's own error, so silence stays silent.
+ */
+export const aacOverflowFilter = [
+  'asplit=3[signal][envelope][template]',
+  '[template]volume=0,aresample=osf=s16p:dither_method=triangular[noise]',
+  '[envelope][noise]amultiply[scaled_noise]',
+  "[signal][scaled_noise]amix=normalize=0:weights='1 64'",
+].join(';');
+
 /** An M4A that plays while it downloads and has no tags or chapters. `bitexact` omits ffmpeg's own tag. */
 export const m4aOutputArguments = [
   ...['-map_metadata', '-1', '-map_chapters', '-1'],

@@ -6,7 +6,7 @@ import { matchAnyId } from '../../database/id-lists.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { buildTrackDirectoryKey, buildUploadDirectoryKey } from './media-keys.ts';
 
-export const removedTrackRetentionDays = 21;
+const removedTrackRetentionDays = 21;
 const unusedUploadRetentionDays = 7;
 /** Lets the account's running jobs end, so that none writes a file after its directory is deleted. */
 const deletedAccountRetentionHours = 1;

@@ -5,7 +5,7 @@ import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { JobPayloads } from '../../jobs/queues.ts';
-import { aacEncoderArguments, m4aOutputArguments } from '../media/audio-encoding.ts';
+import { aacEncoderArguments, aacOverflowFilter, m4aOutputArguments } from '../media/audio-encoding.ts';
 import { buildAudioInputArguments, runFfmpeg } from '../media/ffmpeg.ts';
 import { copyFromMediaStore, copyToMediaStore } from '../media/local-files.ts';
 import { calculateBurstGainDb, decodeLoudnessProfile } from '../media/loudness-profile.ts';
@@ -33,6 +33,7 @@ async function encodeBurst({ streamPath, burstPath, burstStartMs, gainDb }: Burs
     'apad',
     `afade=type=in:duration=${fadeInMs}ms`,
     `afade=type=out:start_time=${limits.burstDurationMs - fadeOutMs}ms:duration=${fadeOutMs}ms`,
+    aacOverflowFilter,
   ];
   await runFfmpeg(
     [

@@ -1,7 +1,7 @@
 import { parse as parseContentDisposition } from 'content-disposition';
 import { pick } from 'es-toolkit';
 import { expect, vi } from 'vitest';
-import { generateWav, getToneSample } from '../../../test/media-generators.ts';
+import { convertMedia, generateToneWav, generateWav, getToneSample } from '../../../test/media-generators.ts';
 import {
   decodeAudio,
   measureDurationMs,
@@ -50,6 +50,20 @@ test('brings a quiet passage of a loud track to -14 LUFS', async ({ createPublis
   const track = await createPublishedTrack({
     audio: generateWav({ durationSeconds: 30, getSample }),
     burstStartMs: 12_000,
+  });
+
+  const { lufs } = await measureLoudness(await downloadFile(track.burstUrl));
+
+  expect(lufs).toBeCloseTo(-14, 0);
+});
+
+test('brings a noise-free float WAV above full scale to -14 LUFS', async ({
+  createPublishedTrack,
+  downloadFile,
+}) => {
+  const outputArguments = ['-af', 'volume=6', '-c:a', 'pcm_f32le'];
+  const track = await createPublishedTrack({
+    audio: await convertMedia(generateToneWav(30), 'wav', { outputArguments }),
   });
 
   const { lufs } = await measureLoudness(await downloadFile(track.burstUrl));

@@ -81,6 +81,20 @@ test('removes the codec delay of an MP3 that does not state it', async () => {
   expect(Math.abs(measureToneStartMs(await decodeAudio(stream)) - 500)).toBeLessThan(20);
 });
 
+test('does not distort a loud solo bass', async () => {
+  const getSample = (seconds) => (seconds < 2 ? 0.9 * Math.sin(2 * Math.PI * 55 * seconds) : 0);
+  const original = await convertMedia(generateWav({ durationSeconds: 30, getSample }), 'wav', {
+    outputArguments: ['-af', 'pan=stereo|c0=c0|c1=c0'],
+  });
+
+  const { stream } = await convertBytes(original);
+
+  const expectedSamples = (await decodeAudio(original)).subarray(4000, 12_000);
+  const actualSamples = (await decodeAudio(stream)).subarray(4000, 12_000);
+  const errors = actualSamples.map((sample, index) => Math.abs(sample - expectedSamples[index]));
+  expect(Math.max(...errors)).toBeLessThan(0.02);
+});
+
 test('keeps the packets of stereo AAC unchanged', async () => {
   const original = await getDefaultAudio();
 

@@ -1,13 +1,18 @@
 import { limits } from '@music-discovery/contract';
 import type { AudioAnalysis } from '../../../database/tables/tracks.ts';
-import { aacEncoderArguments, m4aOutputArguments } from '../../media/audio-encoding.ts';
+import { aacEncoderArguments, aacOverflowFilter, m4aOutputArguments } from '../../media/audio-encoding.ts';
 import { buildAudioInputArguments, FfmpegInputError, runFfmpeg } from '../../media/ffmpeg.ts';
+import { decodeLoudnessProfile } from '../../media/loudness-profile.ts';
 import { InvalidFileError } from '../invalid-file-error.ts';
 import { AudioAnalyzer } from './audio-analyzer.ts';
 import { maxEncoderPaddingMs, probeAudio, type AudioProbe } from './probe-audio.ts';
 
 const maxMissingDurationMs = 1000;
 const decodeLimitMs = limits.maxAudioDurationMs + 1000;
+/** The AAC encoder attenuates a frame that nears full scale. Up to this peak it takes off under 1 dB. */
+const maxPreservedPeak = 1.05;
+
+const sampleOutputArguments = ['-flush_packets', '0', '-f', 'f32le', 'pipe:1'];
 
 function requireNotTooLong(durationMs: number): void {
   if (durationMs > limits.maxAudioDurationMs + maxEncoderPaddingMs) {
@@ -36,19 +41,32 @@ function buildConversionArguments(probe: AudioProbe, originalPath: string, strea
     ...['-map', '0:a:0', '-t', `${decodeLimitMs}ms`],
     ...(probe.codecDelayMs > 0 ? ['-ss', `${probe.codecDelayMs}ms`] : []),
   ];
-  const stereoArguments = [
-    ...['-ac', '2', '-ar', String(probe.streamSampleRate)],
+  const stereoFilter = [
     // An MP4's timestamps can start late or have gaps. Renumbering makes time equal the sample count.
-    ...(probe.isMp4 ? ['-af', 'asetpts=N/SR/TB'] : []),
-  ];
+    ...(probe.isMp4 ? ['asetpts=N/SR/TB'] : []),
+    `aformat=sample_fmts=fltp:sample_rates=${probe.streamSampleRate}:channel_layouts=stereo`,
+  ].join(',');
   const codecArguments = probe.canCopyPackets
     ? ['-c:a', 'copy']
-    : [...stereoArguments, ...aacEncoderArguments];
+    : ['-af', `${stereoFilter},${aacOverflowFilter}`, ...aacEncoderArguments];
   return [
     ...buildAudioInputArguments(originalPath),
     ...[...selectionArguments, ...codecArguments, ...m4aOutputArguments, streamPath],
-    ...[...selectionArguments, ...stereoArguments, '-flush_packets', '0', '-f', 'f32le', 'pipe:1'],
+    ...[...selectionArguments, '-af', stereoFilter, ...sampleOutputArguments],
   ];
+}
+
+async function analyzeOutput(probe: AudioProbe, ffmpegArguments: string[]): Promise<AudioAnalyzer> {
+  const analyzer = new AudioAnalyzer(probe.streamSampleRate);
+  await runFfmpeg(ffmpegArguments, { onOutput: (chunk) => analyzer.appendBytes(chunk) });
+  return analyzer;
+}
+
+function isLevelPreserved(probe: AudioProbe, { loudnessProfile }: AudioAnalysis): boolean {
+  return (
+    probe.canCopyPackets ||
+    decodeLoudnessProfile(loudnessProfile).every(({ peak }) => peak <= maxPreservedPeak)
+  );
 }
 
 /** Validates and analyses the file at `originalPath`, and writes what listeners hear to `streamPath`. */
@@ -57,12 +75,16 @@ export async function convertAudio(originalPath: string, streamPath: string): Pr
     const probe = await probeAudio(originalPath);
     if (probe.declaredDurationMs !== null) requireNotTooLong(probe.declaredDurationMs);
 
-    const analyzer = new AudioAnalyzer(probe.streamSampleRate);
-    await runFfmpeg(buildConversionArguments(probe, originalPath, streamPath), {
-      onOutput: (chunk) => analyzer.appendBytes(chunk),
-    });
+    const analyzer = await analyzeOutput(probe, buildConversionArguments(probe, originalPath, streamPath));
     requireValidDuration(analyzer.getDurationMs(), probe);
-    return analyzer.finishAnalysis();
+    const analysis = analyzer.finishAnalysis();
+    if (isLevelPreserved(probe, analysis)) return analysis;
+
+    const streamAnalyzer = await analyzeOutput(probe, [
+      ...buildAudioInputArguments(streamPath),
+      ...sampleOutputArguments,
+    ]);
+    return { ...analysis, loudnessProfile: streamAnalyzer.finishAnalysis().loudnessProfile };
   } catch (error) {
     throw error instanceof FfmpegInputError ? new InvalidFileError('audio_unreadable', error.message) : error;
   }
