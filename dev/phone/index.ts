@@ -19,6 +19,10 @@ LogBox.ignoreLogs([/expo-notifications.*Expo Go/]);
 // In a browser, a social sign-in returns to a pop-up window, which must hand its URL to the app's window.
 maybeCompleteAuthSession();
 
+// On a phone a multiline field grows with its text. A browser's has two rows unless it is told otherwise.
+if (isBrowser)
+  document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+
 registerApp({
   ...createDeviceDependencies(`http://${apiHost}:${apiPort}`),
   ...(isBrowser && browserDependencies),

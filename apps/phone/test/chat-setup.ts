@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { pressControl } from './press-control.ts';
 import { createSignedInUser } from './test-server.ts';
 
 /** A new user who is connected with `user`. `conversationId` is their direct conversation. */
@@ -18,15 +19,7 @@ export async function listMessages(reader, conversationId) {
   return (await reader.client.listMessages({ params: { conversationId } })).items;
 }
 
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-export async function pressCheckbox(name) {
-  await userEvent.press(await screen.findByRole('checkbox', { name }));
-}
-
 export async function sendText(text) {
   await userEvent.paste(await screen.findByPlaceholderText('Message'), text);
-  await pressButton('Send');
+  await pressControl('button', 'Send');
 }

@@ -77,6 +77,15 @@ export const scenes = [
     },
   },
   {
+    name: 'chat-send-song',
+    async open({ page, server }) {
+      await page.goto(`/tracks/${await server.getTrackId('Low Tide Radio')}`);
+      await page.getByRole('button', { name: /^Send/ }).tap();
+      await tapButton(page, 'Send to Bex Anoro');
+      await page.getByText('Sent', { exact: true }).waitFor();
+    },
+  },
+  {
     name: 'connections-requests',
     async open({ page }) {
       await page.goto('/connections');

@@ -1,13 +1,7 @@
 import { socketPath } from '@music-discovery/contract';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import {
-  createConnectedUser,
-  listMessages,
-  postMessage,
-  pressButton,
-  pressCheckbox,
-  sendText,
-} from '../chat-setup.ts';
+import { createConnectedUser, listMessages, postMessage, sendText } from '../chat-setup.ts';
+import { pressControl } from '../press-control.ts';
 import { renderApp, setDeviceStatus } from '../render-app.tsx';
 import { createSignedInUser, createTrack, serverUrl } from '../test-server.ts';
 
@@ -42,26 +36,26 @@ test('check 8: an accepted request opens a chat whose song card the other user c
   const recipient = await createSignedInUser();
   const track = await createTrack({ artistId: sender.id, title: 'Glass Orchard' });
   await renderApp({ user: sender, url: `/users/${recipient.id}` });
-  await pressButton('Connect');
-  await pressButton('Send request');
+  await pressControl('button', 'Connect');
+  await pressControl('button', 'Send request');
   await screen.findByRole('button', { name: 'Requested' });
 
   await renderApp({ user: recipient, url: '/inbox' });
-  await pressButton('Connection requests');
-  await pressButton('Accept Mika Orrel');
+  await pressControl('button', 'Connection requests');
+  await pressControl('button', 'Accept Mika Orrel');
   await screen.findByText('No requests');
 
   await renderApp({ user: sender, url: `/users/${recipient.id}` });
-  await pressButton('Message');
-  await pressButton('Attach a song');
-  await userEvent.press(await screen.findByRole('tab', { name: 'Your tracks' }));
-  await pressButton('Glass Orchard by Mika Orrel');
-  await pressButton('Send');
+  await pressControl('button', 'Message');
+  await pressControl('button', 'Attach a song');
+  await pressControl('tab', 'Your tracks');
+  await pressControl('button', 'Glass Orchard by Mika Orrel');
+  await pressControl('button', 'Send');
   await screen.findByText(/^Today/);
 
   const { device } = await renderApp({ user: recipient, url: '/inbox' });
-  await pressButton('Mika Orrel');
-  await pressButton('Play song');
+  await pressControl('button', 'Mika Orrel');
+  await pressControl('button', 'Play song');
 
   await waitFor(() => expect(device.audioPlayer.getPlayingUri()).toContain(`/tracks/${track.id}/audio`));
 });
@@ -72,10 +66,10 @@ test('check 9: every member of a new group receives messages live', async () => 
   const members = await Promise.all(names.map((name) => createConnectedUser(user, name)));
   const sockets = await Promise.all(members.map(recordFrames));
   const { device } = await renderApp({ user, url: '/inbox' });
-  await pressButton('New group');
+  await pressControl('button', 'New group');
   await userEvent.paste(await screen.findByLabelText('Group name'), 'Basement Sessions');
-  for (const name of names) await pressCheckbox(name);
-  await pressButton('Create group');
+  for (const name of names) await pressControl('checkbox', name);
+  await pressControl('button', 'Create group');
   await screen.findByText('Say hello, or open with a song.');
   device.network.interceptRequest = () => Promise.reject(new TypeError('Only the socket is available'));
 
@@ -98,10 +92,10 @@ describe('connections', () => {
     const openCall = await createTrack({ artistId: artist.id, lookingFor: 'vocalist' });
     await renderApp({ user, url: `/tracks/${openCall.id}` });
 
-    await pressButton('Connect');
+    await pressControl('button', 'Connect');
     await userEvent.paste(await screen.findByLabelText('Note'), 'I sing alto');
-    await pressCheckbox('Glass Orchard');
-    await pressButton('Send request');
+    await pressControl('checkbox', 'Glass Orchard');
+    await pressControl('button', 'Send request');
 
     await screen.findByRole('button', { name: 'Requested' });
     expect((await artist.client.listConnectionRequests()).items).toMatchObject([
@@ -116,7 +110,7 @@ describe('connections', () => {
     await sendRequest();
     await renderApp({ user, url: '/connections' });
 
-    await pressButton('Decline Ilse Corvo');
+    await pressControl('button', 'Decline Ilse Corvo');
 
     await screen.findByText('No requests');
     await expect(sendRequest()).rejects.toMatchObject({ code: 'request_recently_declined' });
@@ -128,8 +122,8 @@ describe('connections', () => {
     await user.client.createConnectionRequest({ body: { toId: recipient.id } });
     await renderApp({ user, url: '/connections' });
 
-    await userEvent.press(await screen.findByRole('tab', { name: 'Sent' }));
-    await pressButton('Cancel request to Ilse Corvo');
+    await pressControl('tab', 'Sent');
+    await pressControl('button', 'Cancel request to Ilse Corvo');
 
     expect(await screen.findByText('No sent requests')).toBeOnTheScreen();
   });
@@ -138,9 +132,9 @@ describe('connections', () => {
     const { user } = await createPair();
     await renderApp({ user, url: '/inbox' });
 
-    await pressButton('Connections');
-    await pressButton('Remove Bex Anoro');
-    await pressButton('Remove connection');
+    await pressControl('button', 'Connections');
+    await pressControl('button', 'Remove Bex Anoro');
+    await pressControl('button', 'Remove connection');
 
     expect(await screen.findByText('No connections yet')).toBeOnTheScreen();
   });
@@ -155,18 +149,19 @@ describe('messages', () => {
     await requester.client.createConnectionRequest({ body: { toId: user.id } });
     await postMessage(peer, conversationId, { body: 'Hello' });
     await screen.findByRole('tab', { name: 'Inbox', value: { text: '2 new' } });
-    await pressButton('Bex Anoro');
+    await pressControl('button', 'Bex Anoro');
     await screen.findByLabelText('Bex Anoro: Hello');
-    await pressButton('Back');
+    await pressControl('button', 'Back');
 
     expect(await screen.findByRole('tab', { name: 'Inbox', value: { text: '1 new' } })).toBeOnTheScreen();
   });
 
   test('sends a message that was typed offline once, after a restart', async () => {
     const { user, peer, conversationId, url } = await createPair();
-    const { device } = await renderApp({ user, url });
-    await screen.findByText('No messages yet');
+    const { device } = await renderApp({ user, url: '/inbox' });
+    await screen.findByText('Bex Anoro');
     await setDeviceStatus(device, { isOnline: false });
+    await pressControl('button', 'Bex Anoro');
     await sendText('From the tunnel');
 
     await renderApp({ device, url });
@@ -200,7 +195,7 @@ describe('messages', () => {
 
     await user.client.createConnectionRequest({ body: { toId: peer.id } });
     await peer.client.createConnectionRequest({ body: { toId: user.id } });
-    await pressButton('Retry');
+    await pressControl('button', 'Retry');
 
     await screen.findByText(/^Today/);
     expect(await listMessages(peer, conversationId)).toMatchObject([{ body: 'Still there?' }]);
@@ -246,8 +241,8 @@ describe('messages', () => {
     const { id: trackId } = await createTrack();
     await renderApp({ user, url: `/tracks/${trackId}` });
 
-    await pressButton(/^Send/);
-    await pressButton('Send to Bex Anoro');
+    await pressControl('button', /^Send/);
+    await pressControl('button', 'Send to Bex Anoro');
 
     await screen.findByText('Sent');
     expect(await listMessages(peer, conversationId)).toMatchObject([{ trackId }]);
@@ -259,7 +254,7 @@ describe('messages', () => {
     await renderApp({ user, url });
 
     await fireEvent(await screen.findByLabelText('Bex Anoro: Buy followers'), 'longPress');
-    await pressButton('Report message');
+    await pressControl('button', 'Report message');
 
     expect(await screen.findByRole('heading', { name: 'Report this message' })).toBeOnTheScreen();
   });
@@ -270,9 +265,9 @@ describe('group settings', () => {
     const { user, url } = await createGroup();
     await renderApp({ user, url: `${url}/settings` });
 
-    await pressButton('Rename group');
+    await pressControl('button', 'Rename group');
     await userEvent.paste(await screen.findByLabelText('Group name'), 'Sunday Finds');
-    await pressButton('Save');
+    await pressControl('button', 'Save');
 
     expect(await screen.findByText('Sunday Finds')).toBeOnTheScreen();
   });
@@ -282,9 +277,9 @@ describe('group settings', () => {
     await createConnectedUser(user, 'Dov Lumen');
     await renderApp({ user, url: `${url}/settings` });
 
-    await pressButton('Add people');
-    await pressCheckbox('Dov Lumen');
-    await pressButton('Add to group');
+    await pressControl('button', 'Add people');
+    await pressControl('checkbox', 'Dov Lumen');
+    await pressControl('button', 'Add to group');
 
     expect(await screen.findByText('4 members')).toBeOnTheScreen();
   });
@@ -293,8 +288,8 @@ describe('group settings', () => {
     const { user, url } = await createGroup();
     await renderApp({ user, url: `${url}/settings` });
 
-    await pressButton('Remove Bex Anoro');
-    await pressButton('Remove from group');
+    await pressControl('button', 'Remove Bex Anoro');
+    await pressControl('button', 'Remove from group');
 
     expect(await screen.findByText('2 members')).toBeOnTheScreen();
   });
@@ -303,7 +298,7 @@ describe('group settings', () => {
     const { user, params, url } = await createGroup();
     await renderApp({ user, url: `${url}/settings` });
 
-    await userEvent.press(await screen.findByRole('switch', { name: 'Mute' }));
+    await pressControl('switch', 'Mute');
 
     await screen.findByRole('switch', { name: 'Mute', checked: true, disabled: false });
     expect(await user.client.getConversation({ params })).toMatchObject({ isMuted: true });
@@ -314,7 +309,7 @@ describe('group settings', () => {
     await renderApp({ user, url: '/inbox' });
 
     for (const name of ['Basement Sessions', 'Chat settings', 'Leave group', 'Leave'])
-      await pressButton(name);
+      await pressControl('button', name);
 
     await screen.findByRole('heading', { name: 'Inbox' });
     await waitFor(() => expect(screen.queryByText('Basement Sessions')).not.toBeOnTheScreen());

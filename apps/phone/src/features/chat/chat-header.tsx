@@ -1,4 +1,3 @@
-import type { Conversation } from '@music-discovery/contract';
 import { useRouter } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -10,15 +9,21 @@ import { OverlappingAvatars } from '../../ui/overlapping-avatars.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, size, spacing } from '../../ui/tokens.ts';
 import { formatConversationTitle, formatNameList, formatShortName } from './chat-format.ts';
-import type { ConversationProps } from './conversation-loader.tsx';
+import type { SummaryProps } from './conversation-loader.tsx';
 
-function formatSubtitle({ kind, members }: Conversation, viewerId: string): string {
-  const otherMembers = members.filter((member) => member.id !== viewerId);
-  if (kind === 'direct') return otherMembers.map((member) => `@${member.handle}`).join();
-  return formatNameList([...otherMembers.map((member) => formatShortName(member.displayName)), 'you']);
+function formatSubtitle(
+  { kind, members, previewMembers }: SummaryProps['conversation'],
+  viewerId: string,
+): string {
+  if (kind === 'direct') return previewMembers.map((member) => `@${member.handle}`).join();
+  if (!members) return 'Group';
+  const names = members
+    .filter((member) => member.id !== viewerId)
+    .map((member) => formatShortName(member.displayName));
+  return names.length > 0 ? formatNameList([...names, 'you']) : 'Only you';
 }
 
-export function ChatHeader({ conversation }: ConversationProps): ReactNode {
+export function ChatHeader({ conversation }: SummaryProps): ReactNode {
   const router = useRouter();
   const { viewerId } = useUserServices();
 

@@ -10,14 +10,14 @@ import { spacing } from '../../ui/tokens.ts';
 import { ConnectButton } from '../connections/connect-button.tsx';
 import { ChatHeader } from './chat-header.tsx';
 import { Composer } from './composer.tsx';
-import { ConversationLoader, type ConversationProps } from './conversation-loader.tsx';
+import { ConversationLoader, type SummaryProps } from './conversation-loader.tsx';
 import { MessageList } from './message-list.tsx';
 
 export function ChatScreen(): ReactNode {
-  return <ConversationLoader content={Chat} />;
+  return <ConversationLoader content={Chat} summaryContent={Chat} />;
 }
 
-function Chat({ conversation }: ConversationProps): ReactNode {
+function Chat({ conversation }: SummaryProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
 
@@ -43,7 +43,7 @@ function Chat({ conversation }: ConversationProps): ReactNode {
   );
 }
 
-function ReadOnlyNotice({ conversation }: ConversationProps): ReactNode {
+function ReadOnlyNotice({ conversation }: SummaryProps): ReactNode {
   const [peer] = conversation.previewMembers;
 
   return (

@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import { useUserServices } from '../../session/session-context.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { InlineError } from '../../ui/inline-error.tsx';
-import { color, size, spacing, typography } from '../../ui/tokens.ts';
+import { color, maxFontScale, size, spacing, typography } from '../../ui/tokens.ts';
 import { TrackRow } from '../tracks/track-row.tsx';
 import { formatLengthError } from './chat-format.ts';
 import type { MessageContent } from './outbox.ts';
@@ -65,6 +65,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
           keyboardAppearance="dark"
           placeholderTextColor={color.textSecondary}
           cursorColor={color.accent}
+          maxFontSizeMultiplier={maxFontScale.body}
           style={styles.input}
         />
         <IconButton

@@ -1,4 +1,5 @@
-import type { Conversation } from '@music-discovery/contract';
+import type { Conversation, ConversationSummary } from '@music-discovery/contract';
+import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 import { describeError, hasErrorCode } from '../../api/describe-error.ts';
@@ -7,35 +8,58 @@ import { ErrorState } from '../../ui/error-state.tsx';
 import { RowPlaceholders } from '../../ui/row-placeholders.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { useConversation } from './use-inbox.ts';
+import { findCachedSummary, useConversation } from './use-inbox.ts';
 
 export interface ConversationProps {
   conversation: Conversation;
 }
 
+export interface SummaryProps {
+  conversation: ConversationSummary & Partial<Conversation>;
+}
+
+interface ConversationLoaderProps {
+  content: ComponentType<ConversationProps>;
+  /** Shown with the Inbox's copy until the conversation loads, so that it opens at once and offline. */
+  summaryContent?: ComponentType<SummaryProps>;
+}
+
 /** Shows `content` for the route's conversation, or a screen that says why it cannot. */
 export function ConversationLoader({
   content: Content,
-}: {
-  content: ComponentType<ConversationProps>;
-}): ReactNode {
-  const router = useRouter();
+  summaryContent: SummaryContent,
+}: ConversationLoaderProps): ReactNode {
   const { conversationId } = useLocalSearchParams<{ conversationId: string }>();
   const { data: conversation, error, refetch } = useConversation(conversationId);
-  const isUnavailable = hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_input');
-  if (conversation && !isUnavailable) return <Content key={conversation.id} conversation={conversation} />;
+  const summary = findCachedSummary(useQueryClient(), conversationId);
 
-  function renderStatus(): ReactNode {
-    if (isUnavailable)
-      return <EmptyState title="Chat unavailable" message="You're no longer in this chat." />;
-    if (!error) return <RowPlaceholders thumbnail="avatar" />;
-    return <ErrorState message="Can't load this chat" description={describeError(error)} onRetry={refetch} />;
+  if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_input')) {
+    return (
+      <StatusScreen>
+        <EmptyState title="Chat unavailable" message="You're no longer in this chat." />
+      </StatusScreen>
+    );
   }
+  if (conversation) return <Content key={conversationId} conversation={conversation} />;
+  if (summary && SummaryContent) return <SummaryContent key={conversationId} conversation={summary} />;
+  return (
+    <StatusScreen>
+      {error ? (
+        <ErrorState message="Can't load this chat" description={describeError(error)} onRetry={refetch} />
+      ) : (
+        <RowPlaceholders thumbnail="avatar" />
+      )}
+    </StatusScreen>
+  );
+}
+
+function StatusScreen({ children }: { children: ReactNode }): ReactNode {
+  const router = useRouter();
 
   return (
     <Screen>
       <ScreenHeader onBack={router.back} />
-      {renderStatus()}
+      {children}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { limits, type UserSummary } from '@music-discovery/contract';
+import { limits } from '@music-discovery/contract';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
@@ -7,12 +7,13 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PagedListView } from '../../lists/paged-list-view.tsx';
 import { useOpenInTab } from '../../navigation/use-open-in-tab.ts';
+import { Avatar } from '../../ui/avatar.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, opacity, size, spacing } from '../../ui/tokens.ts';
 import { useConnections } from '../connections/use-connections.ts';
-import { UserLabel } from '../connections/user-label.tsx';
+import { useUser } from '../users/use-user.ts';
 
 interface MemberPickerProps {
   /** The group's present members, who are shown as selected and cannot be changed. */
@@ -38,37 +39,26 @@ export function MemberPicker({
   const connections = useConnections();
   const isFull = currentIds.length + selectedIds.length >= limits.maxGroupMemberCount;
 
-  function renderRow(user: UserSummary): ReactElement {
-    const isMember = currentIds.includes(user.id);
-    const isChecked = isMember || selectedIds.includes(user.id);
-    const isDisabled = isMember || (isFull && !isChecked);
-    const toggledIds = isChecked ? selectedIds.filter((id) => id !== user.id) : [...selectedIds, user.id];
-
+  function renderOption(userId: string): ReactElement {
+    const isMember = currentIds.includes(userId);
+    const isSelected = selectedIds.includes(userId);
+    const toggledIds = isSelected ? selectedIds.filter((id) => id !== userId) : [...selectedIds, userId];
     return (
-      <Pressable
-        role="checkbox"
-        accessibilityLabel={user.displayName}
-        aria-checked={isChecked}
-        disabled={isDisabled}
+      <MemberOption
+        userId={userId}
+        isChecked={isMember || isSelected}
+        isDisabled={isMember || (isFull && !isSelected)}
         onPress={() => onSelectedIdsChange(toggledIds)}
-        style={[styles.row, isDisabled && styles.disabled]}
-      >
-        <UserLabel user={user} detail={isMember ? 'In the group' : undefined} />
-        {isChecked ? (
-          <CircleCheck size={28} color={color.onAccent} fill={color.accent} />
-        ) : (
-          <Circle size={28} color={color.outline} strokeWidth={1.5} />
-        )}
-      </Pressable>
+      />
     );
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top} style={styles.picker}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top} style={styles.flexible}>
       <PagedListView
         list={connections}
-        keyExtractor={(user) => user.id}
-        renderItem={({ item }) => renderRow(item)}
+        keyExtractor={(userId) => userId}
+        renderItem={({ item }) => renderOption(item)}
         ListHeaderComponent={header}
         keyboardDismissMode="on-drag"
         placeholderThumbnail="avatar"
@@ -93,8 +83,46 @@ export function MemberPicker({
   );
 }
 
+interface MemberOptionProps {
+  userId: string;
+  isChecked: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+function MemberOption({ userId, isChecked, isDisabled, onPress }: MemberOptionProps): ReactNode {
+  const user = useUser(userId);
+  if (!user) return null;
+
+  return (
+    <Pressable
+      role="checkbox"
+      accessibilityLabel={user.displayName}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.row, isDisabled && styles.disabled]}
+    >
+      <Avatar url={user.avatarUrl} name={user.displayName} size={size.thumbnail} />
+      <View style={styles.flexible}>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {user.displayName}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          @{user.handle}
+        </Text>
+      </View>
+      {isChecked ? (
+        <CircleCheck size={28} color={color.onAccent} fill={color.accent} />
+      ) : (
+        <Circle size={28} color={color.outline} strokeWidth={1.5} />
+      )}
+    </Pressable>
+  );
+}
+
 const styles = StyleSheet.create({
-  picker: { flex: 1 },
+  flexible: { flex: 1 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

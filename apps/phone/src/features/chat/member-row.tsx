@@ -1,9 +1,13 @@
 import { endpoints } from '@music-discovery/contract';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useUserServices } from '../../session/session-context.tsx';
+import { Avatar } from '../../ui/avatar.tsx';
 import { Button } from '../../ui/button.tsx';
 import { ConfirmationSheet } from '../../ui/confirmation-sheet.tsx';
-import { PersonRow } from '../connections/person-row.tsx';
+import { Text } from '../../ui/text.tsx';
+import { size, spacing } from '../../ui/tokens.ts';
+import { UserRow } from '../users/user-row.tsx';
 import type { ConversationProps } from './conversation-loader.tsx';
 import { useChatMutation } from './use-chat-mutation.ts';
 
@@ -15,21 +19,36 @@ export function MemberRow({ conversation, userId }: ConversationProps & { userId
       api.callEndpoint(endpoints.removeGroupMember, { params: { conversationId: conversation.id, userId } }),
     { failureMessage: "They weren't removed." },
   );
-  // A member who is hidden, as by a block, still takes a place in the group, and the owner can remove them.
+  // A member who is hidden, as by a block, still counts toward the group's limit, and the owner can remove them.
   const user = conversation.members.find((member) => member.id === userId);
   const name = user?.displayName ?? 'this account';
   const canRemove = conversation.ownerId === viewerId && userId !== viewerId;
+  const removeButton = canRemove && (
+    <Button
+      label="Remove"
+      accessibilityLabel={`Remove ${name}`}
+      variant="secondary"
+      isLoading={removal.isPending}
+      onPress={() => setIsConfirming(true)}
+    />
+  );
 
   return (
-    <PersonRow user={user} detail={conversation.ownerId === userId ? 'Owner' : undefined}>
-      {canRemove && (
-        <Button
-          label="Remove"
-          accessibilityLabel={`Remove ${name}`}
-          variant="secondary"
-          isLoading={removal.isPending}
-          onPress={() => setIsConfirming(true)}
+    <>
+      {user ? (
+        <UserRow
+          userId={userId}
+          detail={conversation.ownerId === userId ? 'Group owner' : undefined}
+          trailing={removeButton}
         />
+      ) : (
+        <View style={styles.hiddenMember}>
+          <Avatar url={null} name="" size={size.thumbnail} />
+          <Text color="textSecondary" style={styles.hiddenName}>
+            Unavailable account
+          </Text>
+          {removeButton}
+        </View>
       )}
       <ConfirmationSheet
         isOpen={isConfirming}
@@ -40,6 +59,17 @@ export function MemberRow({ conversation, userId }: ConversationProps & { userId
         isDestructive
         onConfirm={removal.mutate}
       />
-    </PersonRow>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  hiddenMember: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: size.row,
+    paddingHorizontal: spacing.gutter,
+  },
+  hiddenName: { flex: 1 },
+});

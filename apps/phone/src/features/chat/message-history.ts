@@ -6,7 +6,7 @@ import { chatKeys } from './chat-keys.ts';
 const pageSize = 50;
 
 /** The newest messages of a conversation, newest first. `nextCursor` leads to older ones. */
-export type MessageHistory = Page<Message>;
+type MessageHistory = Page<Message>;
 
 interface HistoryContext {
   api: ApiClient;

@@ -5,7 +5,7 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { ErrorState } from '../../ui/error-state.tsx';
 import { Skeleton } from '../../ui/skeleton.tsx';
 import { radius, spacing } from '../../ui/tokens.ts';
-import type { ConversationProps } from './conversation-loader.tsx';
+import type { SummaryProps } from './conversation-loader.tsx';
 import { buildMessageRows, type MessageRow } from './message-rows.ts';
 import { SentMessage } from './sent-message.tsx';
 import { UnsentMessage } from './unsent-message.tsx';
@@ -15,7 +15,7 @@ import { useUnsentMessages } from './use-outbox.ts';
 /** New messages scroll into view only within this distance of the newest one, not while reading history. */
 const visibleContentPosition = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
-export function MessageList({ conversation }: ConversationProps): ReactNode {
+export function MessageList({ conversation }: SummaryProps): ReactNode {
   const listRef = useRef<FlatList<MessageRow>>(null);
   const { messages, error, refetch, hasOlder, olderError, loadOlder } = useMessages(conversation.id);
   const unsentMessages = useUnsentMessages(conversation.id);

@@ -31,15 +31,23 @@ export function SendInChatSheet({ trackId, isOpen, onClose }: SendInChatSheetPro
   );
 }
 
+/** A send moves its chat to the top of the Inbox, which must not move the rows under the user's finger. */
+function useStableOrder(conversations: ConversationSummary[] | undefined): ConversationSummary[] | undefined {
+  const [orderedIds, setOrderedIds] = useState<string[]>([]);
+  const newIds = conversations?.map(({ id }) => id).filter((id) => !orderedIds.includes(id)) ?? [];
+  if (newIds.length > 0) setOrderedIds([...orderedIds, ...newIds]);
+  return (
+    conversations && [...conversations].sort((a, b) => orderedIds.indexOf(a.id) - orderedIds.indexOf(b.id))
+  );
+}
+
 function RecipientList({ trackId }: { trackId: string }): ReactNode {
   const conversations = useConversations();
+  const items = useStableOrder(conversations.items?.filter((conversation) => !conversation.isReadOnly));
 
   return (
     <SheetList
-      list={{
-        ...conversations,
-        items: conversations.items?.filter((conversation) => !conversation.isReadOnly),
-      }}
+      list={{ ...conversations, items }}
       renderItem={(conversation) => (
         <RecipientRow key={conversation.id} conversation={conversation} trackId={trackId} />
       )}

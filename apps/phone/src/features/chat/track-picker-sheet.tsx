@@ -1,44 +1,32 @@
-import { endpoints, limits } from '@music-discovery/contract';
+import { limits } from '@music-discovery/contract';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { queryKeys } from '../../api/query-keys.ts';
 import { useDebouncedValue } from '../../api/use-debounced-value.ts';
-import { useTrackList } from '../../lists/entity-lists.ts';
 import type { PagedList } from '../../lists/use-paged-list.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { BottomSheet } from '../../ui/bottom-sheet.tsx';
 import { SegmentedTabs } from '../../ui/segmented-tabs.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { spacing } from '../../ui/tokens.ts';
+import { useTrackSearch } from '../explore/explore-lists.ts';
+import { useLikedTracks } from '../following/use-liked-tracks.ts';
 import { TrackRow } from '../tracks/track-row.tsx';
+import { useUserTracks } from '../tracks/use-user-tracks.ts';
 import { SheetList } from './sheet-list.tsx';
 
-type Library = 'likedTracks' | 'userTracks';
-
 const libraryTabs = [
-  { value: 'likedTracks', label: 'Liked songs' },
-  { value: 'userTracks', label: 'Your tracks' },
+  { value: 'liked', label: 'Liked songs' },
+  { value: 'own', label: 'Your tracks' },
 ] as const;
 
-const libraryEndpoints = { likedTracks: endpoints.listLikedTracks, userTracks: endpoints.listUserTracks };
-
-/** The search results for `searchText`, or `library` while it is empty. */
-function usePickerTracks(library: Library, searchText: string): PagedList<string> {
-  const { api, viewerId } = useUserServices();
-  return useTrackList(
-    searchText ? ['trackPickerSearch', searchText] : queryKeys[library](viewerId),
-    (cursor) =>
-      searchText
-        ? api.callEndpoint(endpoints.searchTracks, { query: { query: searchText, cursor } })
-        : api.callEndpoint(libraryEndpoints[library], { params: { userId: viewerId }, query: { cursor } }),
-  );
+interface PickerProps {
+  onPick: (trackId: string) => void;
 }
 
-interface TrackPickerSheetProps {
+interface TrackPickerSheetProps extends PickerProps {
   isOpen: boolean;
   onClose: () => void;
-  onPick: (trackId: string) => void;
 }
 
 export function TrackPickerSheet({ isOpen, onClose, onPick }: TrackPickerSheetProps): ReactNode {
@@ -54,11 +42,9 @@ export function TrackPickerSheet({ isOpen, onClose, onPick }: TrackPickerSheetPr
   );
 }
 
-function TrackPicker({ onPick }: Pick<TrackPickerSheetProps, 'onPick'>): ReactNode {
-  const [library, setLibrary] = useState<Library>('likedTracks');
+function TrackPicker({ onPick }: PickerProps): ReactNode {
   const [text, setText] = useState('');
-  const searchText = useDebouncedValue(text.trim());
-  const tracks = usePickerTracks(library, searchText);
+  const query = useDebouncedValue(text.trim());
 
   return (
     <View style={styles.picker}>
@@ -74,24 +60,48 @@ function TrackPicker({ onPick }: Pick<TrackPickerSheetProps, 'onPick'>): ReactNo
         value={text}
         onChangeText={setText}
       />
-      {searchText === '' && (
-        <View style={styles.tabs}>
-          <SegmentedTabs tabs={libraryTabs} value={library} onValueChange={setLibrary} />
-        </View>
-      )}
-      <SheetList
-        list={tracks}
-        renderItem={(trackId) => (
-          <TrackRow key={trackId} trackId={trackId} trailing={null} onPress={() => onPick(trackId)} />
-        )}
-        emptyMessage={
-          searchText
-            ? 'No songs match. Try another title or artist.'
-            : 'Nothing here yet. Search for any song.'
-        }
-        errorMessage="Can't load these songs"
-      />
+      {query === '' ? <Library onPick={onPick} /> : <SearchResults query={query} onPick={onPick} />}
     </View>
+  );
+}
+
+function Library({ onPick }: PickerProps): ReactNode {
+  const { viewerId } = useUserServices();
+  const [tab, setTab] = useState<'liked' | 'own'>('liked');
+  const lists = { liked: useLikedTracks(viewerId), own: useUserTracks(viewerId) };
+
+  return (
+    <>
+      <View style={styles.tabs}>
+        <SegmentedTabs tabs={libraryTabs} value={tab} onValueChange={setTab} />
+      </View>
+      <TrackOptions list={lists[tab]} emptyMessage="Nothing here yet. Search for any song." onPick={onPick} />
+    </>
+  );
+}
+
+function SearchResults({ query, onPick }: PickerProps & { query: string }): ReactNode {
+  const list = useTrackSearch(query);
+  return (
+    <TrackOptions list={list} emptyMessage="No songs match. Try another title or artist." onPick={onPick} />
+  );
+}
+
+interface TrackOptionsProps extends PickerProps {
+  list: PagedList<string>;
+  emptyMessage: string;
+}
+
+function TrackOptions({ list, emptyMessage, onPick }: TrackOptionsProps): ReactNode {
+  return (
+    <SheetList
+      list={list}
+      renderItem={(trackId) => (
+        <TrackRow key={trackId} trackId={trackId} trailing={null} onPress={() => onPick(trackId)} />
+      )}
+      emptyMessage={emptyMessage}
+      errorMessage="Can't load these songs"
+    />
   );
 }
 

@@ -1,5 +1,6 @@
-import { endpoints, type Conversation, type ConversationSummary } from '@music-discovery/contract';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { endpoints, type Conversation, type ConversationSummary, type Page } from '@music-discovery/contract';
+import { useQuery, type InfiniteData, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { cacheUsers } from '../../api/entity-cache.ts';
 import { usePagedList, type PagedList } from '../../lists/use-paged-list.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { chatKeys } from './chat-keys.ts';
@@ -20,10 +21,23 @@ export function useConversations(): PagedList<ConversationSummary> {
   );
 }
 
+export function findCachedSummary(
+  queryClient: QueryClient,
+  conversationId: string,
+): ConversationSummary | undefined {
+  const inbox = queryClient.getQueryData<InfiniteData<Page<ConversationSummary>>>(chatKeys.conversations);
+  return inbox?.pages.flatMap((page) => page.items).find((summary) => summary.id === conversationId);
+}
+
 export function useConversation(conversationId: string): UseQueryResult<Conversation> {
-  const { api } = useUserServices();
+  const { api, queryClient } = useUserServices();
   return useQuery({
     queryKey: chatKeys.conversation(conversationId),
-    queryFn: () => api.callEndpoint(endpoints.getConversation, { params: { conversationId } }),
+    queryFn: async () => {
+      const requestTimeMs = Date.now();
+      const conversation = await api.callEndpoint(endpoints.getConversation, { params: { conversationId } });
+      cacheUsers(queryClient, conversation.members, requestTimeMs);
+      return conversation;
+    },
   });
 }

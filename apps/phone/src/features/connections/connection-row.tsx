@@ -1,4 +1,4 @@
-import { endpoints, type UserSummary } from '@music-discovery/contract';
+import { endpoints } from '@music-discovery/contract';
 import { useRouter } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
@@ -6,49 +6,58 @@ import { useState, type ReactNode } from 'react';
 import { ConfirmationSheet } from '../../ui/confirmation-sheet.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { useChatMutation } from '../chat/use-chat-mutation.ts';
-import { PersonRow } from './person-row.tsx';
+import { useUser } from '../users/use-user.ts';
+import { UserRow } from '../users/user-row.tsx';
 
-export function ConnectionRow({ user }: { user: UserSummary }): ReactNode {
+export function ConnectionRow({ userId }: { userId: string }): ReactNode {
   const router = useRouter();
+  const displayName = useUser(userId)?.displayName;
   const [isConfirming, setIsConfirming] = useState(false);
   const opening = useChatMutation(
     (api) =>
-      api.callEndpoint(endpoints.createConversation, { body: { kind: 'direct', memberIds: [user.id] } }),
+      api.callEndpoint(endpoints.createConversation, { body: { kind: 'direct', memberIds: [userId] } }),
     {
       onSuccess: ({ id }) => router.navigate(`/conversations/${id}`),
       failureMessage: "Can't open the chat.",
     },
   );
   const removal = useChatMutation(
-    (api) => api.callEndpoint(endpoints.deleteConnection, { params: { userId: user.id } }),
+    (api) => api.callEndpoint(endpoints.deleteConnection, { params: { userId } }),
     {
       failureMessage: "The connection wasn't removed.",
     },
   );
 
   return (
-    <PersonRow user={user}>
-      <IconButton
-        icon={MessageCircle}
-        accessibilityLabel={`Message ${user.displayName}`}
-        disabled={opening.isPending}
-        onPress={() => opening.mutate()}
-      />
-      <IconButton
-        icon={UserRoundMinus}
-        accessibilityLabel={`Remove ${user.displayName}`}
-        disabled={removal.isPending}
-        onPress={() => setIsConfirming(true)}
+    <>
+      <UserRow
+        userId={userId}
+        trailing={
+          <>
+            <IconButton
+              icon={MessageCircle}
+              accessibilityLabel={`Message ${displayName}`}
+              disabled={opening.isPending}
+              onPress={() => opening.mutate()}
+            />
+            <IconButton
+              icon={UserRoundMinus}
+              accessibilityLabel={`Remove ${displayName}`}
+              disabled={removal.isPending}
+              onPress={() => setIsConfirming(true)}
+            />
+          </>
+        }
       />
       <ConfirmationSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={`Remove ${user.displayName}?`}
+        title={`Remove ${displayName}?`}
         message="Your chat stays, but neither of you can send messages until you connect again."
         confirmLabel="Remove connection"
         isDestructive
         onConfirm={removal.mutate}
       />
-    </PersonRow>
+    </>
   );
 }

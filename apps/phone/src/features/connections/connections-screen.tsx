@@ -2,10 +2,8 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PagedListView } from '../../lists/paged-list-view.tsx';
-import { useIsOnline } from '../../offline/use-is-online.ts';
+import { StackHeader } from '../../navigation/stack-header.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { OfflineBanner } from '../../ui/offline-banner.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SegmentedTabs } from '../../ui/segmented-tabs.tsx';
 import { spacing } from '../../ui/tokens.ts';
@@ -21,14 +19,12 @@ const tabs = [
 
 export function ConnectionsScreen(): ReactNode {
   const router = useRouter();
-  const isOnline = useIsOnline();
   const params = useLocalSearchParams<{ tab?: string }>();
   const tab = tabs.find(({ value }) => value === params.tab)?.value ?? 'incoming';
 
   return (
     <Screen>
-      <ScreenHeader title="Connections" onBack={router.back} />
-      {!isOnline && <OfflineBanner message="Reconnect to answer requests." />}
+      <StackHeader title="Connections" offlineMessage="Reconnect to answer requests." />
       <SegmentedTabs tabs={tabs} value={tab} onValueChange={(value) => router.setParams({ tab: value })} />
       <View style={styles.list}>
         {tab === 'incoming' && <IncomingRequests />}
@@ -80,8 +76,8 @@ function Connections(): ReactNode {
   return (
     <PagedListView
       list={connections}
-      keyExtractor={(user) => user.id}
-      renderItem={({ item }) => <ConnectionRow key={item.id} user={item} />}
+      keyExtractor={(userId) => userId}
+      renderItem={({ item: userId }) => <ConnectionRow key={userId} userId={userId} />}
       placeholderThumbnail="avatar"
       errorMessage="Can't load your connections"
       emptyState={

@@ -1,9 +1,6 @@
-import { endpoints } from '@music-discovery/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { queryKeys } from '../../api/query-keys.ts';
-import { useTrackList } from '../../lists/entity-lists.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { CoverArt } from '../../ui/cover-art.tsx';
 import { FieldLabel } from '../../ui/field-label.tsx';
@@ -11,6 +8,7 @@ import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, spacing } from '../../ui/tokens.ts';
 import { useTrack } from '../tracks/use-track.ts';
+import { useUserTracks } from '../tracks/use-user-tracks.ts';
 
 const coverSize = 88;
 
@@ -21,10 +19,7 @@ interface OwnTrackPickerProps {
 
 /** Picks one of the user's published tracks, or none. Renders nothing for a user without tracks. */
 export function OwnTrackPicker({ selectedId, onSelectedIdChange }: OwnTrackPickerProps): ReactNode {
-  const { api, viewerId } = useUserServices();
-  const tracks = useTrackList(queryKeys.userTracks(viewerId), (cursor) =>
-    api.callEndpoint(endpoints.listUserTracks, { params: { userId: viewerId }, query: { cursor } }),
-  );
+  const tracks = useUserTracks(useUserServices().viewerId);
   if (!tracks.items?.length) return null;
 
   return (

@@ -2,11 +2,11 @@ import type { PendingConnectionRequest } from '@music-discovery/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button.tsx';
-import { formatShortRelativeTime } from '../../ui/format.ts';
+import { formatRelativeTime } from '../../ui/format.ts';
 import { Text } from '../../ui/text.tsx';
 import { color, radius, spacing } from '../../ui/tokens.ts';
 import { TrackCard } from '../chat/track-card.tsx';
-import { PersonRow } from './person-row.tsx';
+import { UserRow } from '../users/user-row.tsx';
 import { useResolveRequest } from './use-connections.ts';
 
 interface RequestRowProps {
@@ -24,7 +24,7 @@ export function IncomingRequestCard({
 
   return (
     <View style={styles.card}>
-      <PersonRow user={user} detail={formatShortRelativeTime(createdAt)} />
+      <UserRow userId={user.id} detail={formatRelativeTime(createdAt)} trailing={null} />
       <View style={styles.content}>
         {note !== null && <Text>{note}</Text>}
         {track && <TrackCard trackId={track.id} />}
@@ -56,15 +56,19 @@ export function OutgoingRequestRow({ request: { id, user, createdAt } }: Request
   const { mutate: resolveRequest, isPending } = useResolveRequest(id, user.displayName);
 
   return (
-    <PersonRow user={user} detail={formatShortRelativeTime(createdAt)}>
-      <Button
-        label="Cancel"
-        accessibilityLabel={`Cancel request to ${user.displayName}`}
-        variant="secondary"
-        isLoading={isPending}
-        onPress={() => resolveRequest('cancel')}
-      />
-    </PersonRow>
+    <UserRow
+      userId={user.id}
+      detail={formatRelativeTime(createdAt)}
+      trailing={
+        <Button
+          label="Cancel"
+          accessibilityLabel={`Cancel request to ${user.displayName}`}
+          variant="secondary"
+          isLoading={isPending}
+          onPress={() => resolveRequest('cancel')}
+        />
+      }
+    />
   );
 }
 

@@ -3,20 +3,20 @@ import {
   type ConnectionRequestDirection,
   type ConnectionRequestResult,
   type PendingConnectionRequest,
-  type UserSummary,
 } from '@music-discovery/contract';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
-import { cacheTracks } from '../../api/entity-cache.ts';
+import { cacheTracks, cacheUsers } from '../../api/entity-cache.ts';
+import { useUserList } from '../../lists/entity-lists.ts';
 import { usePagedList, type PagedList } from '../../lists/use-paged-list.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
 import { chatKeys } from '../chat/chat-keys.ts';
 import { useChatMutation } from '../chat/use-chat-mutation.ts';
 
-export function useConnections(): PagedList<UserSummary> {
+export function useConnections(): PagedList<string> {
   const { api } = useUserServices();
-  return usePagedList(chatKeys.connections, (cursor) =>
+  return useUserList(chatKeys.connections, (cursor) =>
     api.callEndpoint(endpoints.listConnections, { query: { cursor } }),
   );
 }
@@ -28,7 +28,9 @@ export function useConnectionRequests(
   return usePagedList(chatKeys.requests(direction), async (cursor) => {
     const requestTimeMs = Date.now();
     const page = await api.callEndpoint(endpoints.listConnectionRequests, { query: { direction, cursor } });
+    const users = page.items.map((request) => request.user);
     const tracks = page.items.flatMap((request) => request.track ?? []);
+    cacheUsers(queryClient, users, requestTimeMs);
     cacheTracks(queryClient, tracks, requestTimeMs);
     return page;
   });
