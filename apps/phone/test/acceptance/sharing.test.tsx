@@ -1,0 +1,182 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { renderApp, setDeviceStatus } from '../render-app.tsx';
+import { createSignedInUser, createTrack, runServerCommand, serverUrl } from '../test-server.ts';
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function renderSongScreen(track) {
+  const { device } = await renderApp({ user: await createSignedInUser(), url: `/tracks/${track.id}` });
+  await screen.findByRole('button', { name: 'Share' });
+  return device;
+}
+
+describe('sharing a song', () => {
+  test('check 10: Share produces a video and opens the system share sheet', async () => {
+    const artist = await createSignedInUser({ displayName: 'Odile Varn' });
+    const track = await runServerCommand('createRenderableTrack', {
+      artistId: artist.id,
+      title: 'Low Tide Radio',
+    });
+    const { sharing } = await renderSongScreen(track);
+
+    await pressButton('Share');
+
+    expect(await screen.findByText('Preparing video…')).toBeOnTheScreen();
+    await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1), { timeout: 45_000 });
+    const [{ fileName, bytes }] = sharing.sharedFiles;
+    expect(fileName).toBe('Low Tide Radio - Odile Varn.mp4');
+    expect(bytes.includes('avc1')).toBe(true);
+  });
+
+  test('check 10: with the renderer down, the link is offered instead', async () => {
+    await runServerCommand('setQueueFault', 'render-share-video', 'drop');
+    const track = await createTrack();
+    const { sharing } = await renderSongScreen(track);
+    await pressButton('Share');
+    await screen.findByText('Preparing video…');
+
+    const realNow = Date.now;
+    const dateNowSpy = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 45_000);
+    await screen.findByText('The video is taking too long. Share the link instead.');
+    dateNowSpy.mockRestore();
+    await pressButton('Share link only');
+
+    expect(sharing.sharedLinks).toEqual([`${serverUrl}/t/${track.id}`]);
+  });
+
+  test('Retry requests the video again after a failed render', async () => {
+    // This track has no media files, so its render fails.
+    const track = await createTrack();
+    const { network } = await renderSongScreen(track);
+    await pressButton('Share');
+    await screen.findByText("We couldn't make the video. Share the link instead.");
+    network.requests = [];
+
+    await pressButton('Retry');
+
+    expect(network.requests).toContain(`POST /v1/tracks/${track.id}/share-video`);
+  });
+
+  test('does not open the system share sheet after the user has closed the sheet', async () => {
+    const { network, sharing } = await renderSongScreen(await createTrack());
+    const readyResponse = { ok: true, json: async () => ({ state: 'ready', videoUrl: serverUrl }) };
+    network.interceptRequest = (request, send) => (request.endsWith('/share-video') ? readyResponse : send());
+    const download = Promise.withResolvers();
+    sharing.downloadFile = jest.fn(() => download.promise);
+    await pressButton('Share');
+    await waitFor(() => expect(sharing.downloadFile).toHaveBeenCalled());
+
+    await userEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
+    await act(async () => download.resolve({ uri: 'file:///video.mp4', fileName: 'video.mp4' }));
+
+    expect(sharing.sharedFiles).toEqual([]);
+  });
+
+  test('copies the link while offline', async () => {
+    const track = await createTrack();
+    const device = await renderSongScreen(track);
+    await setDeviceStatus(device, { isOnline: false });
+    await pressButton('Share');
+    await screen.findByText('The video needs a connection. Share the link instead.');
+
+    await pressButton('Copy link');
+
+    expect(device.sharing.copiedTexts).toEqual([`${serverUrl}/t/${track.id}`]);
+  });
+
+  test('requests no video when the artist has turned videos off', async () => {
+    const track = await createTrack({ isShareVideoEnabled: false });
+    const { network } = await renderSongScreen(track);
+
+    await pressButton('Share');
+
+    await screen.findByText('The artist has turned off videos for this song.');
+    expect(network.requests).not.toContain(`POST /v1/tracks/${track.id}/share-video`);
+  });
+
+  test('Send in chat opens the list of chats', async () => {
+    await renderSongScreen(await createTrack({ isShareVideoEnabled: false }));
+
+    await pressButton('Share');
+    await pressButton('Send in chat');
+
+    expect(await screen.findByText(/^No chats yet/)).toBeOnTheScreen();
+  });
+
+  test('records the share event', async () => {
+    const track = await createTrack({ genre: 'jazz', isShareVideoEnabled: false });
+    const { analytics } = await renderSongScreen(track);
+
+    await pressButton('Share');
+    await pressButton('Share link only');
+
+    expect(analytics.recordEvent).toHaveBeenCalledWith('share', { trackId: track.id, genre: 'jazz' });
+  });
+});
+
+test('Share profile opens the system share sheet with the link', async () => {
+  const artist = await runServerCommand('createUser', { handle: 'odilevarn' });
+  const { device } = await renderApp({ user: await createSignedInUser(), url: `/users/${artist.id}` });
+
+  await pressButton('Share profile');
+
+  expect(device.sharing.sharedLinks).toEqual([`${serverUrl}/u/odilevarn`]);
+});
+
+describe('opening a shared link', () => {
+  /** Discover leaves out the user's own tracks, so only the Song screen can show this title. */
+  async function createUserWithTrack() {
+    const user = await createSignedInUser();
+    return { user, track: await createTrack({ artistId: user.id, title: 'Night Bus' }) };
+  }
+
+  test('opens the song when the link launches the app', async () => {
+    const { user, track } = await createUserWithTrack();
+
+    await renderApp({ user, url: `/t/${track.id}` });
+
+    expect(await screen.findByText('Night Bus')).toBeOnTheScreen();
+  });
+
+  test('opens the song while the app is running', async () => {
+    const { user, track } = await createUserWithTrack();
+    await renderApp({ user });
+    await screen.findByText('No new songs yet');
+
+    await act(() => router.navigate(`/t/${track.id}`));
+
+    expect(await screen.findByText('Night Bus')).toBeOnTheScreen();
+  });
+
+  test('opens the song after sign-in and Profile setup', async () => {
+    const track = await createTrack();
+    const newUser = await createSignedInUser({ handle: null });
+    const { session } = await renderApp({ url: `/t/${track.id}` });
+    await screen.findByRole('button', { name: 'Email me a code' });
+
+    await act(() => session.signIn(newUser.session));
+    await userEvent.paste(await screen.findByLabelText('Handle'), 'new_listener');
+    await userEvent.paste(screen.getByLabelText('Display name'), 'New Listener');
+    await pressButton('Start listening');
+
+    expect(await screen.findByRole('slider')).toBeOnTheScreen();
+  });
+
+  test('opens the profile while a song covers the tabs', async () => {
+    await runServerCommand('createUser', { handle: 'odilevarn', bio: 'Tape loops' });
+    await renderSongScreen(await createTrack());
+
+    await act(() => router.navigate('/u/odilevarn'));
+
+    expect(await screen.findByText('Tape loops')).toBeOnTheScreen();
+  });
+
+  test('says so when the profile does not exist', async () => {
+    await renderApp({ user: await createSignedInUser(), url: '/u/nobody' });
+
+    expect(await screen.findByText(/Can't open this profile/)).toBeOnTheScreen();
+  });
+});
