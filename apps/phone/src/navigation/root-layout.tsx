@@ -29,7 +29,6 @@ export function RootLayout(): ReactNode {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        {' '}
         <KeyboardProvider>
           <ThemeProvider value={navigationTheme}>
             <ToastProvider>
