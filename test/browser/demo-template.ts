@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { createHash } from 'node:crypto';
-import { existsSync, globSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, globSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { runWithDatabase } from '../../apps/server/src/database/database.ts';
@@ -49,9 +49,10 @@ export async function prepareDemoTemplate() {
 
   await runWithDatabase(serverUrl, (database) =>
     database.connection().execute(async (connection) => {
-      // Serializes concurrent runs. Closing the connection releases the lock.
-      await sql`SELECT pg_advisory_lock(hashtext(${namePrefix}))`.execute(connection);
+      // A concurrent run waits for this one's load. Closing the connection releases the lock.
+      await sql`SELECT pg_advisory_lock(hashtext(${databaseName}))`.execute(connection);
       await deleteStaleTemplates(connection, currentDayPrefix);
+      mkdirSync(dataDirectory, { recursive: true });
       await prepareDatabase(url.href);
       if (await isDemoDataNeeded(url.href)) await loadDemoData({ databaseUrl: url.href, dataDirectory });
     }),

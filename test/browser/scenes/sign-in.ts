@@ -13,11 +13,11 @@ export const scenes = [
     },
   },
   {
-    name: 'sign-in-offline',
+    name: 'sign-in-unreachable',
     userName: null,
     async open({ page }) {
-      await page.goto('/', { waitUntil: 'networkidle' });
-      await page.context().setOffline(true);
+      await page.route('**/v1/**', (route) => route.abort());
+      await page.goto('/');
       await submitEmail(page);
       await page.getByRole('alert').waitFor();
     },

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useState } from 'react';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -19,6 +19,9 @@ import { color, durationMs, radius, spacing } from './tokens.ts';
 
 const dismissDistance = 96;
 const dismissVelocity = 800;
+
+/** Tells an ancestor when a sheet is visible, so that it can postpone a change that would unmount the sheet. */
+export const SheetVisibilityContext = createContext<((isVisible: boolean) => void) | null>(null);
 
 interface BottomSheetProps {
   isOpen: boolean;
@@ -57,6 +60,12 @@ function SheetPanel({ isOpen, onClose, title, footer, children }: BottomSheetPro
   const isMotionReduced = useReducedMotion();
   const openFraction = useSharedValue(0);
   const dragDistance = useSharedValue(0);
+  const onVisibilityChange = use(SheetVisibilityContext);
+
+  useEffect(() => {
+    onVisibilityChange?.(true);
+    return () => onVisibilityChange?.(false);
+  }, [onVisibilityChange]);
 
   useEffect(() => {
     Keyboard.dismiss();

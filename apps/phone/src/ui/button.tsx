@@ -1,5 +1,5 @@
-import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import type { LucideProps } from 'lucide-react-native';
+import type { ComponentType, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Pressable, type PressableProps } from './pressable.tsx';
 import { Text } from './text.tsx';
@@ -22,7 +22,7 @@ type ButtonProps = Omit<PressableProps, 'accessibilityLabel' | 'children'> & {
   accessibilityLabel?: string;
   variant?: ButtonVariant;
   size?: 'medium' | 'large';
-  icon?: LucideIcon;
+  icon?: ComponentType<LucideProps>;
   isIconFilled?: boolean;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;

@@ -6,8 +6,15 @@ import { InlineError } from './inline-error.tsx';
 import { Text } from './text.tsx';
 import { color, maxFontScale, radius, size, spacing, typography } from './tokens.ts';
 
-// iOS derives a translucent highlight from this colour. Android draws it unchanged behind the text.
-const selectionColor = Platform.select<string>({ android: color.outline, default: color.accent });
+export const textInputAppearance = {
+  keyboardAppearance: 'dark',
+  maxFontSizeMultiplier: maxFontScale.body,
+  placeholderTextColor: color.textSecondary,
+  cursorColor: color.accent,
+  selectionHandleColor: color.accent,
+  // iOS derives a translucent highlight from this colour. Android draws it unchanged behind the text.
+  selectionColor: Platform.OS === 'android' ? color.outline : color.accent,
+} satisfies TextInputProps;
 
 type TextFieldProps = Omit<TextInputProps, 'style'> & {
   ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -64,12 +71,7 @@ export function TextField({
         <TextInput
           accessibilityLabel={label}
           accessibilityHint={errorMessage ?? hint}
-          keyboardAppearance="dark"
-          maxFontSizeMultiplier={maxFontScale.body}
-          placeholderTextColor={color.textSecondary}
-          cursorColor={color.accent}
-          selectionHandleColor={color.accent}
-          selectionColor={selectionColor}
+          {...textInputAppearance}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
