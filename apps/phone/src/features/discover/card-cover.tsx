@@ -19,7 +19,7 @@ const swipeActions = [
 /** Fills the height that the rest of the card leaves. A tap pauses; its accessibility actions replace the swipes. */
 export function CardCover({ item, index }: { item: DiscoverItem; index: number }): ReactNode {
   const { selectCard, togglePause } = useDiscoverControls();
-  const [coverSize, setCoverSize] = useState(0);
+  const [coverSize, setCoverSize] = useState<number | null>(null);
   const hasFailed = usePlaybackState(
     ({ nowPlaying, status }) => nowPlaying?.key === item.key && status === 'failed',
   );
@@ -39,7 +39,7 @@ export function CardCover({ item, index }: { item: DiscoverItem; index: number }
       style={styles.area}
     >
       <View style={styles.centered}>
-        {coverSize > 0 && <CoverArt url={item.track.coverUrl} size={coverSize} isDimmed={hasFailed} />}
+        {coverSize !== null && <CoverArt url={item.track.coverUrl} size={coverSize} isDimmed={hasFailed} />}
       </View>
       <View aria-live="polite" style={styles.centered}>
         <StatusLabel itemKey={item.key} />

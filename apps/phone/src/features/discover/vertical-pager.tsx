@@ -37,6 +37,8 @@ export function VerticalPager({
   const pageHeight = useSharedValue(1);
   /** The scroll position, in pages. */
   const position = useSharedValue(index);
+  /** `index` can advance by itself during a swipe, which must not turn a second page. */
+  const swipeStartIndex = useSharedValue(index);
   const minIndex = Math.max(0, index - 1);
   const maxIndex = Math.min(pageCount - 1, index + 1);
 
@@ -49,13 +51,16 @@ export function VerticalPager({
   const panGesture = usePanGesture({
     testID: 'vertical-pager',
     activeOffsetY: [-spacing.md, spacing.md],
+    onActivate: () => {
+      swipeStartIndex.set(index);
+    },
     onUpdate: (event) => {
       position.set(clamp(position.get() - event.changeY / pageHeight.get(), minIndex, maxIndex));
     },
     onDeactivate: (event) => {
       const swipedPages = -(event.translationY + event.velocityY * projectionSeconds) / pageHeight.get();
       const step = !event.canceled && Math.abs(swipedPages) > pageTurnFraction ? Math.sign(swipedPages) : 0;
-      const targetIndex = clamp(index + step, minIndex, maxIndex);
+      const targetIndex = step === 0 ? index : clamp(swipeStartIndex.get() + step, minIndex, maxIndex);
       position.set(withTiming(targetIndex, snapConfig));
       if (targetIndex !== index) scheduleOnRN(onIndexChange, targetIndex);
     },

@@ -12,10 +12,11 @@ export interface QueueItem {
   track: Track;
 }
 
-export interface QueueState<Item> {
+interface QueueState<Item> {
   items: Item[];
   /** Equals `items.length` while the queue has no current item. */
   index: number;
+  /** Starts as 'loading', so that a new queue does not look empty. */
   refillStatus: 'idle' | 'loading' | 'failed';
 }
 

@@ -11,6 +11,7 @@ import { getPlayDurationMs, type NowPlaying, type PlaybackState } from '../playb
 import { usePlaybackProgress } from '../playback/use-playback-progress.ts';
 import { usePlayback, usePlaybackState, useTrackPlayback } from '../playback/use-playback.ts';
 import { LikeButton } from '../tracks/like-button.tsx';
+import { useTrack } from '../tracks/use-track.ts';
 
 function selectPlayedFraction({ nowPlaying, positionMs }: PlaybackState): number {
   return nowPlaying ? Math.min(1, positionMs / getPlayDurationMs(nowPlaying.track, nowPlaying.kind)) : 0;
@@ -29,6 +30,9 @@ function MiniPlayerBar({ track, kind }: Pick<NowPlaying, 'track' | 'kind'>): Rea
   const { controller } = usePlayback();
   const { isPlaying } = useTrackPlayback(track.id);
   const hasFailed = usePlaybackState((state) => state.status === 'failed');
+  // The queue holds the track as it was when it was queued, and its owner can have edited it since.
+  const { title, thumbnailUrl } =
+    useTrack(track.id, ({ title, thumbnailUrl }) => ({ title, thumbnailUrl })) ?? track;
   const progress = usePlaybackProgress(selectPlayedFraction);
   const progressStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
   const subtitle = kind === 'burst' ? `${track.artist.displayName} · Burst` : track.artist.displayName;
@@ -36,15 +40,15 @@ function MiniPlayerBar({ track, kind }: Pick<NowPlaying, 'track' | 'kind'>): Rea
   return (
     <View style={styles.bar}>
       <Pressable
-        accessibilityLabel={`Now playing: ${track.title}`}
+        accessibilityLabel={`Now playing: ${title}`}
         accessibilityHint="Opens the song"
         onPress={() => router.push(`/tracks/${track.id}`)}
         style={styles.track}
       >
-        <CoverArt url={track.thumbnailUrl} size={40} />
+        <CoverArt url={thumbnailUrl} size={40} />
         <View style={styles.lines}>
           <Text variant="label" numberOfLines={1}>
-            {track.title}
+            {title}
           </Text>
           <Text variant="caption" color={hasFailed ? 'danger' : 'textSecondary'} numberOfLines={1}>
             {hasFailed ? "Can't play this song" : subtitle}

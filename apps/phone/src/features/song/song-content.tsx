@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useOpenInTab } from '../../navigation/use-open-in-tab.ts';
 import { Avatar } from '../../ui/avatar.tsx';
-import { pluralizeNoun } from '../../ui/format.ts';
 import { Pressable } from '../../ui/pressable.tsx';
 import { StatsRow } from '../../ui/stats-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { size, spacing } from '../../ui/tokens.ts';
+import { listTrackStats } from '../tracks/track-stats.ts';
 import { TrackTitle } from '../tracks/track-title.tsx';
 import { useLike } from '../tracks/use-like.ts';
 import { useTrack } from '../tracks/use-track.ts';
@@ -38,7 +38,7 @@ export function SongContent({ track }: { track: SongDetails }): ReactNode {
           <Text variant="bodyStrong" numberOfLines={1} style={styles.artistName}>
             {artist.displayName}
           </Text>
-          <Text>· {genreLabels[track.genre]}</Text>
+          <Text style={styles.genre}>· {genreLabels[track.genre]}</Text>
         </Pressable>
         {isPublished && <SongStats trackId={track.id} />}
       </View>
@@ -54,15 +54,7 @@ function SongStats({ trackId }: { trackId: string }): ReactNode {
   const top8Count = useTrack(trackId, (track) => track.top8Count) ?? 0;
   const { likeCount } = useLike(trackId);
 
-  return (
-    <StatsRow
-      stats={[
-        { count: playCount, label: pluralizeNoun(playCount, 'play') },
-        { count: likeCount, label: pluralizeNoun(likeCount, 'like') },
-        { count: top8Count, label: pluralizeNoun(top8Count, 'Top 8') },
-      ]}
-    />
-  );
+  return <StatsRow stats={listTrackStats({ playCount, likeCount, top8Count })} />;
 }
 
 const styles = StyleSheet.create({
@@ -82,4 +74,5 @@ const styles = StyleSheet.create({
     minHeight: size.touchTarget,
   },
   artistName: { flexShrink: 1 },
+  genre: { flexShrink: 0 },
 });

@@ -1,4 +1,6 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { limits } from '@music-discovery/contract';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { subMinutes } from 'date-fns/subMinutes';
 import {
   findCardTitle,
   playAudio,
@@ -24,6 +26,26 @@ async function openDiscover() {
   const { device, session } = await renderApp({ user: await createSignedInUser() });
   await waitForCachedBursts(device, 2);
   return { device, session, title: await findCardTitle() };
+}
+
+/** Presses the first row on the profile of an artist with `trackCount` tracks. */
+async function playArtistTracks(trackCount) {
+  const artist = await runServerCommand('createUser', { displayName: 'Odile' });
+  const tracks = await Promise.all(
+    Array.from({ length: trackCount }, (_, index) =>
+      createTrack({
+        artistId: artist.id,
+        title: `Song ${index + 1}`,
+        publishedAt: subMinutes(new Date(), index),
+      }),
+    ),
+  );
+  const { device, session } = await renderApp({
+    user: await createSignedInUser(),
+    url: `/users/${artist.id}`,
+  });
+  await pressButton('Song 1 by Odile');
+  return { device, session, trackIds: tracks.map((track) => track.id) };
 }
 
 test('keeps a full song playing in the mini player after returning to Discover', async () => {
@@ -65,6 +87,26 @@ test('stops the audio and deletes the cached Bursts at sign-out', async () => {
 
   expect(device.audioPlayer.getPlayingUri()).toBeNull();
   expect(device.burstDirectory.files).toEqual([]);
+});
+
+test('queues the unloaded pages of a list after the pressed row', async () => {
+  const { device, session, trackIds } = await playArtistTracks(limits.defaultPageSize + 1);
+  const { controller } = session.store.getState().services.playback;
+
+  await act(() => controller.skipToIndex(limits.defaultPageSize - 1));
+  await waitFor(() => expect(controller.store.getState().hasNext).toBe(true));
+  await playAudio(device, device.audioPlayer.fullTrackDurationMs);
+
+  expect(device.audioPlayer.getPlayingUri()).toContain(trackIds.at(-1));
+});
+
+test('follows the queue to the next song', async () => {
+  await playArtistTracks(2);
+  await pressButton('Now playing: Song 1');
+
+  await pressButton('Next song');
+
+  expect(await screen.findByRole('heading', { name: 'Song 2' })).toBeOnTheScreen();
 });
 
 test('seeks with the accessibility action', async () => {

@@ -16,8 +16,7 @@ import { PlayerPlaceholder } from '../tracks/player-placeholder.tsx';
 import { createTrackQueryOptions } from '../tracks/use-track.ts';
 import { SongContent } from './song-content.tsx';
 import { selectSongDetails, type SongDetails } from './song-details.ts';
-
-const processingPollIntervalMs = 1000;
+import { SongMenu } from './song-menu.tsx';
 
 /** The route's track. If that is playing when the queue moves on, the screen moves on with it. */
 function useShownTrackId(): string {
@@ -41,7 +40,6 @@ export function SongScreen(): ReactNode {
   const { data, error, refetch } = useQuery({
     ...createTrackQueryOptions<SongDetails>(api, trackId),
     select: selectSongDetails,
-    refetchInterval: (query) => query.state.data?.state === 'processing' && processingPollIntervalMs,
   });
   useRefetchOnReturn(refetch);
 
@@ -73,6 +71,7 @@ export function SongScreen(): ReactNode {
         title={isCurrent ? 'Now playing' : 'Song'}
         backIcon="collapse"
         onBack={() => router.back()}
+        actions={track?.state === 'published' && <SongMenu track={track} />}
       />
       {!isOnline && <OfflineBanner message="Full songs need a connection." />}
       {renderContent()}

@@ -21,9 +21,10 @@ export function PlayerPlaceholder(): ReactNode {
 const styles = StyleSheet.create({
   placeholder: {
     flex: 1,
+    justifyContent: 'space-between',
     gap: spacing.gutter,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.gutter,
   },
-  cover: { flex: 1 },
+  cover: { flexShrink: 1, width: '100%', aspectRatio: 1 },
 });
