@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PagedListView } from '../../lists/paged-list-view.tsx';
 import { usePagedList } from '../../lists/use-paged-list.ts';
 import { useUserServices } from '../../session/session-context.tsx';
@@ -72,7 +72,7 @@ function PlaylistRow({ playlist, onPress }: { playlist: FeaturedPlaylist; onPres
     >
       <CoverArt url={thumbnailUrls[0]} />
       <RowLabel label={title} description={description} />
-      {active && <StatusTag label="Active" icon={Award} variant="accent" />}
+      <View>{active && <StatusTag label="Active" icon={Award} variant="accent" />}</View>
     </Pressable>
   );
 }

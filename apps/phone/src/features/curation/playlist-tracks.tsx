@@ -1,6 +1,6 @@
 import { endpoints, limits } from '@music-discovery/contract';
 import Search from 'lucide-react-native/icons/search';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebouncedValue } from '../../api/use-debounced-value.ts';
 import { useTrackList } from '../../lists/entity-lists.ts';
@@ -14,8 +14,14 @@ import { TrackList } from '../tracks/track-list.tsx';
 import { useTrack } from '../tracks/use-track.ts';
 import { playlistsQueryKey, usePlaylistMutation } from './use-playlist-mutation.ts';
 
+interface PlaylistTracksProps {
+  playlistId: string;
+  /** Shown above the playlist's tracks, and not above search results. */
+  header: ReactElement;
+}
+
 /** The playlist's tracks or, while the field has text, the search results. Each row has Add or Remove. */
-export function PlaylistTracks({ playlistId }: { playlistId: string }): ReactNode {
+export function PlaylistTracks({ playlistId, header }: PlaylistTracksProps): ReactNode {
   const { api } = useUserServices();
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
@@ -54,6 +60,7 @@ export function PlaylistTracks({ playlistId }: { playlistId: string }): ReactNod
       {query === '' ? (
         <TrackList
           list={entries}
+          ListHeaderComponent={header}
           renderTrailing={renderEntryButton}
           emptyState={
             <EmptyState title="No songs yet" message="Search by title or artist to add the first one." />
@@ -113,6 +120,6 @@ function EntryButton({ isIncluded, ...params }: EntryButtonProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.md },
   entryButton: { minWidth: 92, marginRight: 10 },
 });
