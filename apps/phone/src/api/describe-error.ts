@@ -7,6 +7,7 @@ const defaultMessage = 'Something went wrong. Try again.';
 const errorMessages: Partial<Record<ErrorCode, string>> = {
   invalid_input: 'Check what you entered and try again.',
   invalid_code: 'That code is wrong or has expired.',
+  social_sign_in_failed: "That sign-in didn't finish. Start again, or use your email.",
   unauthenticated: 'Sign in again to continue.',
   account_suspended: 'This account has been suspended.',
   not_connected: 'Not allowed. You need to be connected first.',
