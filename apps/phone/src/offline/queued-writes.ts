@@ -63,7 +63,12 @@ async function sendTop8(
   const { items } = await api.callEndpoint(endpoints.setTop8, { body: { trackIds } });
   // A request that started before this write would bring the earlier order back.
   await queryClient.cancelQueries({ queryKey: queryKeys.top8(viewerId) });
+  const previousIds = queryClient.getQueryData<string[]>(queryKeys.top8(viewerId)) ?? [];
   queryClient.setQueryData(queryKeys.top8(viewerId), cacheTracks(queryClient, items));
+  // The response has no new `top8Count` for a track that left the list.
+  const removedIds = previousIds.filter((trackId) => !trackIds.includes(trackId));
+  for (const trackId of removedIds)
+    void queryClient.invalidateQueries({ queryKey: queryKeys.track(trackId) });
 }
 
 /** Updates the cache before it resolves, so that no screen flickers when the pending write is removed. */

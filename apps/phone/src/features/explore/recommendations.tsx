@@ -1,9 +1,7 @@
 import type { Role } from '@music-discovery/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { ListSectionHeader } from '../../lists/list-section-header.tsx';
 import { truncateList } from '../../lists/truncate-list.ts';
-import { spacing } from '../../ui/tokens.ts';
 import { TrackCarousel } from '../tracks/track-carousel.tsx';
 import { useOpenCalls, useSuggestions } from './explore-lists.ts';
 import { OpenCallCard } from './open-call-card.tsx';
@@ -24,7 +22,7 @@ export function Recommendations({ role }: { role: Role | undefined }): ReactNode
       ListHeaderComponent={
         <>
           {openCalls.items?.length !== 0 && (
-            <View style={styles.openCalls}>
+            <>
               <ListSectionHeader
                 title="Open to collaborate"
                 list={openCalls}
@@ -33,11 +31,11 @@ export function Recommendations({ role }: { role: Role | undefined }): ReactNode
               <TrackCarousel
                 list={openCalls}
                 errorMessage="Can't load open calls"
-                emptyState={null}
+
                 cardHeightRatio={1.36}
                 renderCard={(trackId) => <OpenCallCard trackId={trackId} list={openCalls} />}
               />
-            </View>
+            </>
           )}
           <ListSectionHeader
             title="People to follow"
@@ -49,7 +47,3 @@ export function Recommendations({ role }: { role: Role | undefined }): ReactNode
     />
   );
 }
-
-const styles = StyleSheet.create({
-  openCalls: { marginBottom: spacing.sm },
-});

@@ -2,6 +2,7 @@ import type { Role } from '@music-discovery/contract';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { describeError } from '../../api/describe-error.ts';
+import type { PagedList } from '../../lists/use-paged-list.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { ErrorState } from '../../ui/error-state.tsx';
 import { RowPlaceholders } from '../../ui/row-placeholders.tsx';
@@ -9,7 +10,6 @@ import { SectionHeader } from '../../ui/section-header.tsx';
 import { TrackList } from '../tracks/track-list.tsx';
 import { UserList } from '../users/user-list.tsx';
 import { UserRow } from '../users/user-row.tsx';
-import type { PagedList } from '../../lists/use-paged-list.ts';
 import { useTrackSearch, useUserSearch } from './explore-lists.ts';
 
 const maxUserRowCount = 3;

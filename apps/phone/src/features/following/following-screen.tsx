@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ListSectionHeader } from '../../lists/list-section-header.tsx';
 import { TabHeader } from '../../navigation/tab-header.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { spacing } from '../../ui/tokens.ts';
-import { ListSectionHeader } from '../../lists/list-section-header.tsx';
 import { TrackCarousel } from '../tracks/track-carousel.tsx';
-import { FollowArtistsState } from './empty-states.tsx';
+import { FollowArtistsState, NoLikesState } from './empty-states.tsx';
 import { LikedTrackList } from './liked-track-list.tsx';
 import { ReleaseCard } from './release-card.tsx';
 import { useFollowingTracks } from './use-following-tracks.ts';
@@ -18,6 +16,23 @@ export function FollowingScreen(): ReactNode {
   const { viewerId } = useUserServices();
   const followingTracks = useFollowingTracks();
   const likedTracks = useLikedTracks(viewerId);
+  const areBothEmpty = followingTracks.items?.length === 0 && likedTracks.items?.length === 0;
+
+  const header = (
+    <>
+      <ListSectionHeader title="New from your artists" list={followingTracks} href="/new-releases" />
+      <TrackCarousel
+        list={followingTracks}
+        errorMessage="Can't load new songs"
+        emptyState={<FollowArtistsState />}
+        cardHeightRatio={1.3}
+        renderCard={(trackId, width) => (
+          <ReleaseCard trackId={trackId} list={followingTracks} width={width} />
+        )}
+      />
+      <ListSectionHeader title="Liked songs" list={likedTracks} href="/liked-songs" />
+    </>
+  );
 
   return (
     <Screen>
@@ -26,28 +41,9 @@ export function FollowingScreen(): ReactNode {
         list={likedTracks}
         maxRowCount={maxLikedRowCount}
         refetchHeader={followingTracks.refetch}
-        ListHeaderComponent={
-          <>
-            <ListSectionHeader title="New from your artists" list={followingTracks} href="/new-releases" />
-            <View style={styles.carousel}>
-              <TrackCarousel
-                list={followingTracks}
-                errorMessage="Can't load new songs"
-                emptyState={<FollowArtistsState />}
-                cardHeightRatio={1.3}
-                renderCard={(trackId, width) => (
-                  <ReleaseCard trackId={trackId} list={followingTracks} width={width} />
-                )}
-              />
-            </View>
-            <ListSectionHeader title="Liked songs" list={likedTracks} href="/liked-songs" />
-          </>
-        }
+        emptyState={areBothEmpty ? <FollowArtistsState /> : <NoLikesState />}
+        ListHeaderComponent={areBothEmpty ? null : header}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  carousel: { marginTop: 2, marginBottom: spacing.sm },
-});

@@ -9,11 +9,10 @@ import { useShowToast } from '../../ui/toast.tsx';
 import { TrackMenuButton } from '../tracks/track-menu-button.tsx';
 import { TrackRow } from '../tracks/track-row.tsx';
 import { useTrack } from '../tracks/use-track.ts';
-import { NoLikesState } from './empty-states.tsx';
 
 interface LikedTrackListProps extends Pick<
   PagedListViewProps<string>,
-  'list' | 'ListHeaderComponent' | 'refetchHeader'
+  'list' | 'emptyState' | 'ListHeaderComponent' | 'refetchHeader'
 > {
   /** Limits the rows. The queue still continues through the whole list. */
   maxRowCount?: number;
@@ -26,7 +25,6 @@ export function LikedTrackList({ list, maxRowCount, ...listViewProps }: LikedTra
       {...listViewProps}
       list={maxRowCount === undefined ? list : truncateList(list, maxRowCount)}
       errorMessage="Can't load your liked songs"
-      emptyState={<NoLikesState />}
       keyExtractor={(trackId) => trackId}
       renderItem={({ item: trackId }) => (
         <TrackRow

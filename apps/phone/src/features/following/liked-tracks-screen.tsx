@@ -3,6 +3,7 @@ import { StackHeader } from '../../navigation/stack-header.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { PlayAllButton } from '../tracks/play-all-button.tsx';
+import { NoLikesState } from './empty-states.tsx';
 import { LikedTrackList } from './liked-track-list.tsx';
 import { useLikedTracks } from './use-liked-tracks.ts';
 
@@ -12,7 +13,7 @@ export function LikedTracksScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title="Liked songs" actions={<PlayAllButton list={list} />} />
-      <LikedTrackList list={list} />
+      <LikedTrackList list={list} emptyState={<NoLikesState />} />
     </Screen>
   );
 }

@@ -80,7 +80,7 @@ function ArtistTrackRow({ trackId, list }: { trackId: string; list: QueueList })
     ({ playCount, durationMs }) =>
       `${formatCount(playCount)} ${pluralizeNoun(playCount, 'play')} · ${formatDuration(durationMs)}`,
   );
-  return <TrackRow trackId={trackId} list={list} {...{ subtitle }} />;
+  return <TrackRow trackId={trackId} list={list} subtitle={subtitle} />;
 }
 
 const styles = StyleSheet.create({

@@ -14,7 +14,7 @@ const thirdCardVisibleWidth = 14;
 interface TrackCarouselProps {
   list: PagedList<string>;
   errorMessage: string;
-  emptyState: ReactNode;
+  emptyState?: ReactNode;
   /** The height of a card's placeholder, as a multiple of its width. */
   cardHeightRatio: number;
   renderCard: (trackId: string, cardWidth: number) => ReactNode;
@@ -70,7 +70,13 @@ export function TrackCarousel({
 }
 
 const styles = StyleSheet.create({
-  placeholders: { flexDirection: 'row', gap: cardGap, paddingLeft: spacing.gutter, overflow: 'hidden' },
+  placeholders: {
+    flexDirection: 'row',
+    gap: cardGap,
+    paddingLeft: spacing.gutter,
+    paddingBottom: spacing.sm,
+    overflow: 'hidden',
+  },
   content: { paddingLeft: spacing.gutter, paddingRight: spacing.gutter - cardGap },
-  card: { flexGrow: 1, marginRight: cardGap },
+  card: { flexGrow: 1, marginRight: cardGap, paddingBottom: spacing.sm },
 });

@@ -27,9 +27,9 @@ export function UserRow({ userId, detail, trailing, onPress }: UserRowProps): Re
   if (!user) return null;
 
   const [firstRole] = user.roles;
-  // `detail` can be the role itself.
-  const subtitleParts = new Set([firstRole && roleLabels[firstRole], detail ?? `@${user.handle}`]);
-  const subtitle = [...subtitleParts].filter(Boolean).join(' · ');
+  const roleLabel = firstRole && roleLabels[firstRole];
+  const rolePrefix = roleLabel && roleLabel !== detail ? `${roleLabel} · ` : '';
+  const detailText = detail ?? `@${user.handle}`;
   const followButton = userId !== viewerId && (
     <FollowButton userId={userId} displayName={user.displayName} style={styles.followButton} />
   );
@@ -39,7 +39,7 @@ export function UserRow({ userId, detail, trailing, onPress }: UserRowProps): Re
       <Pressable
         role={onPress ? 'button' : 'link'}
         accessibilityLabel={user.displayName}
-        aria-valuetext={subtitle}
+        aria-valuetext={rolePrefix + detailText}
         onPress={onPress ?? (() => openInTab(`/users/${userId}`))}
         style={styles.content}
       >
@@ -48,9 +48,16 @@ export function UserRow({ userId, detail, trailing, onPress }: UserRowProps): Re
           <Text variant="bodyStrong" numberOfLines={1}>
             {user.displayName}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {subtitle}
-          </Text>
+          <View style={styles.subtitle}>
+            {rolePrefix !== '' && (
+              <Text variant="caption" color="textSecondary">
+                {rolePrefix}
+              </Text>
+            )}
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {detailText}
+            </Text>
+          </View>
         </View>
       </Pressable>
       {trailing === undefined ? followButton : trailing}
@@ -62,6 +69,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.gutter },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: size.row },
   lines: { flex: 1 },
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap' },
   // Fits "Following", so that a press does not change the width.
   followButton: { minWidth: 92, paddingHorizontal: spacing.md },
 });

@@ -1,0 +1,215 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { renderApp, setDeviceStatus } from '../../test/render-app.tsx';
+import { createSignedInUser, createTrack, runServerCommand } from '../../test/test-server.ts';
+
+async function pressElement(role, name) {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function typeQuery(text) {
+  await fireEvent.changeText(await screen.findByLabelText('Search people and songs'), text);
+}
+
+describe('Following', () => {
+  test('leads a user who follows nobody to Explore', async () => {
+    await renderApp({ user: await createSignedInUser(), url: '/following' });
+
+    await pressElement('button', 'Find artists');
+
+    expect(await screen.findByRole('heading', { name: 'Explore' })).toBeOnTheScreen();
+  });
+
+  test("opens the full list of followed artists' tracks", async () => {
+    const user = await createSignedInUser();
+    const track = await createTrack({ title: 'Followed Song' });
+    await user.client.followUser({ params: { userId: track.artistId } });
+    await renderApp({ user, url: '/following' });
+
+    await pressElement('button', 'See all: New from your artists');
+
+    expect(await screen.findByRole('button', { name: 'More options for Followed Song' })).toBeOnTheScreen();
+  });
+
+  test('leads a user without likes to Discover', async () => {
+    await renderApp({ user: await createSignedInUser(), url: '/liked-songs' });
+
+    await pressElement('button', 'Open Discover');
+
+    expect(await screen.findByRole('tab', { name: 'Discover', selected: true })).toBeOnTheScreen();
+  });
+
+  test('refetches the new tracks on pull to refresh', async () => {
+    const user = await createSignedInUser();
+    await renderApp({ user, url: '/following' });
+    await screen.findByText('No new songs yet');
+    const track = await createTrack({ title: 'Followed Song' });
+    await user.client.followUser({ params: { userId: track.artistId } });
+
+    await act(() => RefreshControl.latestRef.props.onRefresh());
+
+    expect(await screen.findByText('Followed Song')).toBeOnTheScreen();
+  });
+
+  test('lists an offline like at once', async () => {
+    const user = await createSignedInUser({ genres: ['pop'] });
+    await createTrack({ title: 'Picnic' });
+    const { device } = await renderApp({ user, url: '/genres' });
+    await pressElement('button', 'More options for Picnic');
+    await setDeviceStatus(device, { isOnline: false });
+
+    await pressElement('button', 'Like');
+    await pressElement('tab', 'Following');
+
+    expect(await screen.findByRole('button', { name: 'Unlike Picnic' })).toBeOnTheScreen();
+    expect(screen.getByText('Like will sync')).toBeOnTheScreen();
+  });
+
+  test('Undo restores a removed like', async () => {
+    const user = await createSignedInUser();
+    const track = await createTrack({ title: 'Picnic' });
+    await user.client.likeTrack({ params: { trackId: track.id } });
+    await renderApp({ user, url: '/following' });
+    await pressElement('button', 'Unlike Picnic');
+    await screen.findByText('No new songs yet');
+
+    await pressElement('button', 'Undo');
+
+    expect(await screen.findByText('Picnic')).toBeOnTheScreen();
+  });
+});
+
+describe('Genres', () => {
+  test("starts on the user's favourite genre, with its best track as No. 1", async () => {
+    await createTrack({ title: 'Second', genre: 'jazz', score: 10 });
+    await createTrack({ title: 'First', genre: 'jazz', score: 6842.4 });
+
+    await renderApp({ user: await createSignedInUser({ genres: ['jazz', 'pop'] }), url: '/genres' });
+
+    expect(await screen.findByRole('button', { name: /^First by/ })).toHaveAccessibilityValue({
+      text: 'No. 1 in Jazz, Score 6,842',
+    });
+    expect(await screen.findByRole('button', { name: /^Second by/ })).toHaveAccessibilityValue({
+      text: 'Number 2',
+    });
+  });
+
+  test('shows the chart of the selected genre', async () => {
+    await createTrack({ title: 'Folk Song', genre: 'folk' });
+    await renderApp({ user: await createSignedInUser(), url: '/genres' });
+    await screen.findByText('No songs in this genre yet');
+
+    await pressElement('tab', 'Folk');
+
+    expect(await screen.findByText('Folk Song')).toBeOnTheScreen();
+  });
+
+  test('queues the chart from its No. 1', async () => {
+    const user = await createSignedInUser({ genres: ['pop'] });
+    const firstTrack = await createTrack({ title: 'First', score: 2 });
+    const secondTrack = await createTrack({ score: 1 });
+    const { device } = await renderApp({ user, url: '/genres' });
+
+    await pressElement('button', /^First by/);
+
+    expect(device.audioPlayer.getPlaylist().uris).toEqual([
+      expect.stringContaining(firstTrack.id),
+      expect.stringContaining(secondTrack.id),
+    ]);
+  });
+
+  test('loads the next page at the end of the list', async () => {
+    await runServerCommand('createTracksWithBurstFiles', 20, { score: 2 });
+    await createTrack({ title: 'Twenty-first', score: 1 });
+    await renderApp({ user: await createSignedInUser({ genres: ['pop'] }), url: '/genres' });
+
+    await fireEvent.scroll(await screen.findByText('No. 1 in Pop'), {
+      nativeEvent: {
+        contentOffset: { x: 0, y: 1200 },
+        contentSize: { width: 400, height: 2100 },
+        layoutMeasurement: { width: 400, height: 900 },
+      },
+    });
+
+    expect(await screen.findByText('Twenty-first')).toBeOnTheScreen();
+  });
+
+  test('shows the active featured playlist', async () => {
+    const curator = await createSignedInUser({ isCurator: true });
+    const track = await createTrack({ title: 'Chosen Song' });
+    const playlist = await curator.client.createFeaturedPlaylist({
+      body: { title: 'Spring Prize', active: true },
+    });
+    await curator.client.addFeaturedTrack({ params: { playlistId: playlist.id, trackId: track.id } });
+    await renderApp({ user: await createSignedInUser(), url: '/genres' });
+
+    await pressElement('tab', 'Featured');
+
+    expect(await screen.findByRole('button', { name: /^Chosen Song by/ })).toHaveAccessibilityValue({
+      text: 'Spring Prize',
+    });
+  });
+});
+
+describe('Explore', () => {
+  test('finds people and songs with one query', async () => {
+    await runServerCommand('createUser', { displayName: 'Tidewater' });
+    await createTrack({ title: 'Low Tide Radio' });
+    await renderApp({ user: await createSignedInUser(), url: '/explore' });
+
+    await typeQuery(' TIDE');
+
+    expect(await screen.findByText('Low Tide Radio')).toBeOnTheScreen();
+    expect(await screen.findByRole('link', { name: 'Tidewater' })).toBeOnTheScreen();
+  });
+
+  test('says when nothing matches', async () => {
+    await createTrack({ title: 'Low Tide Radio' });
+    await renderApp({ user: await createSignedInUser(), url: '/explore' });
+
+    await typeQuery('%');
+
+    expect(await screen.findByText('Nothing matches “%”')).toBeOnTheScreen();
+  });
+
+  test('filters the people that it finds by role', async () => {
+    await runServerCommand('createUser', { handle: 'sam_sings', roles: ['vocalist'] });
+    await runServerCommand('createUser', { handle: 'sam_mixes', roles: ['engineer'] });
+    await renderApp({ user: await createSignedInUser(), url: '/explore' });
+    await typeQuery('@sam');
+    await screen.findByText('@sam_mixes');
+
+    await pressElement('tab', 'Vocalists');
+
+    expect(await screen.findByText('@sam_sings')).toBeOnTheScreen();
+    expect(screen.queryByText('@sam_mixes')).toBeNull();
+  });
+
+  test('keeps the role filter in the full list of open calls', async () => {
+    await createTrack({ lookingFor: 'vocalist' });
+    await createTrack({ lookingFor: 'engineer' });
+    await renderApp({ user: await createSignedInUser(), url: '/explore' });
+    await screen.findByText('Looking for an engineer');
+    await pressElement('tab', 'Vocalists');
+
+    await pressElement('button', 'See all: Open to collaborate');
+
+    await screen.findByRole('heading', { name: 'Open calls' });
+    expect(await screen.findByText('Looking for a vocalist')).toBeOnTheScreen();
+    expect(screen.queryByText('Looking for an engineer')).toBeNull();
+  });
+
+  test('gives the reason for a suggestion', async () => {
+    const user = await createSignedInUser();
+    const otherUser = await createSignedInUser({ displayName: 'Ilse', roles: ['songwriter'] });
+    const trackIds = [(await createTrack()).id, (await createTrack()).id];
+    await user.client.setTop8({ body: { trackIds } });
+    await otherUser.client.setTop8({ body: { trackIds } });
+
+    await renderApp({ user, url: '/explore' });
+
+    expect(await screen.findByRole('link', { name: 'Ilse' })).toHaveAccessibilityValue({
+      text: 'Songwriter · 2 Top 8 matches',
+    });
+  });
+});
