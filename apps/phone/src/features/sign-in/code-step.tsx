@@ -1,4 +1,4 @@
-import { endpoints, limits } from '@music-discovery/contract';
+import { endpoints, limits, type Session } from '@music-discovery/contract';
 import { type ReactNode, useEffect, useState } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import collage from '../../../assets/sign-in-collage.webp';
@@ -10,16 +10,19 @@ import { FormScreen } from '../../ui/form-screen.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
+import type { SocialCredentials } from '../social-sign-in/authorize-with-provider.ts';
 import { CodeField } from './code-field.tsx';
 import { describeSignInError } from './describe-sign-in-error.ts';
 import { ResendButton } from './resend-button.tsx';
 
 interface CodeStepProps {
   email: string;
+  /** Present when the code confirms the address of a social sign-in. */
+  socialCredentials?: SocialCredentials;
   onBack: () => void;
 }
 
-export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
+export function CodeStep({ email, socialCredentials, onBack }: CodeStepProps): ReactNode {
   const session = useSession();
   const [code, setCode] = useState('');
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -35,12 +38,23 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
     return () => subscription.remove();
   }, [onBack]);
 
+  async function createSession(emailCode: string): Promise<Session> {
+    const { callEndpoint } = session.anonymousApi;
+    if (!socialCredentials)
+      return callEndpoint(endpoints.createSession, { body: { email, code: emailCode } });
+
+    const result = await callEndpoint(endpoints.createSocialSession, {
+      body: { ...socialCredentials, emailCode },
+    });
+    if (result.state !== 'signed_in') throw new Error(`state must be signed_in, received ${result.state}`);
+    return result.session;
+  }
+
   async function submitCode(completeCode: string): Promise<void> {
     setIsSubmitting(true);
     setErrorMessage(undefined);
     try {
-      const body = { email, code: completeCode };
-      await session.signIn(await session.anonymousApi.callEndpoint(endpoints.createSession, { body }));
+      await session.signIn(await createSession(completeCode));
     } catch (error) {
       if (hasErrorCode(error, 'invalid_code')) {
         setCode('');

@@ -12,6 +12,8 @@ import { Button } from '../../ui/button.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
+import type { SocialCredentials } from '../social-sign-in/authorize-with-provider.ts';
+import { SocialSignInButtons } from '../social-sign-in/social-sign-in-buttons.tsx';
 import { describeSignInError } from './describe-sign-in-error.ts';
 import { SignInIntro } from './sign-in-intro.tsx';
 
@@ -20,7 +22,7 @@ const caretClearance = 124;
 
 interface EmailStepProps {
   defaultEmail: string;
-  onContinue: (email: string) => void;
+  onContinue: (email: string, socialCredentials?: SocialCredentials) => void;
 }
 
 export function EmailStep({ defaultEmail, onContinue }: EmailStepProps): ReactNode {
@@ -96,6 +98,7 @@ export function EmailStep({ defaultEmail, onContinue }: EmailStepProps): ReactNo
             onPress={() => void continueWithEarlierCode()}
           />
         )}
+        <SocialSignInButtons onEmailCodeSent={onContinue} />
         <Text variant="caption" color={isSessionExpired ? 'accent' : 'textSecondary'} align="center">
           {isSessionExpired
             ? 'Your session ended. Sign in again: your drafts are safe.'

@@ -1,0 +1,25 @@
+import { endpoints, type IdentityProviderName } from '@music-discovery/contract';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useDependencies } from '../../dependencies.ts';
+import { useSession } from '../../session/session-context.tsx';
+
+/** The providers that the server offers. Without an answer there are none, and email sign-in reports the failure. */
+export function useIdentityProviders(): IdentityProviderName[] {
+  const { anonymousApi } = useSession();
+  const canRequest = useStore(
+    useDependencies().deviceStatus,
+    (status) => status.isOnline && status.isForeground,
+  );
+  const [providers, setProviders] = useState<IdentityProviderName[]>([]);
+
+  useEffect(() => {
+    if (!canRequest) return;
+    anonymousApi.callEndpoint(endpoints.listIdentityProviders, {}).then(
+      (response) => setProviders(response.providers),
+      (error: unknown) => console.info('Cannot list the identity providers', error),
+    );
+  }, [anonymousApi, canRequest]);
+
+  return providers;
+}
