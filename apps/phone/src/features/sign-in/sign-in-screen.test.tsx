@@ -1,0 +1,151 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { renderApp, setDeviceStatus } from '../../../test/render-app.tsx';
+import { createSignedInUser, runServerCommand } from '../../../test/test-server.ts';
+
+const email = 'mika@example.com';
+
+function pressButton(name) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+async function submitEmail(text = email) {
+  await userEvent.paste(await screen.findByLabelText('Email'), text);
+  await pressButton('Email me a code');
+}
+
+async function requestCode(text = email) {
+  await submitEmail(text);
+  await screen.findByLabelText('Code');
+  return runServerCommand('getLatestCode', email);
+}
+
+function pasteCode(text) {
+  return userEvent.paste(screen.getByLabelText('Code'), text);
+}
+
+async function submitWrongCode(correctCode) {
+  await pasteCode(correctCode === '000000' ? '111111' : '000000');
+  await waitFor(() => expect(screen.getByLabelText('Code')).toHaveDisplayValue(''));
+}
+
+async function exhaustHourlyCodes() {
+  const { client } = await createSignedInUser();
+  for (let codeIndex = 0; codeIndex < 5; codeIndex++) await client.requestEmailCode({ body: { email } });
+}
+
+test('opens Profile setup for a new address', async () => {
+  await renderApp();
+  const code = await requestCode(' Mika@Example.com ');
+
+  await userEvent.type(screen.getByLabelText('Code'), code);
+
+  expect(await screen.findByRole('heading', { name: 'Make it yours' })).toBeOnTheScreen();
+});
+
+test('opens Discover for an account with a profile', async () => {
+  await runServerCommand('createUser', { email });
+  await renderApp();
+
+  await pasteCode(await requestCode());
+
+  expect(await screen.findByRole('tab', { name: 'Discover' })).toBeSelected();
+});
+
+test('takes the code from a pasted line of the email', async () => {
+  await renderApp();
+  const code = await requestCode();
+
+  await pasteCode(`Enter ${code.slice(0, 3)} ${code.slice(3)} in the app. It works for 10 minutes.`);
+
+  expect(await screen.findByRole('heading', { name: 'Make it yours' })).toBeOnTheScreen();
+});
+
+test('rejects a malformed address', async () => {
+  await renderApp();
+
+  await submitEmail('mika@example');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Enter an email address/);
+});
+
+test('reports an unreachable server', async () => {
+  const { device } = await renderApp();
+  await setDeviceStatus(device, { isOnline: false });
+
+  await submitEmail();
+
+  expect(await screen.findByRole('alert')).toHaveTextContent("Can't sign in right now, retry");
+});
+
+test('reports a wrong code', async () => {
+  await renderApp();
+
+  await submitWrongCode(await requestCode());
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/wrong or has expired/);
+});
+
+test('asks for a new code after five wrong ones', async () => {
+  await renderApp();
+  const code = await requestCode();
+
+  for (let attemptIndex = 0; attemptIndex < 5; attemptIndex++) await submitWrongCode(code);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Too many wrong codes/);
+});
+
+test('reports a suspended account', async () => {
+  await runServerCommand('createUser', { email, suspendedAt: new Date() });
+  await renderApp();
+
+  await pasteCode(await requestCode());
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/suspended/);
+});
+
+test('keeps the code for a retry after a network error', async () => {
+  const { device } = await renderApp();
+  const code = await requestCode();
+  await setDeviceStatus(device, { isOnline: false });
+  await pasteCode(code);
+  await screen.findByRole('alert');
+
+  await setDeviceStatus(device, { isOnline: true });
+  await pressButton('Sign in');
+
+  expect(await screen.findByRole('heading', { name: 'Make it yours' })).toBeOnTheScreen();
+});
+
+test('signs in with a resent code after the first one expired', async () => {
+  await renderApp();
+  await requestCode();
+  await runServerCommand('advanceTime', { minutes: 11 });
+
+  await pressButton('Send a new code');
+  await screen.findByText(/New code sent/);
+  await pasteCode(await runServerCommand('getLatestCode', email));
+
+  expect(await screen.findByRole('heading', { name: 'Make it yours' })).toBeOnTheScreen();
+});
+
+test('accepts the last code when the address can get no more', async () => {
+  await exhaustHourlyCodes();
+  await renderApp();
+  await submitEmail();
+  await screen.findByText(/reached the limit/);
+
+  await pressButton('I already have a code');
+  await screen.findByLabelText('Code');
+  await pasteCode(await runServerCommand('getLatestCode', email));
+
+  expect(await screen.findByRole('heading', { name: 'Make it yours' })).toBeOnTheScreen();
+});
+
+test('keeps the address when the user goes back from the code', async () => {
+  await renderApp();
+  await requestCode();
+
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(email);
+});
