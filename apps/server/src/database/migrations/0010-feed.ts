@@ -26,8 +26,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       is_complete boolean NOT NULL DEFAULT false
     );
 
-    -- model_id comes last in each key. The statistics lack a new model's id, so the planner would
-    -- expect one row from an index that starts with it, and scan the whole model for each lookup.
     CREATE TABLE feed_model_tracks (
       model_id integer NOT NULL REFERENCES feed_models ON DELETE CASCADE,
       track_id uuid NOT NULL,

@@ -2,7 +2,7 @@ import type { Genre } from '@music-discovery/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { isNotExcluded, isUnheard, selectEligibleTracks } from './eligibility.ts';
-import type { FeedScope } from './feed-entry.ts';
+import type { FeedContext } from './feed-context.ts';
 import { decodeVector } from './model/encoding.ts';
 import { isNewTrack } from './new-tracks/new-track-period.ts';
 
@@ -33,22 +33,22 @@ export function selectIds(trackIds: string[]): CandidateSource {
  */
 export function selectCandidates(
   database: Database,
-  scope: FeedScope,
+  context: FeedContext,
   source: CandidateSource,
   limit: number | RawBuilder<number>,
 ): RawBuilder<CandidateRow> {
   const trackId = sql<string>`source.id`;
-  const eligibleTrack = selectEligibleTracks(database, scope.viewerId)
+  const eligibleTrack = selectEligibleTracks(database, context.viewerId)
     .leftJoin('feedModelTracks as model', (join) =>
-      join.onRef('model.trackId', '=', 'tracks.id').on('model.modelId', '=', scope.modelId),
+      join.onRef('model.trackId', '=', 'tracks.id').on('model.modelId', '=', context.modelId),
     )
     .select(['tracks.id', 'tracks.artistId', 'tracks.genre', 'tracks.score as chartScore'])
-    .select(['model.modelIndex', 'model.factors', isNewTrack(scope.now).as('isNew')])
+    .select(['model.modelIndex', 'model.factors', isNewTrack(context.now).as('isNew')])
     .where('tracks.id', '=', trackId)
     .limit(1);
   return sql`
     SELECT candidate.* FROM ${source} AS source (id), LATERAL ${eligibleTrack} AS candidate
-    WHERE ${isNotExcluded(scope, trackId)} AND ${isUnheard(scope, trackId)}
+    WHERE ${isNotExcluded(context, trackId)} AND ${isUnheard(context, trackId)}
     LIMIT ${limit}
   `;
 }
@@ -59,10 +59,10 @@ export function decodeCandidate(row: CandidateRow): Candidate {
 
 export async function loadCandidates(
   database: Database,
-  scope: FeedScope,
+  context: FeedContext,
   source: CandidateSource,
   limit: number,
 ): Promise<Candidate[]> {
-  const { rows } = await selectCandidates(database, scope, source, limit).execute(database);
+  const { rows } = await selectCandidates(database, context, source, limit).execute(database);
   return rows.map(decodeCandidate);
 }

@@ -3,7 +3,7 @@ import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from '
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 import { selectVisibleTracks } from '../visibility/visibility.ts';
-import type { FeedScope } from './feed-entry.ts';
+import type { FeedContext } from './feed-context.ts';
 
 const burstExclusionHours = 30 * 24;
 
@@ -23,7 +23,7 @@ export function selectEligibleTracks(
 }
 
 /** False for a track that the viewer likes, or whose Burst they reported in the last 30 days. */
-export function isUnheard({ viewerId, now }: FeedScope, trackId: Expression<string>): RawBuilder<boolean> {
+export function isUnheard({ viewerId, now }: FeedContext, trackId: Expression<string>): RawBuilder<boolean> {
   const isViewerRow = sql`user_id = ${viewerId} AND track_id = ${trackId}`;
   const heardAfter = subHours(now, burstExclusionHours);
   return sql<boolean>`(
@@ -34,7 +34,7 @@ export function isUnheard({ viewerId, now }: FeedScope, trackId: Expression<stri
 }
 
 export function isNotExcluded(
-  { excludedTrackIds }: FeedScope,
+  { excludedTrackIds }: FeedContext,
   trackId: Expression<string>,
 ): RawBuilder<boolean> {
   return sql<boolean>`${trackId} <> ALL(${excludedTrackIds}::uuid[])`;

@@ -10,12 +10,3 @@ export interface FeedEntry {
   artistId: string;
   reason: EntryReason;
 }
-
-/** What every query of one feed request depends on. */
-export interface FeedScope {
-  viewerId: string;
-  now: Date;
-  /** Null until the first model is built. */
-  modelId: number | null;
-  excludedTrackIds: string[];
-}

@@ -1,15 +1,14 @@
 import { uniqBy } from 'es-toolkit';
 import type { Database } from '../../database/database.ts';
 import type { FeedPosition } from './cursor.ts';
-import type { FeedEntry, FeedScope } from './feed-entry.ts';
+import { loadFeedContext } from './feed-context.ts';
+import type { FeedEntry } from './feed-entry.ts';
 import { fillSlots } from './fill-slots.ts';
 import { listNewTracks } from './new-tracks/list-new-tracks.ts';
 import { loadCandidatePool } from './ranking/candidate-pool.ts';
 import { chooseReason } from './ranking/reasons.ts';
 import { rankCandidates, type ScoredCandidate } from './ranking/scoring.ts';
-import { calculateSignals } from './ranking/signals.ts';
 import { listRecycledEntries, listRepeatedEntries } from './recycling.ts';
-import { loadViewerActivity } from './viewer-activity.ts';
 
 interface FeedRequest {
   viewerId: string;
@@ -23,18 +22,16 @@ export async function listFeedEntries(
   database: Database,
   { viewerId, now, position, limit }: FeedRequest,
 ): Promise<FeedEntry[]> {
-  const activity = await loadViewerActivity(database, viewerId);
-  const signals = calculateSignals(activity);
-  const scope: FeedScope = {
+  const context = await loadFeedContext(database, {
     viewerId,
     now,
-    modelId: activity.modelId,
     excludedTrackIds: position.recentTrackIds,
-  };
+  });
+  const { signals } = context;
 
   const [candidates, newTracks] = await Promise.all([
-    loadCandidatePool(database, scope, { signals, pageSize: limit }),
-    listNewTracks(database, scope, signals),
+    loadCandidatePool(database, context, limit),
+    listNewTracks(database, context),
   ]);
   // A new track can also win a ranked slot.
   const rankedTracks = rankCandidates(
@@ -42,10 +39,10 @@ export async function listFeedEntries(
     signals,
   );
   const recycledEntries =
-    rankedTracks.length < limit ? await listRecycledEntries(database, scope, limit) : [];
+    rankedTracks.length < limit ? await listRecycledEntries(database, context, limit) : [];
 
   const hasOtherTracks = rankedTracks.length > 0 || recycledEntries.length > 0;
-  const heardEntries = hasOtherTracks ? recycledEntries : await listRepeatedEntries(database, scope, limit);
+  const heardEntries = hasOtherTracks ? recycledEntries : await listRepeatedEntries(database, context, limit);
   const newEntries = newTracks.map(({ id, artistId }): FeedEntry => ({
     id,
     artistId,

@@ -4,7 +4,8 @@ import type { Database } from '../../database/database.ts';
 import { matchAnyId, orderByIds } from '../../database/id-lists.ts';
 import type { Tables } from '../../database/tables.ts';
 import { isNotExcluded, selectEligibleTracks } from './eligibility.ts';
-import type { FeedEntry, FeedScope } from './feed-entry.ts';
+import type { FeedContext } from './feed-context.ts';
+import type { FeedEntry } from './feed-entry.ts';
 
 /** Tracks beyond the page size, so that the page can alternate between artists. */
 const spareTrackCount = 20;
@@ -27,13 +28,13 @@ function buildEntries(tracks: HeardTrack[]): FeedEntry[] {
 /** Heard and liked tracks, least recently heard first and skipped ones last. */
 export async function listRecycledEntries(
   database: Database,
-  scope: FeedScope,
+  context: FeedContext,
   pageSize: number,
 ): Promise<FeedEntry[]> {
-  const { viewerId } = scope;
+  const { viewerId } = context;
   const eligibleTracks = selectEligibleTracks(database, viewerId)
     .select(['tracks.id', 'tracks.artistId'])
-    .where(isNotExcluded(scope, sql.ref('tracks.id')))
+    .where(isNotExcluded(context, sql.ref('tracks.id')))
     .limit(pageSize + spareTrackCount);
 
   const tracksWithBurst = eligibleTracks
@@ -66,7 +67,7 @@ export async function listRecycledEntries(
 /** The excluded tracks that were served longest ago. The feed repeats them when no other track is eligible. */
 export async function listRepeatedEntries(
   database: Database,
-  { viewerId, excludedTrackIds }: FeedScope,
+  { viewerId, excludedTrackIds }: FeedContext,
   pageSize: number,
 ): Promise<FeedEntry[]> {
   const tracks = await selectEligibleTracks(database, viewerId)

@@ -23,9 +23,9 @@ export interface Reaction {
   trackId: string;
   artistId: string;
   genre: Genre;
-  /** Whether the viewer can still see the track. */
-  isVisible: boolean;
-  /** Empty if the model lacks the track. */
+  /** True for a like of a track that the viewer can still see. A card's reason names no other track. */
+  isVisibleLike: boolean;
+  /** Empty if `kind` is `listen` or the model lacks the track. */
   neighbours: Neighbours;
   /** Null unless `kind` is `like` and the model has the track. */
   column: Column | null;
@@ -79,12 +79,15 @@ async function loadReactions(
     .selectFrom(reactions.as('reactions'))
     .innerJoin('tracks', 'tracks.id', 'reactions.trackId')
     .leftJoin('feedModelTracks as model', (join) =>
-      join.onRef('model.trackId', '=', 'reactions.trackId').on('model.modelId', '=', modelId),
+      join
+        .onRef('model.trackId', '=', 'reactions.trackId')
+        .on('model.modelId', '=', modelId)
+        .on('reactions.kind', '<>', 'listen'),
     )
     .select(['reactions.kind', 'reactions.trackId', 'tracks.artistId', 'tracks.genre'])
     .select(['model.neighbourIndexes', 'model.neighbourWeights', 'model.confidence'])
     .select(sql<Buffer | null>`CASE WHEN kind = 'like' THEN model.factors END`.as('factors'))
-    .select(sql<boolean>`${visibleTrackId} IS NOT NULL`.as('isVisible'))
+    .select(sql<boolean>`kind = 'like' AND ${visibleTrackId} IS NOT NULL`.as('isVisibleLike'))
     .orderBy('reactions.createdAt', 'desc')
     .execute();
   return uniqBy(rows, (row) => row.kind + row.trackId).map((row) => ({
@@ -92,7 +95,7 @@ async function loadReactions(
     trackId: row.trackId,
     artistId: row.artistId,
     genre: row.genre,
-    isVisible: row.isVisible,
+    isVisibleLike: row.isVisibleLike,
     neighbours: decodeNeighbours(row),
     column: decodeColumn(row),
   }));

@@ -44,5 +44,7 @@ export async function saveModel(database: Database, model: FeedModel): Promise<v
   for (const rows of splitIntoBatches(model.userRows, id)) {
     await database.insertInto('feedModelUsers').values(rows).execute();
   }
+  // Without statistics for the new id, the planner expects one row and can choose to scan the whole model.
+  await sql`ANALYZE feed_model_tracks (model_id), feed_model_users (model_id)`.execute(database);
   await database.updateTable('feedModels').set({ isComplete: true }).where('id', '=', id).execute();
 }

@@ -1,13 +1,12 @@
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/database.ts';
+import { orderByIds } from '../../../database/id-lists.ts';
 import { loadCandidates, selectIds, type Candidate } from '../candidates.ts';
-import type { FeedScope } from '../feed-entry.ts';
+import type { FeedContext } from '../feed-context.ts';
 import { decodeVector } from '../model/encoding.ts';
-import type { Signals } from '../ranking/signals.ts';
 import { isNewTrack, newTrackPeriodHours } from './new-track-period.ts';
 import { sortNewTracks, type NewTrack } from './priority.ts';
-import { orderByIds } from '../../../database/id-lists.ts';
 
 /** A request examines `scanCount` recent tracks at most, and compares the first `sampleSize` new ones. */
 const scanCount = 2000;
@@ -51,13 +50,17 @@ async function sampleNewTracks(database: Database, now: Date): Promise<NewTrack[
 /** Returns the taste directions of each track's first likers, by track id. */
 async function loadLikerTastes(
   database: Database,
-  { modelId }: FeedScope,
+  { modelId }: FeedContext,
   trackIds: string[],
 ): Promise<Map<string, Float32Array[]>> {
   const { rows } = await sql<{ id: string; tasteDirection: Buffer }>`
     SELECT id, taste_direction FROM unnest(${trackIds}::uuid[]) AS id,
       LATERAL (
-        SELECT user_id FROM likes WHERE track_id = id ORDER BY created_at LIMIT ${maxLikerCount}
+        SELECT user_id FROM (
+          SELECT track_id, user_id, created_at FROM likes
+          UNION ALL SELECT track_id, user_id, created_at FROM top8_entries
+        ) AS all_likes
+        WHERE track_id = id ORDER BY created_at LIMIT ${maxLikerCount}
       ) AS liker,
       LATERAL (
         SELECT taste_direction FROM feed_model_users
@@ -70,19 +73,16 @@ async function loadLikerTastes(
 }
 
 /** Returns the candidates for the viewer's new-track slots, best first. */
-export async function listNewTracks(
-  database: Database,
-  scope: FeedScope,
-  signals: Signals,
-): Promise<Candidate[]> {
-  const sample = await sampleNewTracks(database, scope.now);
+export async function listNewTracks(database: Database, context: FeedContext): Promise<Candidate[]> {
+  const { now, signals } = context;
+  const sample = await sampleNewTracks(database, now);
   if (sample.length === 0) return [];
   const sortedIds = sortNewTracks(sample, signals).map((track) => track.id);
-  const shortlist = await loadCandidates(database, scope, selectIds(sortedIds), shortlistSize);
+  const shortlist = await loadCandidates(database, context, selectIds(sortedIds), shortlistSize);
   if (!signals.tasteDirection) return shortlist;
 
   const shortlistIds = shortlist.map((candidate) => candidate.id);
-  const likerTastes = await loadLikerTastes(database, scope, shortlistIds);
+  const likerTastes = await loadLikerTastes(database, context, shortlistIds);
   const shortlistTracks = orderByIds(sample, shortlistIds).map((track) => ({
     ...track,
     likerTastes: likerTastes.get(track.id),

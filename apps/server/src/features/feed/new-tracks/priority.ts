@@ -7,13 +7,12 @@ import type { Signals } from '../ranking/signals.ts';
 /** Every artist gets this many impressions within `scheduleHours`, if there are enough listeners. */
 const guaranteedImpressionCount = 15;
 /** Shorter than the new-track period, so that a track that falls behind has time to catch up. */
-const scheduleHours = 66;
+const scheduleHours = 70;
 /** An artist with this many impressions gets only the slots that no other artist can fill. */
 const maxImpressionCount = 50;
 /** The number of impressions that halves an artist's priority. */
-const halvingImpressionCount = 10;
+const halvingImpressionCount = 5;
 const followedArtistLift = 10;
-const followeeLikeLift = 3;
 /** The lift for a viewer whose taste equals that of the track's first likers. */
 const maxLikerLift = 2;
 
@@ -42,7 +41,8 @@ function getTier({ ageHours, artistImpressionCount }: NewTrack): number {
 /** Once a track has likes, it goes to listeners who resemble its likers and leaves the rest to other tracks. */
 function calculateLikerLift({ likerTastes = [] }: NewTrack, viewerTaste: Float32Array): number {
   if (likerTastes.length === 0) return 1;
-  return maxLikerLift * meanBy(likerTastes, (taste) => Math.max(0, calculateDotProduct(taste, viewerTaste)));
+  const similarities = likerTastes.map((taste) => Math.max(0, calculateDotProduct(taste, viewerTaste)));
+  return maxLikerLift * meanBy(similarities, (similarity) => similarity ** 2);
 }
 
 /** Estimates how many times more likely the viewer is to like the track than an average user. */
@@ -50,7 +50,6 @@ function calculateLift(track: NewTrack, signals: Signals): number {
   return (
     signals.genrePreferences[track.genre].lift *
     (signals.followeeIds.has(track.artistId) ? followedArtistLift : 1) *
-    (signals.followeeLikeScores.has(track.id) ? followeeLikeLift : 1) *
     (signals.tasteDirection ? calculateLikerLift(track, signals.tasteDirection) : 1) *
     calculateFeedbackFactor({ artistId: track.artistId, genre: track.genre, modelIndex: null }, signals)
   );

@@ -1,5 +1,5 @@
 import { genres } from '@music-discovery/contract';
-import { sumBy, uniqBy } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../../../database/database.ts';
@@ -13,22 +13,21 @@ import {
   type CandidateSource,
 } from '../candidates.ts';
 import { selectEligibleTracks } from '../eligibility.ts';
-import type { FeedScope } from '../feed-entry.ts';
+import type { FeedContext } from '../feed-context.ts';
 import { isNewTrack } from '../new-tracks/new-track-period.ts';
 import { selectTopItems } from '../top-items.ts';
-import type { Signals } from './signals.ts';
 
 /** How many tracks each source examines at most, and how many unheard ones it returns. */
 const sourceLimits = {
-  neighbours: { scanCount: 1000, candidateCount: 120 },
-  followeeLikes: { scanCount: 300, candidateCount: 40 },
+  neighbours: { scanCount: 800, candidateCount: 120 },
+  followeeLikes: { scanCount: 200, candidateCount: 40 },
   followedArtists: { scanCountPerArtist: 5, candidateCount: 15 },
   charts: { scanCountPerGenre: 500 },
   randomTracks: { scanCount: 2000, candidateCount: 200 },
 };
 
-/** A pool needs more tracks than the page, so that the page can alternate between artists. */
-const spareCandidateCount = 20;
+/** The charts supply this many tracks beyond the page size, shared between the genres by weight. */
+const spareChartTrackCount = 10;
 
 function listTopKeys<Key>(scores: Map<Key, number>, limit: number): Key[] {
   return selectTopItems([...scores], ([, score]) => score, limit).map(([key]) => key);
@@ -69,68 +68,65 @@ function selectRandomTrackIds(database: Database, viewerId: string): CandidateSo
 /** Loads up to `quotas[i]` tracks from the chart of `genres[i]`. New tracks have their own source. */
 async function loadChartCandidates(
   database: Database,
-  scope: FeedScope,
+  context: FeedContext,
   quotas: number[],
 ): Promise<Candidate[]> {
   const chart = sql`(
-    SELECT id FROM tracks WHERE genre = quota.genre AND state = 'published' AND NOT ${isNewTrack(scope.now)}
+    SELECT id FROM tracks WHERE genre = quota.genre AND state = 'published' AND NOT ${isNewTrack(context.now)}
     ORDER BY score DESC, published_at DESC LIMIT ${sourceLimits.charts.scanCountPerGenre}
   )`;
   const { rows } = await sql<CandidateRow>`
     SELECT chart.* FROM unnest(${genres}::text[], ${quotas}::integer[]) AS quota (genre, track_count),
-      LATERAL (${selectCandidates(database, scope, chart, sql`quota.track_count`)}) AS chart
+      LATERAL (${selectCandidates(database, context, chart, sql`quota.track_count`)}) AS chart
   `.execute(database);
   return rows.map(decodeCandidate);
 }
 
-function mergeCandidates(candidateLists: Candidate[][]): Candidate[] {
-  return uniqBy(candidateLists.flat(), (candidate) => candidate.id);
+function calculateChartQuotas({ signals }: FeedContext, trackCount: number): number[] {
+  const weights = genres
+    .map((genre) => signals.genrePreferences[genre])
+    .map(({ weight, skipFactor }) => weight * skipFactor);
+  const totalWeight = sum(weights);
+  return weights.map((weight) => Math.ceil((trackCount * weight) / totalWeight));
 }
 
-/** Stage 1 of the ranking: collects the few hundred tracks that are worth scoring. */
+/** With more artists than cards, a page can be filled without the same artist twice in a row. */
+function canFillPage(pool: Candidate[], pageSize: number): boolean {
+  return new Set(pool.map((candidate) => candidate.artistId)).size > pageSize;
+}
+
+/** Stage 1 of the ranking: collects the few hundred tracks that are worth scoring. A track can appear twice. */
 export async function loadCandidatePool(
   database: Database,
-  scope: FeedScope,
-  { signals, pageSize }: { signals: Signals; pageSize: number },
+  context: FeedContext,
+  pageSize: number,
 ): Promise<Candidate[]> {
+  const { viewerId, modelId, signals } = context;
   const { neighbours, followeeLikes, followedArtists, randomTracks } = sourceLimits;
   const loadSource = (source: CandidateSource, limits: { candidateCount: number }): Promise<Candidate[]> =>
-    loadCandidates(database, scope, source, limits.candidateCount);
+    loadCandidates(database, context, source, limits.candidateCount);
 
-  const neighbourIndexes = listTopKeys(signals.similarityScores, neighbours.scanCount);
-  const followeeLikeIds = listTopKeys(signals.followeeLikeScores, followeeLikes.scanCount);
-  const followeeIds = [...signals.followeeIds];
-  const minPoolSize = pageSize + spareCandidateCount;
-  const totalGenreWeight = sumBy(genres, (genre) => signals.genrePreferences[genre].weight);
-  const chartQuotas = genres.map((genre) =>
-    Math.ceil((minPoolSize * signals.genrePreferences[genre].weight) / totalGenreWeight),
-  );
-  let pool = mergeCandidates(
-    await Promise.all([
-      neighbourIndexes.length > 0
-        ? loadSource(selectTrackIdsByModelIndex(scope.modelId, neighbourIndexes), neighbours)
-        : [],
-      followeeLikeIds.length > 0 ? loadSource(selectIds(followeeLikeIds), followeeLikes) : [],
-      followeeIds.length > 0 ? loadSource(selectLatestTrackIds(followeeIds), followedArtists) : [],
-      loadChartCandidates(database, scope, chartQuotas),
-    ]),
-  );
-
-  if (pool.length < minPoolSize) {
-    pool = mergeCandidates([
-      pool,
-      await loadChartCandidates(
-        database,
-        scope,
-        genres.map(() => pageSize),
-      ),
-    ]);
+  const chartQuotas = calculateChartQuotas(context, pageSize + spareChartTrackCount);
+  const queries = [loadChartCandidates(database, context, chartQuotas)];
+  if (signals.followeeIds.size > 0) {
+    queries.push(loadSource(selectLatestTrackIds([...signals.followeeIds]), followedArtists));
   }
-  if (pool.length < minPoolSize) {
-    pool = mergeCandidates([
-      pool,
-      await loadSource(selectRandomTrackIds(database, scope.viewerId), randomTracks),
-    ]);
+  if (signals.followeeLikeScores.size > 0) {
+    const trackIds = listTopKeys(signals.followeeLikeScores, followeeLikes.scanCount);
+    queries.push(loadSource(selectIds(trackIds), followeeLikes));
+  }
+  if (signals.similarityScores.size > 0) {
+    const modelIndexes = listTopKeys(signals.similarityScores, neighbours.scanCount);
+    queries.push(loadSource(selectTrackIdsByModelIndex(modelId, modelIndexes), neighbours));
+  }
+  const pool = (await Promise.all(queries)).flat();
+
+  if (!canFillPage(pool, pageSize)) {
+    const fullPageQuotas = genres.map(() => pageSize + spareChartTrackCount);
+    pool.push(...(await loadChartCandidates(database, context, fullPageQuotas)));
+  }
+  if (!canFillPage(pool, pageSize)) {
+    pool.push(...(await loadSource(selectRandomTrackIds(database, viewerId), randomTracks)));
   }
   return pool;
 }

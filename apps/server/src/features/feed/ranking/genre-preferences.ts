@@ -11,9 +11,9 @@ const modelledLikeWeight = 0.05;
 const skipWindowLength = 40;
 const skipFactorBase = 0.95;
 /** A genre's lift is calculated as if the viewer also had this many likes of an average user. */
-const averageUserLikeCount = 3;
-/** Limits the lift of a genre that almost nobody likes. */
-const minMeanGenreShare = 0.002;
+const averageUserLikeCount = 10;
+/** Added to a genre's mean share, to limit the lift of a genre that almost nobody likes. */
+const meanShareOffset = 0.02;
 
 export interface GenrePreference {
   /** The genre's share of the viewer's likes. */
@@ -38,7 +38,7 @@ function calculateGenreWeight(genre: Genre, likes: Reaction[], favouriteGenres: 
 
 function calculateGenreLift(likeCount: number, totalLikeCount: number, meanShare: number): number {
   return (
-    (likeCount / Math.max(meanShare, minMeanGenreShare) + averageUserLikeCount) /
+    (likeCount / (meanShare + meanShareOffset) + averageUserLikeCount) /
     (totalLikeCount + averageUserLikeCount)
   );
 }

@@ -3,7 +3,7 @@ import type { EntryReason } from '../feed-entry.ts';
 import { calculateColumnContribution } from '../model/factorization.ts';
 import { getNeighbourWeight } from '../model/neighbours.ts';
 import type { Reaction } from '../viewer-activity.ts';
-import { getSimilarityScore, predictTaste, type ScoredCandidate } from './scoring.ts';
+import { calculateModelScores, type ScoredCandidate } from './scoring.ts';
 import type { Signals } from './signals.ts';
 
 interface ReasonOption {
@@ -11,30 +11,35 @@ interface ReasonOption {
   contribution: number;
 }
 
-/** The part of the candidate's `taste` contribution that is due to `like`. */
-function attributeTaste(candidate: ScoredCandidate, like: Reaction, signals: Signals): number {
-  const { factors, contributions } = candidate;
-  if (!factors || !like.column || contributions.taste === 0) return 0;
-  const prediction = calculateColumnContribution(like.column, signals.tasteVector, factors);
-  return (contributions.taste * prediction) / predictTaste(candidate, signals);
+interface LikeAttribution {
+  like: Reaction;
+  taste: number;
+  /** Taste and similarity together. */
+  contribution: number;
 }
 
-/** The part of the candidate's `similarity` contribution that is due to `like`. */
-function attributeSimilarity(candidate: ScoredCandidate, like: Reaction, signals: Signals): number {
-  const { modelIndex, contributions } = candidate;
-  if (modelIndex === null || contributions.similarity === 0) return 0;
-  const weight = getNeighbourWeight(like.neighbours, modelIndex);
-  return (contributions.similarity * weight) / getSimilarityScore(candidate, signals);
+/** Both models are linear in the viewer's likes, so each like has an exact part in what they contribute. */
+function attributeToLikes(candidate: ScoredCandidate, signals: Signals): LikeAttribution[] {
+  const { contributions, factors, modelIndex } = candidate;
+  if (factors === null || modelIndex === null) return [];
+  const rawScores = calculateModelScores(candidate, signals);
+  const tasteScale = contributions.taste > 0 ? contributions.taste / rawScores.taste : 0;
+  const similarityScale = contributions.similarity > 0 ? contributions.similarity / rawScores.similarity : 0;
+
+  return signals.likes.map((like) => {
+    const taste = like.column
+      ? tasteScale * calculateColumnContribution(like.column, signals.tasteVector, factors)
+      : 0;
+    const similarity = similarityScale * getNeighbourWeight(like.neighbours, modelIndex);
+    return { like, taste, contribution: taste + similarity };
+  });
 }
 
 /** Names the signal that contributed most to the candidate's score, among those that can be shown. */
 export function chooseReason(candidate: ScoredCandidate, signals: Signals): EntryReason {
   const { contributions, genre, isNew } = candidate;
-  const likes = signals.likes.map((like) => {
-    const taste = attributeTaste(candidate, like, signals);
-    return { like, taste, contribution: taste + attributeSimilarity(candidate, like, signals) };
-  });
-  const visibleLikes = likes.filter(({ like }) => like.isVisible);
+  const likes = attributeToLikes(candidate, signals);
+  const visibleLikes = likes.filter(({ like }) => like.isVisibleLike);
   const closestLike = maxBy(visibleLikes, ({ contribution }) => contribution);
   // The taste vector is solved from likes and follows, so the follows account for the rest of it.
   const tasteFromFollows = Math.max(0, contributions.taste - sumBy(likes, ({ taste }) => taste));

@@ -1,26 +1,33 @@
+import { zipWith } from 'es-toolkit';
 import type { Candidate } from '../candidates.ts';
 import { calculateDotProduct } from '../model/vectors.ts';
 import type { Signals } from './signals.ts';
 
 /** What the best candidate for each model signal gets from it, relative to the other two. */
 const tasteWeight = 1;
-const similarityWeight = 0.3;
+const similarityWeight = 0.25;
 const followeeLikeWeight = 0.2;
 /** With few likes in the whole catalogue, every taste prediction is near 0, and scaling it up would add noise. */
 const minBestTastePrediction = 0.1;
 /** The model signals rise by this fraction in a genre that holds all of the viewer's likes. */
-const genreMatchBoost = 0.3;
-/** Above 1, so that a followed artist's latest track comes before the best track of any other signal. */
-const followedArtistWeight = 1.2;
+const genreMatchBoost = 0.2;
+/** High enough for one followed artist's track to come before the best track of any other signal. */
+const followedArtistWeight = 1.3;
+/** How fast a list's scores fall; see `calculateRankDiscount`. */
+const followedArtistHalvingIndex = 2;
+const genreHalvingIndex = 5;
 const dislikedArtistFactor = 0.3;
 
-/** The terms of a candidate's score. */
-interface Contributions {
+interface ModelScores {
   /** The factor model's prediction from the viewer's likes and follows. */
   taste: number;
   /** The neighbour model's similarity to the viewer's likes. */
   similarity: number;
   followeeLikes: number;
+}
+
+/** The terms of a candidate's score. */
+interface Contributions extends ModelScores {
   followedArtist: number;
   genre: number;
 }
@@ -30,51 +37,36 @@ export interface ScoredCandidate extends Candidate {
   score: number;
 }
 
-type ScoreFunction = (candidate: Candidate) => number;
-
-function findMaxScore(candidates: Candidate[], getScore: ScoreFunction): number {
-  return Math.max(Number.EPSILON, ...candidates.map(getScore));
-}
-
-export function predictTaste({ factors }: Candidate, signals: Signals): number {
-  return factors ? Math.max(0, calculateDotProduct(signals.tasteVector, factors)) : 0;
-}
-
-export function getSimilarityScore({ modelIndex }: Candidate, signals: Signals): number {
-  return modelIndex === null ? 0 : (signals.similarityScores.get(modelIndex) ?? 0);
+export function calculateModelScores({ id, factors, modelIndex }: Candidate, signals: Signals): ModelScores {
+  return {
+    taste: factors === null ? 0 : Math.max(0, calculateDotProduct(signals.tasteVector, factors)),
+    similarity: modelIndex === null ? 0 : (signals.similarityScores.get(modelIndex) ?? 0),
+    followeeLikes: signals.followeeLikeScores.get(id) ?? 0,
+  };
 }
 
 /**
- * The three model signals have different units, so each is divided by its best value among the candidates.
- * The results are scaled together so that the best candidate's sum is 1, however many signals the viewer has.
+ * Returns what to multiply each model score by. The three have different units, so each is divided by its best
+ * value among the candidates. They are then scaled together so that the best sum is 1, even if a signal is absent.
  */
-function createModelScorer(
-  candidates: Candidate[],
-  signals: Signals,
-): (candidate: Candidate) => Pick<Contributions, 'taste' | 'similarity' | 'followeeLikes'> {
-  const getTaste: ScoreFunction = (candidate) => predictTaste(candidate, signals);
-  const getSimilarity: ScoreFunction = (candidate) => getSimilarityScore(candidate, signals);
-  const getFolloweeLikes: ScoreFunction = (candidate) => signals.followeeLikeScores.get(candidate.id) ?? 0;
+function calculateModelScales(candidateScores: ModelScores[]): ModelScores {
+  const findBest = (getValue: (scores: ModelScores) => number): number =>
+    Math.max(Number.EPSILON, ...candidateScores.map(getValue));
 
-  const tasteScale = tasteWeight / Math.max(findMaxScore(candidates, getTaste), minBestTastePrediction);
-  const similarityScale = similarityWeight / findMaxScore(candidates, getSimilarity);
-  const followeeLikeScale = followeeLikeWeight / findMaxScore(candidates, getFolloweeLikes);
-  const maxSum = findMaxScore(
-    candidates,
-    (candidate) =>
-      tasteScale * getTaste(candidate) +
-      similarityScale * getSimilarity(candidate) +
-      followeeLikeScale * getFolloweeLikes(candidate),
+  const taste =
+    tasteWeight /
+    Math.max(
+      minBestTastePrediction,
+      findBest((scores) => scores.taste),
+    );
+  const similarity = similarityWeight / findBest((scores) => scores.similarity);
+  const followeeLikes = followeeLikeWeight / findBest((scores) => scores.followeeLikes);
+  const bestSum = findBest(
+    (scores) => taste * scores.taste + similarity * scores.similarity + followeeLikes * scores.followeeLikes,
   );
-
-  return (candidate) => {
-    const scale = (1 + genreMatchBoost * signals.genrePreferences[candidate.genre].share) / maxSum;
-    return {
-      taste: scale * tasteScale * getTaste(candidate),
-      similarity: scale * similarityScale * getSimilarity(candidate),
-      followeeLikes: scale * followeeLikeScale * getFolloweeLikes(candidate),
-    };
-  };
+  // A sum below the smallest weight is made of near-zero taste predictions alone.
+  const divisor = Math.max(bestSum, followeeLikeWeight);
+  return { taste: taste / divisor, similarity: similarity / divisor, followeeLikes: followeeLikes / divisor };
 }
 
 /** 1 for the first track of a list, 1/2 at `halvingIndex`, 1/3 at twice that index, and so on. */
@@ -90,7 +82,10 @@ function calculateFollowedArtistScores(candidates: Candidate[], signals: Signals
       (first, second) => Number(second.isNew) - Number(first.isNew) || second.chartScore - first.chartScore,
     );
   return new Map(
-    followedTracks.map(({ id }, index) => [id, followedArtistWeight * calculateRankDiscount(index, 2)]),
+    followedTracks.map(({ id }, index) => [
+      id,
+      followedArtistWeight * calculateRankDiscount(index, followedArtistHalvingIndex),
+    ]),
   );
 }
 
@@ -105,7 +100,9 @@ function calculateGenreScores(candidates: Candidate[], signals: Signals): Map<st
   const scores = new Map<string, number>();
   for (const [genre, tracks] of Map.groupBy(popularTracks, (candidate) => candidate.genre)) {
     const { weight } = signals.genrePreferences[genre];
-    tracks.forEach(({ id }, index) => scores.set(id, weight * calculateRankDiscount(index, 5)));
+    tracks.forEach(({ id }, index) =>
+      scores.set(id, weight * calculateRankDiscount(index, genreHalvingIndex)),
+    );
   }
   return scores;
 }
@@ -122,15 +119,19 @@ export function calculateFeedbackFactor(
 
 /** Stage 2 of the ranking: scores the candidates and returns them best first. */
 export function rankCandidates(candidates: Candidate[], signals: Signals): ScoredCandidate[] {
-  const getModelContributions = createModelScorer(candidates, signals);
+  const modelScores = candidates.map((candidate) => calculateModelScores(candidate, signals));
+  const scales = calculateModelScales(modelScores);
   const followedArtistScores = calculateFollowedArtistScores(candidates, signals);
   const genreScores = calculateGenreScores(candidates, signals);
 
-  const scoredCandidates = candidates.map((candidate) => {
+  const scoredCandidates = zipWith(candidates, modelScores, (candidate, scores) => {
+    const genreMatch = 1 + genreMatchBoost * signals.genrePreferences[candidate.genre].share;
     const contributions: Contributions = {
+      taste: scores.taste * scales.taste * genreMatch,
+      similarity: scores.similarity * scales.similarity * genreMatch,
+      followeeLikes: scores.followeeLikes * scales.followeeLikes * genreMatch,
       followedArtist: followedArtistScores.get(candidate.id) ?? 0,
       genre: genreScores.get(candidate.id) ?? 0,
-      ...getModelContributions(candidate),
     };
     const { taste, similarity, followeeLikes, followedArtist, genre } = contributions;
     const score =
