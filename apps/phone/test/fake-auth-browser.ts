@@ -1,5 +1,6 @@
 import { appSignInUrl } from '@music-discovery/contract';
 import { hash, randomBytes } from 'node:crypto';
+import { Linking, Platform } from 'react-native';
 
 /** Follows the server's redirects, as the system browser does. */
 export class FakeAuthBrowser {
@@ -13,7 +14,11 @@ export class FakeAuthBrowser {
   }
 
   async openAuthSession(url, redirectUrl) {
-    if (url.startsWith(redirectUrl)) return url;
+    if (url.startsWith(redirectUrl)) {
+      // Android delivers the redirect as a deep link, which the router also receives.
+      if (Platform.OS === 'android') await Linking.addEventListener.mock.lastCall[1]({ url });
+      return url;
+    }
     const response = await nodeFetch(url, { redirect: 'manual' });
     return this.openAuthSession(response.headers.get('location'), redirectUrl);
   }
