@@ -64,3 +64,13 @@ export const appleConfigSchema = z.object({
 });
 
 export type AppleConfig = z.output<typeof appleConfigSchema>;
+
+export const s3ConfigSchema = z.object({
+  S3_BUCKET: z.string(),
+  S3_ACCESS_KEY_ID: z.string(),
+  S3_SECRET_ACCESS_KEY: z.string(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }).optional(),
+});
+
+export type S3Config = z.output<typeof s3ConfigSchema>;

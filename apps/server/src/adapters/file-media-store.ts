@@ -1,20 +1,52 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
+import type { Stats } from 'node:fs';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { MediaStore } from '../features/media/media-store.ts';
 
+/** Far longer than a running write can be idle. */
+const maxPartialFileAgeMs = millisecondsInHour;
+
+async function findFileStats(filePath: string): Promise<Stats | undefined> {
+  try {
+    return await stat(filePath);
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return undefined;
+    throw error;
+  }
+}
+
+/** Deletes the files of processes that were killed during a write. */
+async function deleteOutdatedFiles(partialDirectory: string): Promise<void> {
+  for (const fileName of await readdir(partialDirectory)) {
+    const filePath = path.join(partialDirectory, fileName);
+    const stats = await findFileStats(filePath);
+    if (stats && Date.now() - stats.mtimeMs > maxPartialFileAgeMs) await rm(filePath, { force: true });
+  }
+}
+
 export function createFileMediaStore(mediaDirectory: string): MediaStore {
+  const partialDirectory = path.join(mediaDirectory, 'partial');
+
   return {
     async writeFile(key, content) {
+      await mkdir(partialDirectory, { recursive: true });
+      await deleteOutdatedFiles(partialDirectory);
+
       const filePath = path.join(mediaDirectory, key);
-      const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-      await mkdir(path.dirname(filePath), { recursive: true });
+      const partialPath = path.join(partialDirectory, randomUUID());
       try {
-        await writeFile(temporaryPath, content, { flush: true });
-        await rename(temporaryPath, filePath);
+        await writeFile(partialPath, content, { flush: true });
+        await mkdir(path.dirname(filePath), { recursive: true });
+        await rename(partialPath, filePath);
       } finally {
-        await rm(temporaryPath, { force: true });
+        await rm(partialPath, { force: true });
       }
+
+      // On a journaling file system, this makes the rename survive a power failure.
+      await using file = await open(filePath, 'r+');
+      await file.sync();
     },
 
     async readFile(key, range) {
@@ -23,12 +55,8 @@ export function createFileMediaStore(mediaDirectory: string): MediaStore {
     },
 
     async getSizeBytes(key) {
-      try {
-        return (await stat(path.join(mediaDirectory, key))).size;
-      } catch (error) {
-        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
-        throw error;
-      }
+      const stats = await findFileStats(path.join(mediaDirectory, key));
+      return stats?.size ?? null;
     },
 
     async deleteDirectory(directoryKey) {
