@@ -1,5 +1,6 @@
 import { endpoints, limits } from '@music-discovery/contract';
 import { expect } from 'vitest';
+import { createTrack } from '../test/factories.ts';
 import { test } from '../test/fixtures.ts';
 
 function postJson(fetch, body) {
@@ -40,3 +41,26 @@ test('returns body_too_large for a JSON body over 64 KiB', async ({ fetch }) => 
 
   expect([response.status, (await response.json()).code]).toEqual([413, 'body_too_large']);
 });
+
+test('returns invalid_input for an empty body where one is required', async ({ fetch }) => {
+  const response = await postJson(fetch, '');
+
+  expect([response.status, (await response.json()).code]).toEqual([400, 'invalid_input']);
+});
+
+test.for([
+  ['POST', 'share-video'],
+  ['PUT', 'like'],
+  ['DELETE', 'like'],
+])(
+  'accepts a %s with a JSON content type and no body',
+  async ([method, action], { createSignedInUser, database, fetch }) => {
+    const { accessToken } = await createSignedInUser();
+    const track = await createTrack(database);
+    const headers = { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' };
+
+    const response = await fetch(`/v1/tracks/${track.id}/${action}`, { method, headers });
+
+    expect(response.status).toBe(200);
+  },
+);

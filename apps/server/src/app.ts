@@ -7,30 +7,40 @@ import { randomUUID } from 'node:crypto';
 import type { Dependencies } from './dependencies.ts';
 import { findViewer } from './features/auth/sessions.ts';
 import { handleError, handleUnknownRoute } from './http/errors.ts';
-import { logRequest } from './http/request-log.ts';
+import { registerJsonParser } from './http/json-parser.ts';
+import { recordRequest } from './http/record-request.ts';
 import { createRouter } from './http/router.ts';
 import { registerRoutes } from './routes.ts';
 
 /** A phone that loses its network during an upload or a download does not close the connection. */
 const idleConnectionTimeoutMs = 120_000;
+/** Enough to receive a 50 MiB upload at 128 kbit/s. */
+const requestTimeoutMs = 3_600_000;
 
 export async function createApp(dependencies: Dependencies): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const app = fastify({
     loggerInstance,
-    // Fastify's request log includes URLs, which carry signatures. `logRequest` replaces it.
+    // Fastify's request log includes URLs, which carry signatures. `recordRequest` replaces it.
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     trustProxy: dependencies.config.TRUSTED_PROXIES,
     bodyLimit: limits.maxJsonBytes,
     connectionTimeout: idleConnectionTimeoutMs,
+    requestTimeout: requestTimeoutMs,
+    // During a shutdown, a request on an open connection is still served.
+    return503OnClosing: false,
     frameworkErrors: handleError,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
-  app.addHook('onResponse', logRequest);
+  app.addHook('onResponse', (request, reply, done) => {
+    recordRequest(dependencies.metrics, request, reply);
+    done();
+  });
+  registerJsonParser(app);
 
   await app.register(swagger, {
     openapi: {

@@ -72,3 +72,21 @@ test('rejects a file name in place of a private key', () => {
     readConfig({ ...validEnvironment, ...appleEnvironment, APPLE_PRIVATE_KEY: 'AuthKey.p8' }),
   ).toThrow('APPLE_PRIVATE_KEY must be the PEM text of an EC private key');
 });
+
+test('requires MEDIA_DIRECTORY without an S3 bucket', () => {
+  expect(() => readConfig({ ...validEnvironment, MEDIA_DIRECTORY: undefined })).toThrow(
+    'MEDIA_DIRECTORY is required',
+  );
+});
+
+test('does not require MEDIA_DIRECTORY with an S3 bucket', () => {
+  const s3Environment = { S3_BUCKET: 'media', S3_ACCESS_KEY_ID: 'id', S3_SECRET_ACCESS_KEY: 'secret' };
+
+  const config = readConfig({ ...validEnvironment, ...s3Environment, MEDIA_DIRECTORY: undefined });
+
+  expect(config).toMatchObject(s3Environment);
+});
+
+test('has no metrics port by default', () => {
+  expect(readConfig(validEnvironment).METRICS_PORT).toBeUndefined();
+});

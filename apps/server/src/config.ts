@@ -10,10 +10,12 @@ import {
   appleConfigSchema,
   fcmConfigSchema,
   googleConfigSchema,
+  s3ConfigSchema,
   type ApnsConfig,
   type AppleConfig,
   type FcmConfig,
   type GoogleConfig,
+  type S3Config,
 } from './service-configs.ts';
 
 /** A start-up failure that the operator can fix. Entry points print its message without a stack trace. */
@@ -34,18 +36,36 @@ const addressListSchema = z
   .transform((text) => text.split(',').map((address) => address.trim()))
   .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges')));
 
+const logLevelSchema = z
+  .string()
+  .toLowerCase()
+  .pipe(
+    z.enum(
+      ['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent'],
+      'must be a level such as info or warn',
+    ),
+  );
+
+const portSchema = z.coerce.number('must be a port number').int().min(0).max(65535);
+
 const environmentSchema = databaseEnvironmentSchema.extend({
   PUBLIC_BASE_URL: originSchema,
   SECRET_KEY: z.string().min(32, 'must have at least 32 characters'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string(),
-  MEDIA_DIRECTORY: z.string(),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
+  PORT: portSchema.default(3000),
   TRUSTED_PROXIES: addressListSchema.default([]),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
+  LOG_LEVEL: logLevelSchema.default('info'),
 });
 
-export interface Config extends z.output<typeof environmentSchema> {
+const fileStoreConfigSchema = z.object({ MEDIA_DIRECTORY: z.string() });
+
+type MediaStoreConfig = z.output<typeof fileStoreConfigSchema> | S3Config;
+
+interface OptionalGroups {
   androidApp?: AndroidAppConfig;
   apns?: ApnsConfig;
   apple?: AppleConfig;
@@ -53,6 +73,8 @@ export interface Config extends z.output<typeof environmentSchema> {
   google?: GoogleConfig;
   iosApp?: IosAppConfig;
 }
+
+export type Config = z.output<typeof environmentSchema> & MediaStoreConfig & OptionalGroups;
 
 export function parseEnvironment<Schema extends z.ZodType>(
   schema: Schema,
@@ -69,18 +91,24 @@ export function parseEnvironment<Schema extends z.ZodType>(
   throw new StartupError(`Invalid configuration: ${problems.join('; ')}`);
 }
 
-/** Returns undefined if none of the group's variables is set. Setting one makes the others required. */
+/** Setting one of a group's variables enables the group, which makes the others required. */
+function isGroupEnabled(schema: z.ZodObject, environment: NodeJS.ProcessEnv): boolean {
+  return Object.keys(schema.shape).some((name) => environment[name]);
+}
+
 function parseOptionalGroup<Schema extends z.ZodObject>(
   schema: Schema,
   environment: NodeJS.ProcessEnv,
 ): z.output<Schema> | undefined {
-  const isEnabled = Object.keys(schema.shape).some((name) => environment[name]);
-  return isEnabled ? parseEnvironment(schema, environment) : undefined;
+  return isGroupEnabled(schema, environment) ? parseEnvironment(schema, environment) : undefined;
 }
 
 export function readConfig(environment: NodeJS.ProcessEnv): Config {
+  const mediaStoreSchema = isGroupEnabled(s3ConfigSchema, environment)
+    ? s3ConfigSchema
+    : fileStoreConfigSchema;
   return {
-    ...parseEnvironment(environmentSchema, environment),
+    ...parseEnvironment(environmentSchema.and(mediaStoreSchema), environment),
     androidApp: parseOptionalGroup(androidAppConfigSchema, environment),
     apns: parseOptionalGroup(apnsConfigSchema, environment),
     apple: parseOptionalGroup(appleConfigSchema, environment),

@@ -13,6 +13,7 @@ import type { PushSenders } from './features/push/push-sender.ts';
 import type { SocialSignIn } from './features/social-sign-in/identity-provider.ts';
 import { createRateLimiter, type RateLimiter } from './http/rate-limiter.ts';
 import { JobQueue } from './jobs/job-queue.ts';
+import { createMetrics, type Metrics } from './monitoring/metrics.ts';
 import { deriveSigningKeys, type SigningKeys } from './signing-keys.ts';
 
 /** What an entry point hands in. Production, development and tests each have their own. */
@@ -34,6 +35,7 @@ export interface Dependencies extends Adapters {
   config: ServerConfig;
   database: Database;
   jobQueue: JobQueue;
+  metrics: Metrics;
   rateLimiter: RateLimiter;
   signingKeys: SigningKeys;
 }
@@ -45,13 +47,15 @@ export async function openDependencies(
 ): Promise<Dependencies> {
   const signingKeys = await deriveSigningKeys(config.SECRET_KEY);
   const connectionPool = createConnectionPool(processRole, config.DATABASE_URL, adapters.logger);
-  const jobQueue = new JobQueue(processRole, config.DATABASE_URL, adapters.logger);
+  const metrics = createMetrics();
+  const jobQueue = new JobQueue(processRole, config.DATABASE_URL, adapters.logger, metrics);
   await jobQueue.start();
   return {
     ...adapters,
     config,
     database: createDatabase(connectionPool),
     jobQueue,
+    metrics,
     rateLimiter: createRateLimiter(connectionPool, signingKeys.rateLimit),
     signingKeys,
   };

@@ -21,5 +21,5 @@ export async function startTlsServer() {
     server.close();
     for (const socket of sockets) socket.destroy();
   });
-  return { server, url: `https://127.0.0.1:${server.address().port}` };
+  return { server, url: `https://127.0.0.1:${server.address().port}`, certificate: certificate.cert };
 }

@@ -1,4 +1,5 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Socket } from 'node:net';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../config.ts';
@@ -12,11 +13,22 @@ export type ProcessRole = 'api' | 'worker';
 const connectionTimeoutMs = 5000;
 const statementTimeoutsMs: Record<ProcessRole, number> = { api: 7000, worker: 300_000 };
 
+/** A database host that fails or becomes unreachable closes no connection, so a query would never end. */
+function createSocket(inactivityTimeoutMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(inactivityTimeoutMs, () => socket.destroy());
+}
+
 export function createConnectionPool(processRole: ProcessRole, databaseUrl: string, logger: Logger): pg.Pool {
+  // Longer than any statement, and than the 10 s after which the pool closes an unused connection.
+  const inactivityTimeoutMs = statementTimeoutsMs[processRole] + connectionTimeoutMs;
   const connectionPool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: connectionTimeoutMs,
     statement_timeout: statementTimeoutsMs[processRole],
+    // Releases the row locks of a process whose machine has failed.
+    idle_in_transaction_session_timeout: inactivityTimeoutMs,
+    stream: () => createSocket(inactivityTimeoutMs),
     // JIT compilation takes longer than any of these queries, and the default page cost assumes a hard disk.
     options: '-c jit=off -c random_page_cost=1.1',
   });

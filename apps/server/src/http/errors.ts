@@ -1,12 +1,20 @@
 import { ApiError } from '@music-discovery/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseUnavailable } from '../database/connection-errors.ts';
 
-function convertToApiError(error: FastifyError | ApiError, requestId: string): ApiError {
+/** What a client is told about an error that is not its fault. */
+export function convertServerError(error: unknown): ApiError {
+  return isDatabaseUnavailable(error)
+    ? new ApiError('service_unavailable', 'The database is unavailable')
+    : new ApiError('internal_error', 'The server log has the cause');
+}
+
+function convertToApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
   if (error.statusCode === 413) return new ApiError('body_too_large', error.message);
   if (error.statusCode !== undefined && error.statusCode < 500)
     return new ApiError('invalid_input', error.message);
-  return new ApiError('internal_error', `Request ${requestId} failed; the server log has the cause`);
+  return convertServerError(error);
 }
 
 export function handleError(
@@ -14,10 +22,10 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { status, code, message, retryAfterSeconds } = convertToApiError(error, request.id);
+  const { status, code, message, retryAfterSeconds } = convertToApiError(error);
   if (status >= 500) request.log.error({ err: error }, 'Request failed');
   if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
-  reply.status(status).type('application/json').send({ code, message });
+  reply.status(status).header('x-request-id', request.id).type('application/json').send({ code, message });
 }
 
 export function handleUnknownRoute(request: FastifyRequest): never {

@@ -1,6 +1,9 @@
+import { omit } from 'es-toolkit';
 import { fromKysely, PgBoss, type Job, type SendOptions } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Database, ProcessRole } from '../database/database.ts';
+import type { Metrics } from '../monitoring/metrics.ts';
+import { drainTimeoutMs } from '../shutdown.ts';
 import {
   defaultQueueOptions,
   queueNames,
@@ -10,16 +13,15 @@ import {
   type QueueName,
 } from './queues.ts';
 
-/** How long `stop` waits for running jobs before it hands them back for a retry. */
-const stopTimeoutMs = 8000;
-
 export class JobQueue {
   readonly #boss: PgBoss;
   readonly #logger: Logger;
+  readonly #metrics: Metrics;
 
-  constructor(processRole: ProcessRole, databaseUrl: string, logger: Logger) {
+  constructor(processRole: ProcessRole, databaseUrl: string, logger: Logger, metrics: Metrics) {
     const isWorker = processRole === 'worker';
     this.#logger = logger;
+    this.#metrics = metrics;
     this.#boss = new PgBoss({
       connectionString: databaseUrl,
       max: isWorker ? 4 : 1,
@@ -37,8 +39,9 @@ export class JobQueue {
     await this.#boss.start();
   }
 
+  /** A job that is still running after `drainTimeoutMs` is handed back for a retry. */
   async stop(): Promise<void> {
-    await this.#boss.stop({ timeout: stopTimeoutMs });
+    await this.#boss.stop({ timeout: drainTimeoutMs });
   }
 
   /** The job exists only if `transaction` commits. */
@@ -62,14 +65,18 @@ export class JobQueue {
 
     const { workOptions, cronSchedule } = queues[queueName];
     const runJob = async (job: Job<JobPayloads[Name]>): Promise<void> => {
+      const stopTimer = this.#metrics.jobDuration.startTimer({ queue: queueName });
       try {
         await handleJob(job.data);
       } catch (error) {
+        this.#metrics.jobFailures.inc({ queue: queueName });
         this.#logger.error(
           { err: error, queueName, jobId: job.id, retryCount: job.retryCount },
           'Job failed',
         );
         throw error;
+      } finally {
+        stopTimer();
       }
     };
     await this.#boss.work<JobPayloads[Name]>(
@@ -81,13 +88,16 @@ export class JobQueue {
   }
 }
 
-/** Creates or upgrades pg-boss's schema, and creates the queues that do not exist. */
+/** Creates or upgrades pg-boss's schema and the queues. */
 export async function migrateJobQueue(databaseUrl: string): Promise<void> {
   const boss = new PgBoss({ connectionString: databaseUrl, max: 2, supervise: false, schedule: false });
   await boss.start();
   try {
     for (const queueName of queueNames) {
-      await boss.createQueue(queueName, { ...defaultQueueOptions, ...queues[queueName].queueOptions });
+      const options = { ...defaultQueueOptions, ...queues[queueName].queueOptions };
+      await boss.createQueue(queueName, options);
+      // `createQueue` leaves an existing queue as it is. A queue's policy cannot be changed.
+      await boss.updateQueue(queueName, omit(options, ['policy']));
     }
   } finally {
     await boss.stop();

@@ -36,6 +36,12 @@ interface QueueDefinition {
 /** With a heartbeat, the job of a killed worker is retried within seconds instead of after its expiry. */
 export const defaultQueueOptions = { heartbeatSeconds: 10, retryLimit: 2, retryDelay: 1, retryBackoff: true };
 
+/** The retries span at least 15 s, so a restart of the database or the media store fails no upload. */
+const mediaQueueOptions = { notify: true, retryLimit: 4 };
+
+/** If such a job were given up, its upload or track would stay `processing`. */
+const deadLetterQueueOptions = { retryLimit: 15 };
+
 /** Each queue has its own workers, so a backlog in one never delays another. */
 export const queues: Record<QueueName, QueueDefinition> = {
   'build-feed-model': {
@@ -45,18 +51,18 @@ export const queues: Record<QueueName, QueueDefinition> = {
   'delete-expired-credentials': { cronSchedule: '20 * * * *' },
   'delete-expired-media': { cronSchedule: '50 * * * *' },
   // A dead letter queue receives the jobs that have used all their retries. It must be listed first.
-  'fail-upload': {},
+  'fail-upload': { queueOptions: deadLetterQueueOptions },
   'process-audio': {
-    queueOptions: { notify: true, deadLetter: 'fail-upload' },
+    queueOptions: { ...mediaQueueOptions, deadLetter: 'fail-upload' },
     workOptions: { localConcurrency: 2, notifyPollingIntervalSeconds: 2 },
   },
   'process-image': {
-    queueOptions: { notify: true, deadLetter: 'fail-upload' },
+    queueOptions: { ...mediaQueueOptions, deadLetter: 'fail-upload' },
     workOptions: { notifyPollingIntervalSeconds: 2 },
   },
-  'fail-burst': {},
+  'fail-burst': { queueOptions: deadLetterQueueOptions },
   'cut-burst': {
-    queueOptions: { notify: true, deadLetter: 'fail-burst' },
+    queueOptions: { ...mediaQueueOptions, deadLetter: 'fail-burst' },
     workOptions: { localConcurrency: 2, notifyPollingIntervalSeconds: 2 },
   },
   'render-share-video': { queueOptions: { notify: true }, workOptions: { notifyPollingIntervalSeconds: 2 } },

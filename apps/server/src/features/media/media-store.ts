@@ -1,3 +1,4 @@
+import { ApiError } from '@music-discovery/contract';
 import type { Readable } from 'node:stream';
 
 /** Both offsets are inclusive, as in an HTTP `Range` header. */
@@ -16,4 +17,10 @@ export interface MediaStore {
   getSizeBytes: (key: string) => Promise<number | null>;
   /** Deletes every file whose key starts with `${directoryKey}/`. */
   deleteDirectory: (directoryKey: string) => Promise<void>;
+}
+
+/** Turns a failure of the store into a 503. An `ApiError` comes from the content, and is rethrown. */
+export function throwStoreError(error: unknown): never {
+  if (error instanceof ApiError) throw error;
+  throw new ApiError('service_unavailable', 'The media store is unavailable', { cause: error });
 }

@@ -2,7 +2,7 @@ import { ApiError } from '@music-discovery/contract';
 import type { FastifyReply } from 'fastify';
 import { parse } from 'range-parser';
 import { createMediaNotFoundError } from './media-access.ts';
-import type { ByteRange, MediaStore } from './media-store.ts';
+import { throwStoreError, type ByteRange, type MediaStore } from './media-store.ts';
 
 export interface MediaFile {
   key: string;
@@ -31,10 +31,13 @@ export async function sendMediaFile(
   reply: FastifyReply,
   { key, contentType, headers }: MediaFile,
 ): Promise<FastifyReply> {
-  const sizeBytes = await mediaStore.getSizeBytes(key);
+  const sizeBytes = await mediaStore.getSizeBytes(key).catch(throwStoreError);
   if (sizeBytes === null) throw createMediaNotFoundError();
   const range = parseRangeHeader(reply, sizeBytes);
-  const content = reply.request.method === 'HEAD' ? undefined : await mediaStore.readFile(key, range);
+  const content =
+    reply.request.method === 'HEAD'
+      ? undefined
+      : await mediaStore.readFile(key, range).catch(throwStoreError);
 
   if (range) reply.status(206).header('content-range', `bytes ${range.start}-${range.end}/${sizeBytes}`);
   return reply

@@ -26,7 +26,7 @@ function isProcessRunning(processId: number): boolean {
   }
 }
 
-/** Deletes the directories of killed workers. Call it before this process starts a job. */
+/** Deletes the directories of killed workers and of this process. Call it only at start-up and shutdown. */
 export async function deleteOrphanedDirectories(): Promise<void> {
   const directoryNames = (await readdir(tmpdir())).filter((name) => name.startsWith(directoryPrefix));
   for (const directoryName of directoryNames) {

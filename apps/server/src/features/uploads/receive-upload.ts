@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import type { Dependencies } from '../../dependencies.ts';
 import { buildUploadDirectoryKey } from '../media/media-keys.ts';
+import { throwStoreError } from '../media/media-store.ts';
 import { createUploadNotFoundError } from './get-upload.ts';
 
 interface UploadRequest {
@@ -61,10 +62,8 @@ export async function receiveUpload(
   // Each request writes to its own directory, so a concurrent one cannot overwrite a validated file.
   const requestDirectoryKey = `${buildUploadDirectoryKey(uploadId)}/${randomUUID()}`;
   const originalKey = `${requestDirectoryKey}/original`;
-  await mediaStore.writeFile(
-    originalKey,
-    Readable.from(readExactSize(body, sizeBytes), { objectMode: false }),
-  );
+  const content = Readable.from(readExactSize(body, sizeBytes), { objectMode: false });
+  await mediaStore.writeFile(originalKey, content).catch(throwStoreError);
 
   const isAccepted = await database.transaction().execute(async (transaction) => {
     const { numUpdatedRows } = await transaction
