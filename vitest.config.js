@@ -1,4 +1,4 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
@@ -8,11 +8,24 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['{apps/server,dev/server,benchmarks,scripts}/**/*.test.ts'],
+          exclude: [...defaultExclude, 'apps/server/test/faults/**'],
           globalSetup: 'apps/server/test/global-setup.ts',
           // The server has no module-level state, so test files can share loaded modules.
           isolate: false,
           testTimeout: 60_000,
           hookTimeout: 60_000,
+        },
+      },
+      {
+        test: {
+          name: 'faults',
+          include: ['apps/server/test/faults/*.test.ts'],
+          globalSetup: 'apps/server/test/global-setup.ts',
+          isolate: false,
+          // These tests start real processes, and wait for their real timeouts and retries.
+          testTimeout: 240_000,
+          hookTimeout: 120_000,
+          expect: { poll: { interval: 200, timeout: 120_000 } },
         },
       },
       {
