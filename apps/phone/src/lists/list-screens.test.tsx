@@ -1,11 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { pressControl } from '../../test/press-control.ts';
 import { renderApp, setDeviceStatus } from '../../test/render-app.tsx';
 import { createSignedInUser, createTrack, runServerCommand } from '../../test/test-server.ts';
-
-async function pressElement(role, name) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function typeQuery(text) {
   await fireEvent.changeText(await screen.findByLabelText('Search people and songs'), text);
@@ -15,7 +12,7 @@ describe('Following', () => {
   test('leads a user who follows nobody to Explore', async () => {
     await renderApp({ user: await createSignedInUser(), url: '/following' });
 
-    await pressElement('button', 'Find artists');
+    await pressControl('button', 'Find artists');
 
     expect(await screen.findByRole('heading', { name: 'Explore' })).toBeOnTheScreen();
   });
@@ -26,7 +23,7 @@ describe('Following', () => {
     await user.client.followUser({ params: { userId: track.artistId } });
     await renderApp({ user, url: '/following' });
 
-    await pressElement('button', 'See all: New from your artists');
+    await pressControl('button', 'See all: New from your artists');
 
     expect(await screen.findByRole('button', { name: 'More options for Followed Song' })).toBeOnTheScreen();
   });
@@ -34,7 +31,7 @@ describe('Following', () => {
   test('leads a user without likes to Discover', async () => {
     await renderApp({ user: await createSignedInUser(), url: '/liked-songs' });
 
-    await pressElement('button', 'Open Discover');
+    await pressControl('button', 'Open Discover');
 
     expect(await screen.findByRole('tab', { name: 'Discover', selected: true })).toBeOnTheScreen();
   });
@@ -55,11 +52,11 @@ describe('Following', () => {
     const user = await createSignedInUser({ genres: ['pop'] });
     await createTrack({ title: 'Picnic' });
     const { device } = await renderApp({ user, url: '/genres' });
-    await pressElement('button', 'More options for Picnic');
+    await pressControl('button', 'More options for Picnic');
     await setDeviceStatus(device, { isOnline: false });
 
-    await pressElement('button', 'Like');
-    await pressElement('tab', 'Following');
+    await pressControl('button', 'Like');
+    await pressControl('tab', 'Following');
 
     expect(await screen.findByRole('button', { name: 'Unlike Picnic' })).toBeOnTheScreen();
     expect(screen.getByText('Like will sync')).toBeOnTheScreen();
@@ -70,10 +67,10 @@ describe('Following', () => {
     const track = await createTrack({ title: 'Picnic' });
     await user.client.likeTrack({ params: { trackId: track.id } });
     await renderApp({ user, url: '/following' });
-    await pressElement('button', 'Unlike Picnic');
+    await pressControl('button', 'Unlike Picnic');
     await screen.findByText('No new songs yet');
 
-    await pressElement('button', 'Undo');
+    await pressControl('button', 'Undo');
 
     expect(await screen.findByText('Picnic')).toBeOnTheScreen();
   });
@@ -99,7 +96,7 @@ describe('Genres', () => {
     await renderApp({ user: await createSignedInUser(), url: '/genres' });
     await screen.findByText('No songs in this genre yet');
 
-    await pressElement('tab', 'Folk');
+    await pressControl('tab', 'Folk');
 
     expect(await screen.findByText('Folk Song')).toBeOnTheScreen();
   });
@@ -110,7 +107,7 @@ describe('Genres', () => {
     const secondTrack = await createTrack({ score: 1 });
     const { device } = await renderApp({ user, url: '/genres' });
 
-    await pressElement('button', /^First by/);
+    await pressControl('button', /^First by/);
 
     expect(device.audioPlayer.getPlaylist().uris).toEqual([
       expect.stringContaining(firstTrack.id),
@@ -143,7 +140,7 @@ describe('Genres', () => {
     await curator.client.addFeaturedTrack({ params: { playlistId: playlist.id, trackId: track.id } });
     await renderApp({ user: await createSignedInUser(), url: '/genres' });
 
-    await pressElement('tab', 'Featured');
+    await pressControl('tab', 'Featured');
 
     expect(await screen.findByRole('button', { name: /^Chosen Song by/ })).toHaveAccessibilityValue({
       text: 'Spring Prize',
@@ -179,7 +176,7 @@ describe('Explore', () => {
     await typeQuery('@sam');
     await screen.findByText('@sam_mixes');
 
-    await pressElement('tab', 'Vocalists');
+    await pressControl('tab', 'Vocalists');
 
     expect(await screen.findByText('@sam_sings')).toBeOnTheScreen();
     expect(screen.queryByText('@sam_mixes')).toBeNull();
@@ -190,9 +187,9 @@ describe('Explore', () => {
     await createTrack({ lookingFor: 'engineer' });
     await renderApp({ user: await createSignedInUser(), url: '/explore' });
     await screen.findByText('Looking for an engineer');
-    await pressElement('tab', 'Vocalists');
+    await pressControl('tab', 'Vocalists');
 
-    await pressElement('button', 'See all: Open to collaborate');
+    await pressControl('button', 'See all: Open to collaborate');
 
     await screen.findByRole('heading', { name: 'Open calls' });
     expect(await screen.findByText('Looking for a vocalist')).toBeOnTheScreen();

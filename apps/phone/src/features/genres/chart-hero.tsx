@@ -92,9 +92,9 @@ export function ChartHero({ trackId, list, label, isRanked }: ChartHeroProps): R
 
 const styles = StyleSheet.create({
   hero: { marginTop: spacing.sm, paddingHorizontal: spacing.gutter },
-  content: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  content: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   rank: { position: 'absolute', left: -6, bottom: -8 },
-  lines: { flex: 1, gap: 3 },
+  lines: { flex: 1, alignSelf: 'flex-end', gap: 2 },
   artistLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   artistName: { flexShrink: 1 },
   score: { justifyContent: 'center', minHeight: size.touchTarget, marginRight: spacing.section },

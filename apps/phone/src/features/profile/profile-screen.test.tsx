@@ -1,12 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { pressControl } from '../../../test/press-control.ts';
 import { renderApp, setDeviceStatus } from '../../../test/render-app.tsx';
 import { createTestDevice } from '../../../test/test-device.ts';
 import { createSignedInUser, createTrack } from '../../../test/test-server.ts';
-
-async function pressElement(role, name) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function createViewerAndArtist() {
   const viewer = await createSignedInUser({ displayName: 'Mika' });
@@ -15,9 +12,9 @@ async function createViewerAndArtist() {
 }
 
 async function blockShownUser() {
-  await pressElement('button', 'More options');
-  await pressElement('button', 'Block');
-  await pressElement('button', 'Block @odile');
+  await pressControl('button', 'More options');
+  await pressControl('button', 'Block');
+  await pressControl('button', 'Block @odile');
 }
 
 test('passes a link to the system', async () => {
@@ -33,7 +30,7 @@ test('passes a link to the system', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderApp({ user: viewer, url });
 
-  await pressElement('link', 'Instagram');
+  await pressControl('link', 'Instagram');
 
   expect(openUrl).toHaveBeenCalledWith('https://instagram.com/odile');
 });
@@ -43,7 +40,7 @@ test('opens the followers from their count, in the same tab', async () => {
   await artist.client.followUser({ params: { userId: viewer.id } });
   await renderApp({ user: viewer, url: '/profile' });
 
-  await pressElement('button', '1 follower');
+  await pressControl('button', '1 follower');
 
   expect(await screen.findByRole('link', { name: 'Odile' })).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Profile' })).toBeSelected();
@@ -55,7 +52,7 @@ test('counts an offline follow at once, and sends it after reconnecting', async 
   await screen.findByRole('button', { name: '0 followers' });
   await setDeviceStatus(device, { isOnline: false });
 
-  await pressElement('button', 'Follow Odile');
+  await pressControl('button', 'Follow Odile');
   expect(await screen.findByRole('button', { name: '1 follower' })).toBeOnTheScreen();
   await setDeviceStatus(device, { isOnline: true });
 
@@ -75,7 +72,7 @@ test("lists the user's likes and followees in their tabs", async () => {
   await renderApp({ user: viewer, url });
   await screen.findByText('Own Song');
 
-  await pressElement('tab', 'Likes');
+  await pressControl('tab', 'Likes');
   expect(await screen.findByText('Liked Song')).toBeOnTheScreen();
   const [followeesTab] = screen.getAllByRole('tab', { name: 'Following' });
   await fireEvent.press(followeesTab);
@@ -89,7 +86,7 @@ test('Play all queues the Top 8 in order', async () => {
   await artist.client.setTop8({ body: { trackIds } });
   const { device } = await renderApp({ user: viewer, url });
 
-  await pressElement('button', 'Play all');
+  await pressControl('button', 'Play all');
 
   expect(device.audioPlayer.getPlaylist().uris).toEqual(
     trackIds.map((trackId) => expect.stringContaining(trackId)),
@@ -104,7 +101,7 @@ test('loads the profile on Retry after a failed request', async () => {
   await screen.findByText("Can't load this profile");
   device.network.interceptRequest = (request, send) => send();
 
-  await pressElement('button', 'Retry');
+  await pressControl('button', 'Retry');
 
   expect(await screen.findByRole('heading', { name: 'Odile' })).toBeOnTheScreen();
 });
@@ -124,7 +121,7 @@ test('a block removes the Discover cards of that artist', async () => {
   const { viewer, artist } = await createViewerAndArtist();
   await createTrack({ artistId: artist.id, title: 'Blocked Song' });
   await renderApp({ user: viewer });
-  await pressElement('link', 'Odile');
+  await pressControl('link', 'Odile');
 
   await blockShownUser();
 
