@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Button } from '../../ui/button.tsx';
-import { formatRelativeTime } from '../../ui/format.ts';
+import { formatRelativeTime, formatShortRelativeTime } from '../../ui/format.ts';
 import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
@@ -22,8 +22,8 @@ import { BurstProgress } from './burst-progress.tsx';
 import { CardCover } from './card-cover.tsx';
 import { CardReason } from './card-reason.tsx';
 
-/** Below this width the action row has no room for a large button. */
-const minLargeButtonWindowWidth = 360;
+/** A narrower card has no room for a large button or a spelled-out age. */
+const minWideWindowWidth = 360;
 
 interface DiscoverCardProps {
   item: DiscoverItem;
@@ -37,6 +37,8 @@ export function DiscoverCard({ item, index, onOpenFeedback }: DiscoverCardProps)
   const { width } = useWindowDimensions();
   const { track, reason } = item;
   const { artist } = track;
+  const isNarrow = width < minWideWindowWidth;
+  const formatAge = isNarrow ? formatShortRelativeTime : formatRelativeTime;
 
   function openSong(): void {
     playTrack(track.id);
@@ -73,7 +75,7 @@ export function DiscoverCard({ item, index, onOpenFeedback }: DiscoverCardProps)
               </Text>
               <Text variant="caption" color="textSecondary" numberOfLines={1}>
                 {genreLabels[track.genre]}
-                {track.publishedAt && ` · ${formatRelativeTime(track.publishedAt)}`}
+                {track.publishedAt && ` · ${formatAge(track.publishedAt)}`}
               </Text>
             </View>
           </Pressable>
@@ -88,7 +90,7 @@ export function DiscoverCard({ item, index, onOpenFeedback }: DiscoverCardProps)
         <TrackActionButton label="More" icon={Ellipsis} onPress={onOpenFeedback} />
         <Button
           label="Full song"
-          size={width < minLargeButtonWindowWidth ? 'medium' : 'large'}
+          size={isNarrow ? 'medium' : 'large'}
           icon={Play}
           isIconFilled
           onPress={openSong}

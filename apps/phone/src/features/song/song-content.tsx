@@ -54,7 +54,7 @@ function SongStats({ trackId }: { trackId: string }): ReactNode {
   const top8Count = useTrack(trackId, (track) => track.top8Count) ?? 0;
   const { likeCount } = useLike(trackId);
 
-  return <StatsRow stats={listTrackStats({ playCount, likeCount, top8Count })} />;
+  return <StatsRow stats={listTrackStats({ playCount, likeCount, top8Count })} labelColor="textPrimary" />;
 }
 
 const styles = StyleSheet.create({

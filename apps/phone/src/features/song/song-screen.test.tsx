@@ -109,6 +109,16 @@ test('follows the queue to the next song', async () => {
   expect(await screen.findByRole('heading', { name: 'Song 2' })).toBeOnTheScreen();
 });
 
+test('keeps an open sheet on its song when the queue advances', async () => {
+  const { device } = await playArtistTracks(2);
+  await pressButton('Now playing: Song 1');
+  await pressButton('Report');
+
+  await playAudio(device, device.audioPlayer.fullTrackDurationMs);
+
+  expect(screen.getByText('Report this song')).toBeOnTheScreen();
+});
+
 test('seeks with the accessibility action', async () => {
   const { device } = await openSong();
   await pressButton('Play song');

@@ -5,6 +5,7 @@ import { describeError, hasErrorCode } from '../../api/describe-error.ts';
 import { useRefetchOnReturn } from '../../api/use-refetch-on-return.ts';
 import { useIsOnline } from '../../offline/use-is-online.ts';
 import { useUserServices } from '../../session/session-context.tsx';
+import { SheetVisibilityContext } from '../../ui/bottom-sheet.tsx';
 import { CoverBackdrop } from '../../ui/cover-backdrop.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { ErrorState } from '../../ui/error-state.tsx';
@@ -18,12 +19,15 @@ import { SongContent } from './song-content.tsx';
 import { selectSongDetails, type SongDetails } from './song-details.ts';
 import { SongMenu } from './song-menu.tsx';
 
-/** The route's track. If that is playing when the queue moves on, the screen moves on with it. */
-function useShownTrackId(): string {
+/**
+ * The route's track. If that is playing when the queue moves on, the screen moves on with it,
+ * but only once no sheet is visible, because a sheet acts on the shown track and can hold typed text.
+ */
+function useShownTrackId(isSheetVisible: boolean): string {
   const { trackId } = useLocalSearchParams<{ trackId: string }>();
   const playingId = usePlaybackState(selectListTrackId);
   const [previous, setPrevious] = useState({ shownId: trackId, playingId });
-  if (playingId === previous.playingId) return previous.shownId;
+  if (isSheetVisible || playingId === previous.playingId) return previous.shownId;
 
   const shownId =
     playingId !== null && previous.playingId === previous.shownId ? playingId : previous.shownId;
@@ -35,7 +39,8 @@ export function SongScreen(): ReactNode {
   const router = useRouter();
   const { api } = useUserServices();
   const isOnline = useIsOnline();
-  const trackId = useShownTrackId();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const trackId = useShownTrackId(isSheetVisible);
   const { isCurrent } = useTrackPlayback(trackId);
   const { data, error, refetch } = useQuery({
     ...createTrackQueryOptions<SongDetails>(api, trackId),
@@ -66,15 +71,17 @@ export function SongScreen(): ReactNode {
 
   return (
     <Screen backdrop={<CoverBackdrop url={track?.thumbnailUrl} />}>
-      <ScreenHeader
-        variant="compact"
-        title={isCurrent ? 'Now playing' : 'Song'}
-        backIcon="collapse"
-        onBack={() => router.back()}
-        actions={track?.state === 'published' && <SongMenu track={track} />}
-      />
-      {!isOnline && <OfflineBanner message="Full songs need a connection." />}
-      {renderContent()}
+      <SheetVisibilityContext value={setIsSheetVisible}>
+        <ScreenHeader
+          variant="compact"
+          title={isCurrent ? 'Now playing' : 'Song'}
+          backIcon="collapse"
+          onBack={() => router.back()}
+          actions={track?.state === 'published' && <SongMenu track={track} />}
+        />
+        {!isOnline && <OfflineBanner message="Full songs need a connection." />}
+        {renderContent()}
+      </SheetVisibilityContext>
     </Screen>
   );
 }

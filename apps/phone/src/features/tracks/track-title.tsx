@@ -1,11 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../ui/text.tsx';
-import { spacing } from '../../ui/tokens.ts';
+import { spacing, type TextVariant } from '../../ui/tokens.ts';
 import { ExplicitBadge } from './explicit-badge.tsx';
 
 const maxDisplayTitleLength = 20;
-const minDisplayWindowHeight = 700;
+const maxShortWindowTitleLength = 40;
+const minTallWindowHeight = 700;
+
+function getVariant(titleLength: number, windowHeight: number): TextVariant {
+  if (windowHeight >= minTallWindowHeight) return titleLength <= maxDisplayTitleLength ? 'display' : 'title';
+  return titleLength <= maxShortWindowTitleLength ? 'title' : 'heading';
+}
 
 interface TrackTitleProps {
   title: string;
@@ -16,13 +22,12 @@ interface TrackTitleProps {
 /** The large title of Discover and Song. It is smaller when it is long or the phone is short. */
 export function TrackTitle({ title, isExplicit, numberOfLines }: TrackTitleProps): ReactNode {
   const { height } = useWindowDimensions();
-  const isLarge = title.length <= maxDisplayTitleLength && height >= minDisplayWindowHeight;
 
   return (
     <View style={styles.row}>
       <Text
         role="heading"
-        variant={isLarge ? 'display' : 'title'}
+        variant={getVariant(title.length, height)}
         numberOfLines={numberOfLines}
         style={styles.title}
       >
