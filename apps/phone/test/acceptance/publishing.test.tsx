@@ -1,0 +1,352 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Linking } from 'react-native';
+import { renderApp, setDeviceStatus } from '../render-app.tsx';
+import { createSignedInUser, createTrack, runServerCommand } from '../test-server.ts';
+import { pressControl } from '../user-actions.ts';
+
+const generatedFiles = new Map();
+
+async function getFiles(durationSeconds) {
+  if (!generatedFiles.has(durationSeconds)) {
+    const { audio, cover } = await runServerCommand('generateToneAndCover', durationSeconds);
+    generatedFiles.set(durationSeconds, {
+      audio: Buffer.from(audio, 'base64'),
+      cover: Buffer.from(cover, 'base64'),
+    });
+  }
+  return generatedFiles.get(durationSeconds);
+}
+
+async function openUpload(durationSeconds = 40) {
+  const user = await createSignedInUser();
+  const { audio, cover } = await getFiles(durationSeconds);
+  const { device, session } = await renderApp({ user, url: '/my-tracks' });
+  device.mediaPicker.setAudio('Glass_Orchard.m4a', audio);
+  device.mediaPicker.setImage(cover, 600);
+  await pressControl('Upload your first track');
+  return { user, device, session };
+}
+
+async function goToDetailsStep() {
+  await pressControl('Choose audio file');
+  await pressControl('Choose from photos');
+  await screen.findByLabelText('Title');
+}
+
+async function goToBurstStep() {
+  await goToDetailsStep();
+  await pressControl('Pop', 'radio');
+  await pressControl('Next: pick your Burst');
+  await screen.findByRole('slider', { name: 'Burst start' });
+}
+
+async function waitForPublishedTracks(user) {
+  await waitFor(async () => expect((await user.client.listOwnTracks()).items[0]?.state).toBe('published'), {
+    timeout: 60_000,
+    interval: 200,
+  });
+  return (await user.client.listOwnTracks()).items;
+}
+
+function isFileTransfer(request) {
+  return request.startsWith('PUT') && request.includes('/uploads/');
+}
+
+describe('Upload', () => {
+  test('check 2: publishes a 3-minute M4A with its Burst at 1:00, and lists it in My Tracks', async () => {
+    const { user } = await openUpload(180);
+    await goToBurstStep();
+    for (let second = 54; second < 60; second++) await pressControl('1 second later');
+
+    await pressControl('Publish');
+
+    expect(await waitForPublishedTracks(user)).toMatchObject([
+      { title: 'Glass Orchard', burstStartMs: 60_000 },
+    ]);
+    await pressControl('Close');
+    expect(await screen.findByRole('button', { name: /^Glass Orchard, 0 plays/ })).toBeOnTheScreen();
+  });
+
+  test('check 3: blocks a 20 s file before any upload', async () => {
+    const { device } = await openUpload(20);
+    device.audioPlayer.fileDurationsMs.set(device.mediaPicker.audioResult.file.uri, 20_000);
+
+    await pressControl('Choose audio file');
+
+    expect(await screen.findByText(/30 s minimum/)).toBeOnTheScreen();
+    expect(device.network.requests).not.toContain('POST /v1/uploads');
+  });
+
+  test("shows the server's rejection of a file whose duration the phone cannot read", async () => {
+    await openUpload(20);
+
+    await pressControl('Choose audio file');
+
+    expect(await screen.findByText(/30 s minimum/)).toBeOnTheScreen();
+  });
+
+  test('rejects a cover under 500 px', async () => {
+    const { device } = await openUpload();
+    device.mediaPicker.imageResult.file.sizePx = 499;
+    await pressControl('Choose audio file');
+
+    await pressControl('Choose from photos');
+
+    expect(await screen.findByText(/500 px minimum/)).toBeOnTheScreen();
+  });
+
+  test('offers Open Settings when file access is denied', async () => {
+    const { device } = await openUpload();
+    device.mediaPicker.audioResult = { status: 'denied' };
+
+    await pressControl('Choose audio file');
+    await pressControl('Open Settings');
+
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+
+  test('asks for a missing title and genre', async () => {
+    await openUpload();
+    await goToDetailsStep();
+    await fireEvent.changeText(screen.getByLabelText('Title'), ' ');
+
+    await pressControl('Next: pick your Burst');
+
+    expect(screen.getByText('Give your track a title.')).toBeOnTheScreen();
+    expect(screen.getByText('Pick a genre.')).toBeOnTheScreen();
+  });
+
+  test("steps back on Android's Back button", async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openUpload();
+    await goToDetailsStep();
+
+    const [, handleBackPress] = addEventListener.mock.lastCall;
+    await act(handleBackPress);
+
+    expect(screen.getByRole('heading', { name: 'Step 2 of 4' })).toBeOnTheScreen();
+  });
+
+  test('previews from the default Burst start at 30%', async () => {
+    const { device } = await openUpload();
+    await goToBurstStep();
+
+    await pressControl('Preview');
+
+    expect(device.audioPlayer.getPlayingSource().positionMs).toBeCloseTo(12_000, -2);
+  });
+
+  test("publishes the server's suggested Burst", async () => {
+    const { user } = await openUpload();
+    await goToBurstStep();
+
+    await pressControl('Use suggested part');
+    await pressControl('Publish');
+
+    const [track] = await waitForPublishedTracks(user);
+    const audio = await user.client.getTrackAudio({ params: { trackId: track.id } });
+    expect(track.burstStartMs).toBe(audio.suggestedBurstStartMs);
+  });
+
+  test('publishes one track, with later edits, after a lost response', async () => {
+    const { user, device } = await openUpload();
+    await goToBurstStep();
+    device.network.interceptRequest = async (request, send) => {
+      const response = await send();
+      if (request === 'POST /v1/tracks') throw new TypeError('Response lost');
+      return response;
+    };
+    await pressControl('Publish');
+    await screen.findByText(/your draft is saved/);
+    device.network.interceptRequest = (request, send) => send();
+
+    await pressControl('1 second later');
+    await pressControl('Publish');
+
+    expect(await waitForPublishedTracks(user)).toMatchObject([{ burstStartMs: 13_000 }]);
+  });
+});
+
+describe('drafts', () => {
+  test('continues a draft after a restart without sending its files again', async () => {
+    const { user, device } = await openUpload();
+    await goToBurstStep();
+    await device.network.waitForResponses();
+
+    await renderApp({ device, url: '/my-tracks' });
+    await pressControl('Continue');
+    await pressControl('Publish');
+
+    await waitForPublishedTracks(user);
+    expect(device.network.requests.filter(isFileTransfer)).toHaveLength(2);
+  });
+
+  test('publishes a draft after its session and uploads expired', async () => {
+    const { user, device } = await openUpload();
+    await goToBurstStep();
+    await runServerCommand('advanceTime', { days: 31 });
+    await runServerCommand('runJob', 'delete-expired-media');
+    await pressControl('Publish');
+    await screen.findByRole('button', { name: 'Email me a code' });
+
+    await renderApp({
+      device,
+      url: '/my-tracks',
+      user: { session: await runServerCommand('createSession', user.id) },
+    });
+    await pressControl('Continue');
+    await pressControl('Publish');
+
+    await waitFor(async () =>
+      expect(await runServerCommand('selectRows', 'tracks')).toMatchObject([{ state: 'published' }]),
+    );
+  });
+
+  test('retries a failed upload from My Tracks', async () => {
+    const { device } = await openUpload();
+    device.network.interceptRequest = (request, send) =>
+      isFileTransfer(request) ? Promise.reject(new TypeError('Connection reset')) : send();
+    await goToDetailsStep();
+    await screen.findByText(/^Upload failed/);
+    await pressControl('Save draft');
+    device.network.interceptRequest = (request, send) => send();
+
+    await pressControl('Retry');
+
+    expect(await screen.findByText(/^0:40 ·/)).toBeOnTheScreen();
+  });
+
+  test('uploads a draft made offline when the phone reconnects', async () => {
+    const { device } = await openUpload();
+    await setDeviceStatus(device, { isOnline: false });
+    await goToDetailsStep();
+
+    await setDeviceStatus(device, { isOnline: true });
+
+    expect(await screen.findByText(/^0:40 ·/)).toBeOnTheScreen();
+  });
+
+  test("does not show one user's draft to another", async () => {
+    const { device, session } = await openUpload();
+    await goToDetailsStep();
+    await act(() => session.signOut());
+
+    await renderApp({ device, url: '/my-tracks', user: await createSignedInUser() });
+
+    expect(await screen.findByRole('button', { name: 'Upload your first track' })).toBeOnTheScreen();
+  });
+
+  test('deletes a draft with its files', async () => {
+    const { device } = await openUpload();
+    const pickedUris = [...device.fileStorage.files.keys()];
+    await goToDetailsStep();
+    await pressControl('Save draft');
+
+    await pressControl(/^Glass Orchard, Draft/);
+    await pressControl('Delete draft');
+    await pressControl('Delete');
+
+    await waitFor(() => expect([...device.fileStorage.files.keys()]).toEqual(pickedUris));
+  });
+});
+
+describe('My Tracks', () => {
+  async function openMyTracks(trackOverrides) {
+    const user = await createSignedInUser();
+    const track = await createTrack({ artistId: user.id, title: 'Dry Season', ...trackOverrides });
+    await renderApp({ user, url: '/my-tracks' });
+    return { user, track };
+  }
+
+  test('retries a track that failed to process', async () => {
+    const { user } = await openUpload();
+    await runServerCommand('setQueueFault', 'cut-burst', 'throw');
+    await goToBurstStep();
+    await pressControl('Publish');
+    await pressControl('Close');
+    await screen.findByText('Failed to process', {}, { timeout: 60_000, interval: 500 });
+    await runServerCommand('setQueueFault', 'cut-burst', null);
+
+    await pressControl('Retry');
+
+    expect(await waitForPublishedTracks(user)).toHaveLength(1);
+  });
+
+  test('hands the original file to the share sheet', async () => {
+    const { device } = await openUpload();
+    await goToBurstStep();
+    await pressControl('Publish');
+    await pressControl('Close');
+
+    await pressControl('More options for Glass Orchard');
+    await pressControl('Download original');
+
+    await waitFor(() =>
+      expect(device.sharing.sharedFiles).toMatchObject([{ fileName: 'Glass_Orchard.m4a' }]),
+    );
+  });
+
+  test('saves the edits of a track', async () => {
+    const { user, track } = await openMyTracks();
+    await pressControl('More options for Dry Season');
+    await pressControl('Edit');
+
+    await fireEvent.changeText(await screen.findByLabelText('Title'), 'Wet Season');
+    await pressControl(/^Share videos/, 'switch');
+    await pressControl('Save');
+
+    await screen.findByRole('button', { name: /^Wet Season/ });
+    expect(await user.client.getTrack({ params: { trackId: track.id } })).toMatchObject({
+      title: 'Wet Season',
+      isShareVideoEnabled: false,
+    });
+  });
+
+  test('deletes a track after confirmation', async () => {
+    await openMyTracks();
+
+    await pressControl('More options for Dry Season');
+    await pressControl('Delete');
+    await pressControl('Delete track');
+
+    expect(await screen.findByText('Nothing published yet')).toBeOnTheScreen();
+  });
+
+  test('says why a curator removed a track', async () => {
+    await openMyTracks({ state: 'removed', removalReason: 'copyright' });
+
+    expect(await screen.findByText('Removed after a report: copyright')).toBeOnTheScreen();
+  });
+
+  async function recordBursts(track, listenedTimesMs) {
+    for (const listenedMs of listenedTimesMs) {
+      const { client } = await createSignedInUser();
+      await client.recordPlay({
+        params: { playId: track.id },
+        body: { trackId: track.id, kind: 'burst', listenedMs, skipped: false },
+      });
+    }
+  }
+
+  test('hides the retention curve in Insights under 10 listeners', async () => {
+    const { track } = await openMyTracks();
+    await recordBursts(track, [15_000, 15_000]);
+
+    await pressControl(/^Dry Season/);
+
+    expect(await screen.findByText(/The curve appears once 10 people .*: 2 so far/)).toBeOnTheScreen();
+  });
+
+  test('shows the retention curve and its biggest drop in Insights', async () => {
+    const { track } = await openMyTracks();
+    await recordBursts(track, [...Array(4).fill(6500), ...Array(6).fill(15_000)]);
+
+    await pressControl(/^Dry Season/);
+
+    expect(
+      await screen.findByLabelText(
+        '100% at 5 seconds, 60% at 10 seconds, 60% at 15 seconds. Biggest drop at 7 s',
+      ),
+    ).toBeOnTheScreen();
+  });
+});
