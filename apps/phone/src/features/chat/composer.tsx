@@ -8,7 +8,8 @@ import { useStore } from 'zustand';
 import { useUserServices } from '../../session/session-context.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { InlineError } from '../../ui/inline-error.tsx';
-import { color, maxFontScale, size, spacing, typography } from '../../ui/tokens.ts';
+import { textInputAppearance } from '../../ui/text-field.tsx';
+import { color, size, spacing, typography } from '../../ui/tokens.ts';
 import { TrackRow } from '../tracks/track-row.tsx';
 import { formatLengthError } from './chat-format.ts';
 import type { MessageContent } from './outbox.ts';
@@ -62,10 +63,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
           multiline
           value={draft.body}
           onChangeText={(text) => updateDraft({ body: text })}
-          keyboardAppearance="dark"
-          placeholderTextColor={color.textSecondary}
-          cursorColor={color.accent}
-          maxFontSizeMultiplier={maxFontScale.body}
+          {...textInputAppearance}
           style={styles.input}
         />
         <IconButton
