@@ -29,8 +29,12 @@ export class JobQueue {
       supervise: isWorker,
       schedule: isWorker,
       useListenNotify: isWorker,
-      superviseIntervalSeconds: 2,
-      monitorIntervalSeconds: 2,
+      // Each supervision pass looks for lost heartbeats, because the monitor interval is the shorter one.
+      superviseIntervalSeconds: 6,
+      monitorIntervalSeconds: 5,
+      monitorVacuum: false,
+      // No job depends on another.
+      flowIntervalSeconds: 3600,
     });
     this.#boss.on('error', (error) => logger.error({ err: error }, 'Job queue error'));
   }

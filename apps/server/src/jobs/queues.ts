@@ -33,11 +33,18 @@ interface QueueDefinition {
   cronSchedule?: string;
 }
 
-/** With a heartbeat, the job of a killed worker is retried within seconds instead of after its expiry. */
-export const defaultQueueOptions = { heartbeatSeconds: 10, retryLimit: 2, retryDelay: 1, retryBackoff: true };
+export const defaultQueueOptions = {
+  // With a heartbeat, the job of a killed worker is retried within 20 s instead of after its expiry.
+  heartbeatSeconds: 10,
+  // NOTIFY wakes the workers for a new or retried job, so an idle worker polls only every 30 s.
+  notify: true,
+  retryLimit: 2,
+  retryDelay: 1,
+  retryBackoff: true,
+};
 
 /** The retries span at least 15 s, so a restart of the database or the media store fails no upload. */
-const mediaQueueOptions = { notify: true, retryLimit: 4 };
+const mediaQueueOptions = { retryLimit: 4 };
 
 /** If such a job were given up, its upload or track would stay `processing`. */
 const deadLetterQueueOptions = { retryLimit: 15 };
@@ -54,23 +61,23 @@ export const queues: Record<QueueName, QueueDefinition> = {
   'fail-upload': { queueOptions: deadLetterQueueOptions },
   'process-audio': {
     queueOptions: { ...mediaQueueOptions, deadLetter: 'fail-upload' },
-    workOptions: { localConcurrency: 2, notifyPollingIntervalSeconds: 2 },
+    workOptions: { localConcurrency: 2 },
   },
   'process-image': {
     queueOptions: { ...mediaQueueOptions, deadLetter: 'fail-upload' },
-    workOptions: { notifyPollingIntervalSeconds: 2 },
   },
   'fail-burst': { queueOptions: deadLetterQueueOptions },
   'cut-burst': {
     queueOptions: { ...mediaQueueOptions, deadLetter: 'fail-burst' },
-    workOptions: { localConcurrency: 2, notifyPollingIntervalSeconds: 2 },
+    workOptions: { localConcurrency: 2 },
   },
-  'render-share-video': { queueOptions: { notify: true }, workOptions: { notifyPollingIntervalSeconds: 2 } },
+  'render-share-video': {},
   'revoke-refresh-token': { queueOptions: { retryLimit: 10, retryDelay: 60, deleteAfterSeconds: 3600 } },
   'send-push': {
     // Repeating a job would notify its devices again, so the handler enqueues its own retries.
-    queueOptions: { retryLimit: 0, deleteAfterSeconds: 3600 },
-    workOptions: { pollingIntervalSeconds: 0.5, batchSize: 50 },
+    // The queue is polled, because PostgreSQL commits the transactions that call NOTIFY one at a time.
+    queueOptions: { notify: false, retryLimit: 0, deleteAfterSeconds: 3600 },
+    workOptions: { pollingIntervalSeconds: 1, batchSize: 50 },
   },
   'update-genre-scores': { queueOptions: { policy: 'exclusive' }, cronSchedule: '0 * * * *' },
 };
