@@ -52,8 +52,6 @@ const conversationInputSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 
-export type ConversationInput = z.output<typeof conversationInputSchema>;
-
 export const sequenceNumberSchema = z.int32().min(0);
 
 const conversationParamsSchema = z.object({ conversationId: idSchema });

@@ -24,7 +24,7 @@ export function IncomingRequestCard({
 
   return (
     <View style={styles.card}>
-      <UserRow userId={user.id} detail={formatRelativeTime(createdAt)} trailing={null} />
+      <UserRow userId={user.id} trailing={null} />
       <View style={styles.content}>
         {note !== null && <Text>{note}</Text>}
         {track && <TrackCard trackId={track.id} />}

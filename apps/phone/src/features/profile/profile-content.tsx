@@ -1,8 +1,6 @@
-import { endpoints, type Profile } from '@music-discovery/contract';
+import type { Profile } from '@music-discovery/contract';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { queryKeys } from '../../api/query-keys.ts';
-import { useTrackList } from '../../lists/entity-lists.ts';
 import { PagedListView, type PagedListViewProps } from '../../lists/paged-list-view.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { formatCount, formatDuration, pluralizeNoun } from '../../ui/format.ts';
@@ -13,6 +11,7 @@ import { Top8Section } from '../top8/top8-section.tsx';
 import type { Top8 } from '../top8/use-top8.ts';
 import { TrackRow } from '../tracks/track-row.tsx';
 import { useTrack } from '../tracks/use-track.ts';
+import { useUserTracks } from '../tracks/use-user-tracks.ts';
 import { UserRow } from '../users/user-row.tsx';
 import { ProfileEmptyState } from './profile-empty-state.tsx';
 import { ProfileSummary } from './profile-summary.tsx';
@@ -33,10 +32,8 @@ interface ProfileContentProps extends Pick<PagedListViewProps<string>, 'onScroll
 
 /** One list serves all three tabs, so the header keeps its scroll position when the tab changes. */
 export function ProfileContent({ profile, top8, ...listViewProps }: ProfileContentProps): ReactNode {
-  const { api, viewerId } = useUserServices();
-  const tracks = useTrackList(queryKeys.userTracks(profile.id), (cursor) =>
-    api.callEndpoint(endpoints.listUserTracks, { params: { userId: profile.id }, query: { cursor } }),
-  );
+  const { viewerId } = useUserServices();
+  const tracks = useUserTracks(profile.id);
   const likes = useLikedTracks(profile.id);
   const followees = useFollowList(profile.id, 'followees');
   const [selectedTab, setSelectedTab] = useState<TabName>();

@@ -55,7 +55,7 @@ export function serializeMessage(
   };
 }
 
-export async function serializeMessages(
+async function serializeMessages(
   dependencies: TrackDependencies,
   viewerId: string,
   rows: MessageWithSender[],
