@@ -19,8 +19,9 @@ export interface PagedList<Item> {
 export function usePagedList<Item>(queryKey: QueryKey, loadPage: LoadPage<Item>): PagedList<Item> {
   const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => loadPage(pageParam),
-    initialPageParam: undefined as string | undefined,
+    queryFn: ({ pageParam }) => loadPage(pageParam ?? undefined),
+    // The cache is stored as JSON, which would turn an undefined page parameter into null.
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
   });
   useRefetchOnReturn(refetch);

@@ -27,6 +27,9 @@ app.post('/test-commands/:name', async ({ params, body }) => {
     return { errorStack: error.stack };
   }
 });
+// Babel can block a Jest worker for minutes, after which it would reuse a connection that was closed as idle.
+app.server.keepAliveTimeout = 0;
+app.server.timeout = 0;
 await app.listen({ host: '127.0.0.1', port });
 process.send(baseUrl);
 
