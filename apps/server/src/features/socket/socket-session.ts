@@ -11,6 +11,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { attempt } from 'es-toolkit';
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
+import { convertServerError } from '../../http/errors.ts';
 import type { Viewer } from '../../http/router.ts';
 import { findViewer } from '../auth/sessions.ts';
 import { sendMessage, type ChatDependencies } from '../chat/send-message.ts';
@@ -127,7 +128,7 @@ export class SocketSession {
   #sendError(error: unknown, messageId?: string): void {
     if (!(error instanceof ApiError)) {
       this.#dependencies.logger.error({ err: error }, 'Socket frame failed');
-      return this.#sendError(new ApiError('internal_error', 'The server log has the cause'), messageId);
+      return this.#sendError(convertServerError(error), messageId);
     }
     const { code, message, retryAfterSeconds } = error;
     this.#socket.sendFrame({ type: 'error', code, message, messageId, retryAfterSeconds });
