@@ -28,6 +28,8 @@ type RateLimitName = keyof typeof rateLimits;
 export interface RateLimiter {
   /** Counts one use by `subject`, a user id or an address. Throws `rate_limited` past the limit. */
   consumeLimit: (limitName: RateLimitName, subject: string) => Promise<void>;
+  /** Takes back one use, after an operation that failed and had no effect. */
+  refundLimit: (limitName: RateLimitName, subject: string) => Promise<void>;
 }
 
 export function createRateLimiter(connectionPool: pg.Pool, signingKey: Buffer): RateLimiter {
@@ -57,5 +59,9 @@ export function createRateLimiter(connectionPool: pg.Pool, signingKey: Buffer): 
     }
   }
 
-  return { consumeLimit };
+  async function refundLimit(limitName: RateLimitName, subject: string): Promise<void> {
+    await limiters[limitName].reward(signText(signingKey, subject));
+  }
+
+  return { consumeLimit, refundLimit };
 }

@@ -19,7 +19,7 @@ function buildCodeMail(email: string, code: string): Mail {
   };
 }
 
-/** Emails a new code, which replaces the address's earlier one. */
+/** Emails a new code, which replaces the address's earlier one once the mail server has accepted it. */
 export async function sendEmailCode(
   {
     clock,
@@ -35,6 +35,15 @@ export async function sendEmailCode(
   await rateLimiter.consumeLimit('emailCodesPerAddressDay', email);
 
   const code = generateEmailCode();
+  try {
+    await mailer.sendMail(buildCodeMail(email, code));
+  } catch (error) {
+    // `code` is not stored, so the refund allows no further guesses.
+    await rateLimiter.refundLimit('emailCodesPerAddressHour', email);
+    await rateLimiter.refundLimit('emailCodesPerAddressDay', email);
+    throw new ApiError('service_unavailable', 'The mail server did not accept the message', { cause: error });
+  }
+
   const emailCode = {
     email,
     codeHmac: signText(signingKeys.emailCode, `${email}:${code}`),
@@ -46,12 +55,6 @@ export async function sendEmailCode(
     .values(emailCode)
     .onConflict((conflict) => conflict.column('email').doUpdateSet(emailCode))
     .execute();
-
-  try {
-    await mailer.sendMail(buildCodeMail(email, code));
-  } catch (error) {
-    throw new ApiError('service_unavailable', 'The mail server did not accept the message', { cause: error });
-  }
 }
 
 /** Deletes the address's code if it equals `code`. Otherwise counts an attempt and throws `invalid_code`. */
