@@ -16,6 +16,10 @@ export async function connectUsers(sender, recipient) {
   return result.conversationId;
 }
 
+export function getConnectionStatus(viewer, user) {
+  return viewer.client.getConnectionStatus({ params: { userId: user.id } });
+}
+
 /** Lets `user` add `peers` to groups, without the direct conversations that `connectUsers` creates. */
 export async function insertConnections(database, user, peers) {
   await database

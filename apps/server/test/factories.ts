@@ -27,6 +27,10 @@ export function createUser(database, overrides = {}) {
   });
 }
 
+export function suspendUser(database, userId) {
+  return database.updateTable('users').set({ suspendedAt: initialTime }).where('id', '=', userId).execute();
+}
+
 export function createUpload(database, overrides) {
   return insertRow(database, 'uploads', { state: 'ready', fileName: 'file', sizeBytes: 1, ...overrides });
 }

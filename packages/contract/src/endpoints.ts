@@ -14,12 +14,11 @@ import { playEndpoints } from './features/plays.ts';
 import { profileEndpoints } from './features/profiles.ts';
 import { pushEndpoints } from './features/push.ts';
 import { reportEndpoints } from './features/reports.ts';
+import { shareVideoEndpoints } from './features/share-videos.ts';
 import { socialSignInEndpoints } from './features/social-sign-in.ts';
 import { top8Endpoints } from './features/top8.ts';
-import { shareVideoEndpoints } from './features/share-videos.ts';
 import { trackEndpoints } from './features/tracks.ts';
 import { uploadEndpoints } from './features/uploads.ts';
-import { userTrackEndpoints } from './features/user-tracks.ts';
 
 /** Feeds the server's routes, the OpenAPI document and the typed client. */
 export const endpoints = {
@@ -40,7 +39,6 @@ export const endpoints = {
   ...shareVideoEndpoints,
   ...trackEndpoints,
   ...uploadEndpoints,
-  ...userTrackEndpoints,
   ...featuredEndpoints,
   ...pushEndpoints,
   ...reportEndpoints,

@@ -33,5 +33,4 @@ export * from './features/socket.ts';
 export * from './features/top8.ts';
 export * from './features/tracks.ts';
 export * from './features/uploads.ts';
-export * from './features/user-tracks.ts';
 export * from './features/waveform.ts';

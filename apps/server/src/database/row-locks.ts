@@ -1,3 +1,4 @@
+import { ApiError } from '@music-discovery/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from './database.ts';
 import { matchAnyId } from './id-lists.ts';
@@ -26,6 +27,22 @@ export function lockUsers(transaction: Database, userIds: readonly string[]): Pr
 
 export function lockTracks(transaction: Database, trackIds: readonly string[]): Promise<void> {
   return lockRows(transaction, 'tracks', trackIds);
+}
+
+/** Locks both rows. Throws if the viewer's account was deleted or suspended after the session check. */
+export async function lockViewerAndUser(
+  transaction: Database,
+  { viewerId, userId }: { viewerId: string; userId: string },
+): Promise<void> {
+  const users = await transaction
+    .selectFrom('users')
+    .select(['id', 'isActive'])
+    .where('id', 'in', [viewerId, userId])
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  const viewer = users.find((user) => user.id === viewerId);
+  if (!viewer?.isActive) throw new ApiError('unauthenticated', `User ${viewerId} is deleted or suspended`);
 }
 
 /**

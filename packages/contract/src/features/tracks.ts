@@ -4,7 +4,7 @@ import { limits } from '../limits.ts';
 import { createPageSchema, pageQuerySchema } from '../pagination.ts';
 import { createNameSchema, idSchema, timestampSchema } from '../text.ts';
 import { genreSchema } from './genres.ts';
-import { userSummarySchema } from './profiles.ts';
+import { userParamsSchema, userSummarySchema } from './profiles.ts';
 import { roleSchema } from './roles.ts';
 import { uploadAudioSchema } from './uploads.ts';
 import { waveformPeaksSchema } from './waveform.ts';
@@ -138,6 +138,15 @@ export const trackEndpoints = {
     access: 'profile',
     params: trackParamsSchema,
     response: trackOriginalSchema,
+  },
+  listUserTracks: {
+    method: 'GET',
+    path: '/users/:userId/tracks',
+    summary: "Lists a user's published tracks, newest first",
+    access: 'profile',
+    params: userParamsSchema,
+    query: pageQuerySchema,
+    response: trackPageSchema,
   },
   listOwnTracks: {
     method: 'GET',

@@ -1,8 +1,8 @@
 import { ApiError, type Page, type PageQuery, type UserSummary } from '@music-discovery/contract';
 import { selectIdPage } from '../../database/pagination.ts';
-import { lockUsers } from '../../database/row-locks.ts';
+import { lockViewerAndUser } from '../../database/row-locks.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { endConnection } from '../connections/end-connection.ts';
+import { cancelPendingRequest, endConnection } from '../connections/end-connection.ts';
 import { deleteFollows } from '../follows/delete-follows.ts';
 import { loadUserSummaries } from '../profiles/load-users.ts';
 import { publishUpdate } from '../socket/events.ts';
@@ -18,7 +18,7 @@ export async function blockUser(
 
   const pairIds = [viewerId, userId];
   await database.transaction().execute(async (transaction) => {
-    await lockUsers(transaction, pairIds);
+    await lockViewerAndUser(transaction, { viewerId, userId });
     // A hidden user can be blocked too, because their own block or their suspension can end.
     await transaction
       .selectFrom('users')
@@ -34,7 +34,8 @@ export async function blockUser(
     await deleteFollows(transaction, (eb) =>
       eb('followerId', 'in', pairIds).and('followeeId', 'in', pairIds),
     );
-    await endConnection(transaction, { viewerId, userId });
+    await cancelPendingRequest(transaction, pairIds);
+    await endConnection(transaction, pairIds);
   });
 }
 

@@ -7,7 +7,7 @@ import {
   sendRequest,
   test,
 } from '../../../test/chat-fixtures.ts';
-import { createUser } from '../../../test/factories.ts';
+import { createUser, suspendUser } from '../../../test/factories.ts';
 
 function getConversation(viewer, conversationId) {
   return viewer.client.getConversation({ params: { conversationId } });
@@ -187,6 +187,18 @@ describe('groups', () => {
     groupId,
   }) => {
     await removeMember(sender, groupId, sender);
+
+    expect(await getConversation(thirdUser, groupId)).toMatchObject({ ownerId: recipient.id });
+  });
+
+  test('passes ownership on while the creator is suspended', async ({
+    database,
+    sender,
+    recipient,
+    thirdUser,
+    groupId,
+  }) => {
+    await suspendUser(database, sender.id);
 
     expect(await getConversation(thirdUser, groupId)).toMatchObject({ ownerId: recipient.id });
   });

@@ -7,6 +7,7 @@ import { requireConnections } from '../connections/connections.ts';
 import { requireMembership, type ViewerAndConversation } from './chat-visibility.ts';
 import {
   deleteGroupMember,
+  findGroupOwnerId,
   listMemberIds,
   publishConversationUpdate,
   selectLastSequenceNumber,
@@ -14,11 +15,11 @@ import {
 
 type GroupDependencies = Pick<Dependencies, 'clock' | 'database'>;
 
-/** Locks a group that `viewerId` is a member of, and returns its member ids with the owner's first. */
+/** Locks a group that `viewerId` is a member of. */
 async function lockGroup(
   transaction: Database,
   { viewerId, conversationId }: ViewerAndConversation,
-): Promise<string[]> {
+): Promise<void> {
   await transaction
     .selectFrom('conversations')
     .select('id')
@@ -27,10 +28,13 @@ async function lockGroup(
     .execute();
   const { peerId } = await requireMembership(transaction, { viewerId, conversationId });
   if (peerId !== null) throw new ApiError('forbidden', `Conversation ${conversationId} is not a group`);
-  return listMemberIds(transaction, conversationId);
 }
 
-function requireOwner(viewerId: string, [ownerId]: string[]): void {
+async function requireOwner(
+  transaction: Database,
+  { viewerId, conversationId }: ViewerAndConversation,
+): Promise<void> {
+  const ownerId = await findGroupOwnerId(transaction, conversationId);
   if (viewerId !== ownerId) throw new ApiError('forbidden', `User ${viewerId} does not own the group`);
 }
 
@@ -72,7 +76,8 @@ export function addGroupMembers(
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     await lockUsers(transaction, memberIds);
-    const currentIds = await lockGroup(transaction, { viewerId, conversationId });
+    await lockGroup(transaction, { viewerId, conversationId });
+    const currentIds = await listMemberIds(transaction, conversationId);
     const userIds = difference(memberIds, currentIds);
     if (userIds.length === 0) return;
 
@@ -94,8 +99,8 @@ export function removeGroupMember(
   { viewerId, conversationId, userId }: ViewerAndConversation & { userId: string },
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    const memberIds = await lockGroup(transaction, { viewerId, conversationId });
-    if (userId !== viewerId) requireOwner(viewerId, memberIds);
+    await lockGroup(transaction, { viewerId, conversationId });
+    if (userId !== viewerId) await requireOwner(transaction, { viewerId, conversationId });
     await deleteGroupMember(transaction, { conversationId, userId });
   });
 }
@@ -105,9 +110,10 @@ export function renameGroup(
   { viewerId, conversationId, name }: ViewerAndConversation & { name: string },
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    const memberIds = await lockGroup(transaction, { viewerId, conversationId });
-    requireOwner(viewerId, memberIds);
+    await lockGroup(transaction, { viewerId, conversationId });
+    await requireOwner(transaction, { viewerId, conversationId });
     await transaction.updateTable('conversations').set({ name }).where('id', '=', conversationId).execute();
+    const memberIds = await listMemberIds(transaction, conversationId);
     await publishConversationUpdate(transaction, conversationId, memberIds);
   });
 }

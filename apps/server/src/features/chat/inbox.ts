@@ -11,7 +11,7 @@ import type { Database } from '../../database/database.ts';
 import { matchAnyId, orderByIds } from '../../database/id-lists.ts';
 import { selectIdPage } from '../../database/pagination.ts';
 import type { Tables } from '../../database/tables.ts';
-import { selectPendingRequests } from '../connections/list-requests.ts';
+import { selectPendingRequests } from '../connections/connections.ts';
 import { loadUserSummaries } from '../profiles/load-users.ts';
 import type { TrackDependencies } from '../tracks/load-tracks.ts';
 import {
@@ -23,7 +23,7 @@ import {
   type ViewerAndConversation,
 } from './chat-visibility.ts';
 import { loadMessages } from './load-messages.ts';
-import { listMemberIds } from './members.ts';
+import { findGroupOwnerId, listMemberIds } from './members.ts';
 
 const previewMemberCount = 2;
 
@@ -126,7 +126,7 @@ export async function getConversation(
   const memberIds = await listMemberIds(dependencies.database, conversationId);
   return {
     ...summary,
-    ownerId: summary.kind === 'group' ? (memberIds[0] ?? null) : null,
+    ownerId: summary.kind === 'group' ? await findGroupOwnerId(dependencies.database, conversationId) : null,
     memberIds,
     members: await loadUserSummaries(dependencies, viewerId, memberIds),
   };

@@ -10,7 +10,7 @@ export function selectLastSequenceNumber(conversationId: string): RawBuilder<num
   )`;
 }
 
-/** Longest-standing first, so a group's owner is the first. */
+/** Longest-standing first. */
 export async function listMemberIds(database: Database, conversationId: string): Promise<string[]> {
   const members = await database
     .selectFrom('members')
@@ -19,6 +19,20 @@ export async function listMemberIds(database: Database, conversationId: string):
     .orderBy('joinOrder')
     .execute();
   return members.map((member) => member.userId);
+}
+
+/** The longest-standing member who is not suspended: the creator, until they leave. */
+export async function findGroupOwnerId(database: Database, conversationId: string): Promise<string | null> {
+  const owner = await database
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.userId')
+    .select('users.id')
+    .where('members.conversationId', '=', conversationId)
+    .where('users.isActive', '=', true)
+    .orderBy('members.joinOrder')
+    .limit(1)
+    .executeTakeFirst();
+  return owner?.id ?? null;
 }
 
 export function publishConversationUpdate(

@@ -59,7 +59,7 @@ export class MessageDispatcher {
 
   /** Delivers a committed message in every process. With `delivery`, this one need not read it back. */
   async broadcastMessage(stored: StoredMessage, delivery?: MessageDelivery): Promise<void> {
-    // The sender's own frame is its acknowledgement. If the process dies before this event is out,
+    // The sender's own frame is its acknowledgement. If the process exits before it publishes this event,
     // the sender therefore repeats the message, which publishes the event again.
     await publishEvent(this.#dependencies.database, {
       type: 'message-stored',

@@ -3,13 +3,13 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
 import { getDirectConversationId } from '../connections/connections.ts';
 import { SocketRegistry } from '../socket/socket-registry.ts';
-import { registerSocketRoute } from '../socket/socket-route.ts';
 import { addGroupMembers, createGroup, removeGroupMember, renameGroup } from './groups.ts';
 import { getConversation, getInboxCounts, listConversations } from './inbox.ts';
 import { listMessages } from './load-messages.ts';
 import { markConversationRead, setConversationMuted } from './member-settings.ts';
 import { MessageDispatcher } from './message-dispatcher.ts';
 import { sendMessage } from './send-message.ts';
+import { registerSocketRoute } from './socket-route.ts';
 
 export function registerChatRoutes(router: Router, dependencies: Dependencies): void {
   const { database } = dependencies;

@@ -52,7 +52,7 @@ async function resolveRefusedMessage(
     throw new ApiError('message_id_taken', `Message id ${id} belongs to another message`);
   }
 
-  // The process that stored the message may have died before it published the event.
+  // The process that stored the message may have exited before it published the event.
   const memberIds = await listMemberIds(database, conversationId);
   await dispatcher.broadcastMessage({ conversationId, sequenceNumber: message.sequenceNumber, memberIds });
   return { message, isRepeat: true };
@@ -68,7 +68,7 @@ export async function sendMessage(dependencies: ChatDependencies, request: SendR
   if (trackId && !track)
     return resolveRefusedMessage(dependencies, request, createTrackNotFoundError(trackId));
 
-  const appended = await appendMessage(database, {
+  const appendedMessage = await appendMessage(database, {
     id: message.id,
     conversationId,
     senderId: viewerId,
@@ -76,12 +76,13 @@ export async function sendMessage(dependencies: ChatDependencies, request: SendR
     trackId,
     sentAt: clock.getNow(),
   });
-  if (!appended) return resolveRefusedMessage(dependencies, request, createNotConnectedError(viewerId));
+  if (!appendedMessage)
+    return resolveRefusedMessage(dependencies, request, createNotConnectedError(viewerId));
 
   await dispatcher.broadcastMessage(
-    pick(appended, ['conversationId', 'sequenceNumber', 'memberIds']),
-    appended,
+    pick(appendedMessage, ['conversationId', 'sequenceNumber', 'memberIds']),
+    appendedMessage,
   );
-  await enqueueMessagePush(dependencies, appended);
-  return { message: serializeMessage(dependencies, appended, track), isRepeat: false };
+  await enqueueMessagePush(dependencies, appendedMessage);
+  return { message: serializeMessage(dependencies, appendedMessage, track), isRepeat: false };
 }

@@ -1,202 +1,64 @@
-import { describe, expect } from 'vitest';
-import { connectUsers, postMessage, readMessages, sendRequest, test } from '../../../test/chat-fixtures.ts';
-import { createPushToken, createTrack } from '../../../test/factories.ts';
+import { expect } from 'vitest';
+import {
+  connectUsers,
+  getConnectionStatus,
+  postMessage,
+  readMessages,
+  sendRequest,
+  test,
+} from '../../../test/chat-fixtures.ts';
+import { suspendUser } from '../../../test/factories.ts';
 
-function getStatus(viewer, user) {
-  return viewer.client.getConnectionStatus({ params: { userId: user.id } });
-}
+test('makes the direct conversation read-only after a removal', async ({ sender, recipient, directId }) => {
+  await postMessage(sender, directId);
 
-async function sendDeclinedRequest(sender, recipient) {
-  const request = await sendRequest(sender, recipient);
-  await recipient.client.declineConnectionRequest({ params: { requestId: request.id } });
-}
+  await recipient.client.deleteConnection({ params: { userId: sender.id } });
 
-describe('requests', () => {
-  test('lists a pending request on both sides', async ({ sender, recipient }) => {
-    const { id } = await sendRequest(sender, recipient);
-
-    const incoming = await recipient.client.listConnectionRequests({ query: { direction: 'incoming' } });
-    const outgoing = await sender.client.listConnectionRequests({ query: { direction: 'outgoing' } });
-
-    expect(incoming.items).toMatchObject([{ id, user: { id: sender.id } }]);
-    expect(outgoing.items).toMatchObject([{ id, user: { id: recipient.id } }]);
-  });
-
-  test('reports the direction of a pending request', async ({ sender, recipient }) => {
-    const { id } = await sendRequest(sender, recipient);
-
-    expect(await getStatus(sender, recipient)).toEqual({ state: 'outgoing', requestId: id });
-    expect(await getStatus(recipient, sender)).toEqual({ state: 'incoming', requestId: id });
-  });
-
-  test('returns the pending request for a repeat', async ({ sender, recipient }) => {
-    const request = await sendRequest(sender, recipient);
-
-    expect(await sendRequest(sender, recipient)).toEqual(request);
-  });
-
-  test('connects both sides on accept', async ({ sender, recipient }) => {
-    await connectUsers(sender, recipient);
-
-    expect((await sender.client.listConnections()).items).toMatchObject([{ id: recipient.id }]);
-    expect((await recipient.client.listConnections()).items).toMatchObject([{ id: sender.id }]);
-  });
-
-  test('returns the same result for a repeated accept', async ({ sender, recipient }) => {
-    const params = { requestId: (await sendRequest(sender, recipient)).id };
-    const result = await recipient.client.acceptConnectionRequest({ params });
-
-    expect(await recipient.client.acceptConnectionRequest({ params })).toEqual(result);
-  });
-
-  test('connects a pair whose requests cross concurrently', async ({ sender, recipient }) => {
-    await Promise.all([sendRequest(sender, recipient), sendRequest(recipient, sender)]);
-
-    expect(await getStatus(sender, recipient)).toMatchObject({ state: 'connected' });
-  });
-
-  test('returns the accepted request to a user who is already connected', async ({
-    sender,
-    recipient,
-    directId,
-  }) => {
-    expect(await sendRequest(sender, recipient)).toMatchObject({
-      state: 'accepted',
-      conversationId: directId,
-    });
-  });
-
-  test('returns 400 for a request to oneself', async ({ sender }) => {
-    await expect(sendRequest(sender, sender)).rejects.toMatchObject({ status: 400 });
-  });
-
-  test('lets only the recipient accept', async ({ sender, recipient, thirdUser }) => {
-    const params = { requestId: (await sendRequest(sender, recipient)).id };
-
-    await expect(sender.client.acceptConnectionRequest({ params })).rejects.toMatchObject({ status: 403 });
-    await expect(thirdUser.client.acceptConnectionRequest({ params })).rejects.toMatchObject({ status: 404 });
-  });
-
-  test('returns 409 for accepting a cancelled request', async ({ sender, recipient }) => {
-    const params = { requestId: (await sendRequest(sender, recipient)).id };
-    await sender.client.cancelConnectionRequest({ params });
-
-    await expect(recipient.client.acceptConnectionRequest({ params })).rejects.toMatchObject({
-      code: 'request_not_pending',
-    });
-  });
-
-  test('refuses a new request until 7 days after a decline', async ({ clock, sender, recipient }) => {
-    await sendDeclinedRequest(sender, recipient);
-
-    clock.advanceTime({ days: 7, seconds: -1 });
-    await expect(sendRequest(sender, recipient)).rejects.toMatchObject({ status: 409, retryAfterSeconds: 1 });
-    clock.advanceTime({ seconds: 1 });
-    expect(await sendRequest(sender, recipient)).toMatchObject({ state: 'pending' });
-  });
-
-  test('lets the user who declined send a request at once', async ({ sender, recipient }) => {
-    await sendDeclinedRequest(sender, recipient);
-
-    expect(await sendRequest(recipient, sender)).toMatchObject({ state: 'pending' });
-  });
-
-  test('pushes the request and its acceptance', async ({
-    database,
-    pushSender,
-    runJobs,
-    sender,
-    recipient,
-  }) => {
-    const senderToken = await createPushToken(database, sender.id);
-    const recipientToken = await createPushToken(database, recipient.id);
-
-    await connectUsers(sender, recipient);
-    await runJobs();
-
-    expect(pushSender.sentPushes).toMatchObject([
-      { token: recipientToken, payload: { type: 'connect.request' } },
-      { token: senderToken, payload: { type: 'connect.accepted' } },
-    ]);
-  });
+  await expect(postMessage(sender, directId)).rejects.toMatchObject({ code: 'not_connected' });
+  expect(await readMessages(sender, directId)).toHaveLength(1);
+  expect((await sender.client.listConversations()).items).toMatchObject([{ isReadOnly: true }]);
 });
 
-describe('notes and tracks', () => {
-  test('opens the conversation with the note and track', async ({ database, sender, recipient }) => {
-    const track = await createTrack(database, { artistId: sender.id });
-    const { id } = await sendRequest(sender, recipient, { note: 'I sing alto', trackId: track.id });
+test('reuses the conversation when the pair connects again', async ({ sender, recipient, directId }) => {
+  await sender.client.deleteConnection({ params: { userId: recipient.id } });
 
-    const { conversationId } = await recipient.client.acceptConnectionRequest({ params: { requestId: id } });
-
-    expect(await readMessages(recipient, conversationId)).toMatchObject([
-      { senderId: sender.id, body: 'I sing alto', track: { id: track.id } },
-    ]);
-  });
-
-  test('posts the notes of both crossed requests', async ({ sender, recipient }) => {
-    await sendRequest(sender, recipient, { note: 'First' });
-
-    const { conversationId } = await sendRequest(recipient, sender, { note: 'Second' });
-
-    expect(await readMessages(sender, conversationId)).toMatchObject([{ body: 'First' }, { body: 'Second' }]);
-  });
-
-  test("returns 403 for another artist's track", async ({ database, sender, recipient }) => {
-    const track = await createTrack(database);
-
-    await expect(sendRequest(sender, recipient, { trackId: track.id })).rejects.toMatchObject({
-      status: 403,
-    });
-  });
-
-  test('limits a note to 140 code points', async ({ sender, recipient }) => {
-    await expect(sendRequest(sender, recipient, { note: '🎤'.repeat(141) })).rejects.toMatchObject({
-      status: 400,
-    });
-    expect(await sendRequest(sender, recipient, { note: '🎤'.repeat(140) })).toMatchObject({
-      state: 'pending',
-    });
-  });
+  expect(await connectUsers(recipient, sender)).toBe(directId);
 });
 
-describe('ending a connection', () => {
-  test('makes the direct conversation read-only', async ({ sender, recipient, directId }) => {
-    await postMessage(sender, directId);
+test('does not restore a connection after an unblock', async ({ sender, recipient }) => {
+  await connectUsers(sender, recipient);
 
-    await recipient.client.deleteConnection({ params: { userId: sender.id } });
+  await recipient.client.blockUser({ params: { userId: sender.id } });
+  await recipient.client.unblockUser({ params: { userId: sender.id } });
 
-    await expect(postMessage(sender, directId)).rejects.toMatchObject({ code: 'not_connected' });
-    expect(await readMessages(sender, directId)).toHaveLength(1);
-    expect((await sender.client.listConversations()).items).toMatchObject([{ isReadOnly: true }]);
-  });
+  expect(await getConnectionStatus(sender, recipient)).toEqual({ state: 'none' });
+});
 
-  test('reuses the conversation when the pair connects again', async ({ sender, recipient, directId }) => {
-    await sender.client.deleteConnection({ params: { userId: recipient.id } });
+test('does not restore a pending request after an unblock', async ({ sender, recipient }) => {
+  await sendRequest(sender, recipient);
 
-    expect(await connectUsers(recipient, sender)).toBe(directId);
-  });
+  await recipient.client.blockUser({ params: { userId: sender.id } });
+  await recipient.client.unblockUser({ params: { userId: sender.id } });
 
-  test('does not restore a connection after an unblock', async ({ sender, recipient }) => {
-    await connectUsers(sender, recipient);
+  expect(await getConnectionStatus(sender, recipient)).toEqual({ state: 'none' });
+});
 
-    await recipient.client.blockUser({ params: { userId: sender.id } });
-    await recipient.client.unblockUser({ params: { userId: sender.id } });
+test('removes the connection with a suspended user', async ({ database, sender, recipient }) => {
+  await connectUsers(sender, recipient);
+  await suspendUser(database, recipient.id);
 
-    expect(await getStatus(sender, recipient)).toEqual({ state: 'none' });
-  });
+  await sender.client.deleteConnection({ params: { userId: recipient.id } });
 
-  test('does not restore a pending request after an unblock', async ({ sender, recipient }) => {
-    await sendRequest(sender, recipient);
+  expect(await database.selectFrom('connections').selectAll().execute()).toEqual([]);
+});
 
-    await recipient.client.blockUser({ params: { userId: sender.id } });
-    await recipient.client.unblockUser({ params: { userId: sender.id } });
+test('keeps a newer request when a removal is repeated', async ({ sender, recipient }) => {
+  const params = { userId: recipient.id };
+  await connectUsers(sender, recipient);
+  await sender.client.deleteConnection({ params });
+  await sendRequest(recipient, sender);
 
-    expect(await getStatus(sender, recipient)).toEqual({ state: 'none' });
-  });
+  await sender.client.deleteConnection({ params });
 
-  test('returns 404 for a request to a blocker', async ({ sender, recipient }) => {
-    await recipient.client.blockUser({ params: { userId: sender.id } });
-
-    await expect(sendRequest(sender, recipient)).rejects.toMatchObject({ status: 404 });
-  });
+  expect(await getConnectionStatus(sender, recipient)).toMatchObject({ state: 'incoming' });
 });

@@ -1,11 +1,12 @@
 import {
   ApiError,
+  type ConnectionRequestDirection,
   type ConnectionStatus,
   type Page,
   type PageQuery,
   type UserSummary,
 } from '@music-discovery/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { matchAnyId } from '../../database/id-lists.ts';
 import { selectIdPage } from '../../database/pagination.ts';
@@ -20,6 +21,19 @@ function selectConnections(
   return selectVisibleUsers(database, viewerId)
     .innerJoin('connections', 'connections.peerId', 'users.id')
     .where('connections.userId', '=', viewerId);
+}
+
+/** The other user's row is joined as `users`. */
+export function selectPendingRequests(
+  database: Database,
+  viewerId: string,
+  direction: ConnectionRequestDirection,
+): SelectQueryBuilder<Tables, 'connectionRequests' | 'users', object> {
+  const isIncoming = direction === 'incoming';
+  return selectVisibleUsers(database, viewerId)
+    .innerJoin('connectionRequests', isIncoming ? 'fromId' : 'toId', 'users.id')
+    .where(isIncoming ? 'toId' : 'fromId', '=', viewerId)
+    .where('connectionRequests.state', '=', sql.lit('pending'));
 }
 
 /** The requests between two users, in either direction and any state. */

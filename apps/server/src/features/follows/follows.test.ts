@@ -1,7 +1,14 @@
 import { subDays } from 'date-fns/subDays';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
-import { createFollow, createPushToken, createTrack, createUser, getRow } from '../../../test/factories.ts';
+import {
+  createFollow,
+  createPushToken,
+  createTrack,
+  createUser,
+  getRow,
+  suspendUser,
+} from '../../../test/factories.ts';
 import { initialTime } from '../../../test/fake-clock.ts';
 import { test } from '../../../test/fixtures.ts';
 import { listAllIds } from '../../../test/pages.ts';
@@ -37,11 +44,7 @@ test('ends the follow of a suspended user', async ({ createSignedInUser, databas
   const viewer = await createSignedInUser();
   const params = { userId: (await createUser(database)).id };
   await viewer.client.followUser({ params });
-  await database
-    .updateTable('users')
-    .set({ suspendedAt: initialTime })
-    .where('id', '=', params.userId)
-    .execute();
+  await suspendUser(database, params.userId);
 
   await expect(viewer.client.unfollowUser({ params })).rejects.toMatchObject({ status: 404 });
 

@@ -1,6 +1,6 @@
 import { ApiError, type Profile } from '@music-discovery/contract';
 import { sql } from 'kysely';
-import { lockUsers, selectLockedUserId } from '../../database/row-locks.ts';
+import { lockUsers, lockViewerAndUser } from '../../database/row-locks.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getProfile } from '../profiles/load-users.ts';
 import { enqueuePush } from '../push/enqueue-push.ts';
@@ -18,11 +18,10 @@ export async function followUser(
   const { clock, database, jobQueue } = dependencies;
   await database.transaction().execute(async (transaction) => {
     // `blockUser` takes the same locks, so a concurrent block is either visible below or deletes this follow.
-    await lockUsers(transaction, [viewerId, userId]);
+    await lockViewerAndUser(transaction, { viewerId, userId });
     const newFollow = selectVisibleUsers(transaction, viewerId)
       .select((eb) => [eb.val(viewerId).as('followerId'), 'users.id', eb.val(clock.getNow()).as('createdAt')])
-      .where('users.id', '=', userId)
-      .where((eb) => eb.exists(selectLockedUserId(transaction, viewerId)));
+      .where('users.id', '=', userId);
     const insertedFollow = await transaction
       .insertInto('follows')
       .columns(['followerId', 'followeeId', 'createdAt'])

@@ -65,7 +65,9 @@ describe('updateGenreScores', () => {
   }) => {
     const queueName = 'update-genre-scores';
     const handleJob = vi.fn(() => updateGenreScores(dependencies));
-    const workers = [1, 2].map(() => new JobQueue('worker', databaseUrl, dependencies.logger));
+    const workers = [1, 2].map(
+      () => new JobQueue('worker', databaseUrl, dependencies.logger, dependencies.metrics),
+    );
     const stopWorkers = () => Promise.all(workers.map((worker) => worker.stop()));
     onTestFinished(stopWorkers);
     for (const worker of workers) {

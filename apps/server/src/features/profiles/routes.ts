@@ -1,12 +1,10 @@
 import { endpoints } from '@music-discovery/contract';
 import type { Router } from '../../http/router.ts';
-import type { TrackDependencies } from '../tracks/load-tracks.ts';
 import { getProfileByHandle, isHandleAvailable } from './handles.ts';
-import { listUserTracks } from './list-user-tracks.ts';
-import { getProfile } from './load-users.ts';
+import { getProfile, type UserDependencies } from './load-users.ts';
 import { setProfile } from './set-profile.ts';
 
-export function registerProfileRoutes(router: Router, dependencies: TrackDependencies): void {
+export function registerProfileRoutes(router: Router, dependencies: UserDependencies): void {
   router.addRoute(endpoints.setProfile, ({ viewerId, body }) =>
     setProfile(dependencies, { viewerId, profile: body }),
   );
@@ -18,8 +16,5 @@ export function registerProfileRoutes(router: Router, dependencies: TrackDepende
   );
   router.addRoute(endpoints.getProfileByHandle, ({ viewerId, params }) =>
     getProfileByHandle(dependencies, { viewerId, ...params }),
-  );
-  router.addRoute(endpoints.listUserTracks, ({ viewerId, params, query }) =>
-    listUserTracks(dependencies, { viewerId, ...params, ...query }),
   );
 }

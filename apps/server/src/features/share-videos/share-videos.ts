@@ -1,11 +1,7 @@
 import { ApiError, type ShareVideo } from '@music-discovery/contract';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { Dependencies } from '../../dependencies.ts';
-import {
-  createTrackNotFoundError,
-  selectAvailableTracks,
-  type ViewerAndTrack,
-} from '../visibility/visibility.ts';
+import { requireAvailableTrack, type ViewerAndTrack } from '../visibility/visibility.ts';
 import { findVideoContent, type ContentDependencies, type VideoVersion } from './video-content.ts';
 import { findVideoState } from './video-state.ts';
 
@@ -16,10 +12,7 @@ async function requireCurrentVersion(
   dependencies: ContentDependencies,
   { viewerId, trackId }: ViewerAndTrack,
 ): Promise<VideoVersion> {
-  await selectAvailableTracks(dependencies.database, viewerId)
-    .select('tracks.id')
-    .where('tracks.id', '=', trackId)
-    .executeTakeFirstOrThrow(() => createTrackNotFoundError(trackId));
+  await requireAvailableTrack(dependencies.database, { viewerId, trackId });
   const content = await findVideoContent(dependencies, trackId);
   if (!content) throw new ApiError('forbidden', `isShareVideoEnabled is false for track ${trackId}`);
   return { trackId, version: content.version };

@@ -48,7 +48,7 @@ export class EventSubscription {
     }
     if (client !== this.#client) return;
 
-    // Repeating LISTEN changes nothing, and finds a connection that died without closing.
+    // Repeating LISTEN changes nothing, and detects a half-open connection.
     this.#timer = setInterval(() => void listen().catch(handleError), probeIntervalMs);
     this.#options.onListening();
   }

@@ -1,6 +1,7 @@
 import { getDefaultBurstStartMs, type Track, type TrackInput } from '@music-discovery/contract';
 import { calculateBurstPeaks, calculateOverviewPeaks } from '../media/waveform.ts';
 import { requireReadyUpload } from '../uploads/require-ready-upload.ts';
+import { createTrackNotFoundError } from '../visibility/visibility.ts';
 import { loadTrack, type TrackDependencies } from './load-tracks.ts';
 import { requireValidBurstStart } from './require-burst-start.ts';
 
@@ -9,7 +10,7 @@ export async function createTrack(
   { viewerId, input }: { viewerId: string; input: TrackInput },
 ): Promise<Track> {
   const { clock, database } = dependencies;
-  const { id } = await database.transaction().execute(async (transaction) => {
+  const { id, deletedAt } = await database.transaction().execute(async (transaction) => {
     await requireReadyUpload(transaction, { viewerId, uploadId: input.audioUploadId, kind: 'audio' });
     await requireReadyUpload(transaction, { viewerId, uploadId: input.coverUploadId, kind: 'cover' });
     const { durationMs, waveformPeaks } = await transaction
@@ -35,9 +36,10 @@ export async function createTrack(
         })
         // This changes nothing, but unlike DO NOTHING it returns the track that a repeated request created.
         .onConflict((conflict) => conflict.column('audioUploadId').doUpdateSet({ durationMs }))
-        .returning('id')
+        .returning(['id', 'deletedAt'])
         .executeTakeFirstOrThrow()
     );
   });
+  if (deletedAt !== null) throw createTrackNotFoundError(id);
   return loadTrack(dependencies, { viewerId, trackId: id });
 }

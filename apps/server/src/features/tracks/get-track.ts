@@ -4,7 +4,7 @@ import { buildOriginalUrl } from '../media/media-urls.ts';
 import { loadUploadAudio } from '../uploads/get-upload.ts';
 import {
   createTrackNotFoundError,
-  selectVisibleTracks,
+  selectAvailableTracks,
   type ViewerAndTrack,
 } from '../visibility/visibility.ts';
 import { selectOwnTracks } from './list-own-tracks.ts';
@@ -16,7 +16,7 @@ export async function getTrack(
   { viewerId, trackId }: ViewerAndTrack,
 ): Promise<Track> {
   const { database } = dependencies;
-  await selectVisibleTracks(database, viewerId)
+  await selectAvailableTracks(database, viewerId)
     .select('tracks.id')
     .where('tracks.id', '=', trackId)
     .unionAll(selectOwnTracks(database, viewerId).select('tracks.id').where('tracks.id', '=', trackId))

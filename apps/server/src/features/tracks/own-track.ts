@@ -3,7 +3,7 @@ import type { Database } from '../../database/database.ts';
 import type { TrackRow } from '../../database/tables/tracks.ts';
 import {
   createTrackNotFoundError,
-  requireVisibleTrack,
+  requireAvailableTrack,
   type ViewerAndTrack,
 } from '../visibility/visibility.ts';
 
@@ -23,7 +23,7 @@ export async function requireOwnTrack(
     .$if(database.isTransaction, (query) => query.forNoKeyUpdate())
     .executeTakeFirst();
   if (track) return track;
-  await requireVisibleTrack(database, { viewerId, trackId });
+  await requireAvailableTrack(database, { viewerId, trackId });
   throw new ApiError('forbidden', `Track ${trackId} belongs to another user`);
 }
 

@@ -179,7 +179,7 @@ test('leaves nothing processing once jobs have used all their retries', async ({
   await fetch(upload.uploadUrl, { method: 'PUT', body: Buffer.alloc(1) });
   mediaStore.readFile = () => Promise.reject(new Error('The store is unreachable'));
 
-  const workerQueue = new JobQueue('worker', databaseUrl, dependencies.logger);
+  const workerQueue = new JobQueue('worker', databaseUrl, dependencies.logger, dependencies.metrics);
   onTestFinished(() => workerQueue.stop());
   await workerQueue.start();
   await workerQueue.startWorkers(

@@ -4,6 +4,7 @@ import { deleteTrack, publishTrack, updateTrack, type TrackChangeDependencies } 
 import { createTrack } from './create-track.ts';
 import { getTrack, getTrackAudio, getTrackOriginal } from './get-track.ts';
 import { getOwnTrackTotals, listOwnTracks } from './list-own-tracks.ts';
+import { listUserTracks } from './list-user-tracks.ts';
 
 export function registerTrackRoutes(router: Router, dependencies: TrackChangeDependencies): void {
   router.addRoute(endpoints.createTrack, ({ viewerId, body }) =>
@@ -27,6 +28,10 @@ export function registerTrackRoutes(router: Router, dependencies: TrackChangeDep
   router.addRoute(endpoints.getTrackOriginal, ({ viewerId, params }) =>
     getTrackOriginal(dependencies, { viewerId, ...params }),
   );
+  router.addRoute(endpoints.listUserTracks, ({ viewerId, params, query }) =>
+    listUserTracks(dependencies, { viewerId, ...params, ...query }),
+  );
+
   router.addRoute(endpoints.listOwnTracks, ({ viewerId, query }) =>
     listOwnTracks(dependencies, { viewerId, ...query }),
   );

@@ -62,3 +62,13 @@ test("excludes other artists' explicit tracks when the viewer hides them", async
 
   expect(await listVisibleTrackIds(database, viewer.id)).toEqual([ownTrack.id]);
 });
+
+test('opens an explicit track by its id when the viewer hides explicit tracks', async ({
+  createSignedInUser,
+  database,
+}) => {
+  const { client } = await createSignedInUser({ isExplicitHidden: true });
+  const { id } = await createTrack(database, { explicit: true });
+
+  expect(await client.getTrack({ params: { trackId: id } })).toMatchObject({ id, explicit: true });
+});

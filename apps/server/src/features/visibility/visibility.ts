@@ -27,7 +27,7 @@ export function selectVisibleUsers(
 }
 
 /**
- * Published tracks by visible artists: those that `viewerId` may play, like or put in a Top 8.
+ * Published tracks by visible artists: those that `viewerId` may open, play, like or put in a Top 8.
  * The artist's row is joined as `users`.
  */
 export function selectAvailableTracks(
@@ -83,6 +83,16 @@ export async function requireVisibleUser(
     .select('users.id')
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow(() => createUserNotFoundError(userId));
+}
+
+export function requireAvailableTrack(
+  database: Database,
+  { viewerId, trackId }: ViewerAndTrack,
+): Promise<{ artistId: string }> {
+  return selectAvailableTracks(database, viewerId)
+    .select('tracks.artistId')
+    .where('tracks.id', '=', trackId)
+    .executeTakeFirstOrThrow(() => createTrackNotFoundError(trackId));
 }
 
 export async function requireVisibleTrack(

@@ -1,10 +1,10 @@
 import websocket from '@fastify/websocket';
 import { limits, socketCloseCodes, socketPath } from '@music-discovery/contract';
 import type { FastifyInstance } from 'fastify';
-import type { ChatDependencies } from '../chat/send-message.ts';
-import { EventSubscription } from './event-subscription.ts';
-import type { SocketEvent } from './events.ts';
-import type { SocketRegistry } from './socket-registry.ts';
+import { EventSubscription } from '../socket/event-subscription.ts';
+import type { SocketEvent } from '../socket/events.ts';
+import type { SocketRegistry } from '../socket/socket-registry.ts';
+import type { ChatDependencies } from './send-message.ts';
 import { SocketSession } from './socket-session.ts';
 
 /** `closeTimeout` keeps a peer that ignores the closing handshake from delaying a shutdown. */

@@ -5,10 +5,10 @@ import {
 } from '@music-discovery/contract';
 import { lockUsers } from '../../database/row-locks.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { findConnectedConversationId } from '../connections/connections.ts';
 import { publishUpdate } from '../socket/events.ts';
 import { requireVisibleUser } from '../visibility/visibility.ts';
 import { acceptRequest } from './accept-request.ts';
-import { findConnectedConversationId } from './connections.ts';
 
 interface Resolution {
   viewerId: string;

@@ -45,9 +45,9 @@ export async function postIntroduction(
 ): Promise<void> {
   if (note === null && trackId === null) return;
   const message = { id: randomUUID(), conversationId, senderId: fromId, body: note, trackId, sentAt };
-  const appended = await appendMessage(transaction, message);
-  if (!appended) throw new Error(`User ${fromId} cannot write to conversation ${conversationId}`);
-  const { sequenceNumber, memberIds } = appended;
+  const appendedMessage = await appendMessage(transaction, message);
+  if (!appendedMessage) throw new Error(`User ${fromId} cannot write to conversation ${conversationId}`);
+  const { sequenceNumber, memberIds } = appendedMessage;
   await publishEvent(transaction, { type: 'message-stored', conversationId, sequenceNumber, memberIds });
 }
 

@@ -4,28 +4,13 @@ import type {
   PageQuery,
   PendingConnectionRequest,
 } from '@music-discovery/contract';
-import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
-import type { Database } from '../../database/database.ts';
+import type { NotNull } from 'kysely';
 import { matchAnyId, orderByIds } from '../../database/id-lists.ts';
 import { selectIdPage } from '../../database/pagination.ts';
-import type { Tables } from '../../database/tables.ts';
 import { loadAttachedTracks } from '../chat/load-messages.ts';
+import { selectPendingRequests } from '../connections/connections.ts';
 import { selectIsFollowed, serializeUserSummary, userSummaryColumns } from '../profiles/load-users.ts';
 import type { TrackDependencies } from '../tracks/load-tracks.ts';
-import { selectVisibleUsers } from '../visibility/visibility.ts';
-
-/** The other user's row is joined as `users`. */
-export function selectPendingRequests(
-  database: Database,
-  viewerId: string,
-  direction: ConnectionRequestDirection,
-): SelectQueryBuilder<Tables, 'connectionRequests' | 'users', object> {
-  const isIncoming = direction === 'incoming';
-  return selectVisibleUsers(database, viewerId)
-    .innerJoin('connectionRequests', isIncoming ? 'fromId' : 'toId', 'users.id')
-    .where(isIncoming ? 'toId' : 'fromId', '=', viewerId)
-    .where('connectionRequests.state', '=', sql.lit('pending'));
-}
 
 export async function listConnectionRequests(
   dependencies: TrackDependencies,

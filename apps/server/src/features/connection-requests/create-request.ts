@@ -7,18 +7,13 @@ import {
 import { addHours } from 'date-fns/addHours';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Database } from '../../database/database.ts';
-import { lockUsers } from '../../database/row-locks.ts';
+import { lockViewerAndUser } from '../../database/row-locks.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { findConnectedConversationId, selectPairRequests } from '../connections/connections.ts';
 import { enqueuePush } from '../push/enqueue-push.ts';
 import { publishUpdate } from '../socket/events.ts';
-import {
-  createTrackNotFoundError,
-  requireVisibleUser,
-  selectVisibleTracks,
-  type ViewerAndTrack,
-} from '../visibility/visibility.ts';
+import { requireAvailableTrack, requireVisibleUser, type ViewerAndTrack } from '../visibility/visibility.ts';
 import { acceptRequest, postIntroduction } from './accept-request.ts';
-import { findConnectedConversationId, selectPairRequests } from './connections.ts';
 
 type RequestDependencies = Pick<Dependencies, 'clock' | 'database' | 'jobQueue' | 'rateLimiter'>;
 
@@ -34,10 +29,7 @@ async function requireOwnPublishedTrack(
   database: Database,
   { viewerId, trackId }: ViewerAndTrack,
 ): Promise<void> {
-  const { artistId } = await selectVisibleTracks(database, viewerId)
-    .select('tracks.artistId')
-    .where('tracks.id', '=', trackId)
-    .executeTakeFirstOrThrow(() => createTrackNotFoundError(trackId));
+  const { artistId } = await requireAvailableTrack(database, { viewerId, trackId });
   if (artistId !== viewerId) throw new ApiError('forbidden', `Track ${trackId} is not by user ${viewerId}`);
 }
 
@@ -96,23 +88,27 @@ export async function createConnectionRequest(
   const createdAt = clock.getNow();
   const request = { fromId: viewerId, toId, note: note || null, trackId: trackId ?? null, createdAt };
   return database.transaction().execute(async (transaction) => {
-    await lockUsers(transaction, [viewerId, toId]);
+    await lockViewerAndUser(transaction, pair);
     await requireVisibleUser(transaction, pair);
     const connectedConversationId = await findConnectedConversationId(transaction, pair);
-    const existing = await selectPairRequests(transaction, pair)
+    const existingRequest = await selectPairRequests(transaction, pair)
       .selectAll()
       .where('state', '=', connectedConversationId ? 'accepted' : 'pending')
       .orderBy('createdAt', 'desc')
       .executeTakeFirst();
-    if (existing && (connectedConversationId || existing.fromId === viewerId)) {
-      return { id: existing.id, state: existing.state, conversationId: connectedConversationId ?? null };
+    if (existingRequest && (connectedConversationId || existingRequest.fromId === viewerId)) {
+      return {
+        id: existingRequest.id,
+        state: existingRequest.state,
+        conversationId: connectedConversationId ?? null,
+      };
     }
 
     await publishUpdate(transaction, [viewerId, toId], { type: 'connections.updated' });
-    if (!existing) return insertRequest(dependencies, transaction, request);
+    if (!existingRequest) return insertRequest(dependencies, transaction, request);
 
-    const conversationId = await acceptRequest(dependencies, transaction, existing);
+    const conversationId = await acceptRequest(dependencies, transaction, existingRequest);
     await postIntroduction(transaction, request, { conversationId, sentAt: clock.getNow() });
-    return { id: existing.id, state: 'accepted', conversationId };
+    return { id: existingRequest.id, state: 'accepted', conversationId };
   });
 }

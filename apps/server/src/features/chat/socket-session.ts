@@ -14,9 +14,9 @@ import { z } from 'zod';
 import { convertServerError } from '../../http/errors.ts';
 import type { Viewer } from '../../http/router.ts';
 import { findViewer } from '../auth/sessions.ts';
-import { sendMessage, type ChatDependencies } from '../chat/send-message.ts';
-import { ClientSocket } from './client-socket.ts';
-import type { SocketRegistry } from './socket-registry.ts';
+import { ClientSocket } from '../socket/client-socket.ts';
+import type { SocketRegistry } from '../socket/socket-registry.ts';
+import { sendMessage, type ChatDependencies } from './send-message.ts';
 
 const authenticationTimeoutMs = 10_000;
 
@@ -35,7 +35,7 @@ function parseClientFrame(json: unknown): ClientFrame {
   throw new ApiError('invalid_input', problems.join(', '));
 }
 
-/** Speaks the socket protocol with one app. */
+/** Implements the socket protocol for one connection. */
 export class SocketSession {
   readonly #dependencies: ChatDependencies;
   readonly #registry: SocketRegistry;

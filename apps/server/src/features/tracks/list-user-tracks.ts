@@ -1,8 +1,8 @@
 import type { Page, PageQuery, Track } from '@music-discovery/contract';
 import { selectIdPage } from '../../database/pagination.ts';
-import { loadTrackPage } from '../tracks/load-track-page.ts';
-import type { TrackDependencies } from '../tracks/load-tracks.ts';
 import { requireVisibleUser, selectVisibleTracks, type ViewerAndUser } from '../visibility/visibility.ts';
+import { loadTrackPage } from './load-track-page.ts';
+import type { TrackDependencies } from './load-tracks.ts';
 
 export async function listUserTracks(
   dependencies: TrackDependencies,

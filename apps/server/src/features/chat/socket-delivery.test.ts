@@ -6,7 +6,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, vi } from 'vitest';
 import { connectUsers, openSocket, postMessage, sendRequest, test } from '../../../test/chat-fixtures.ts';
 import { createBlock, createLike, createTrack } from '../../../test/factories.ts';
-import { appendMessage } from '../chat/append-message.ts';
+import { appendMessage } from './append-message.ts';
 
 /** Follows the protocol's minimum: it appends what is newer than its last message, and never sorts. */
 class ReconnectingClient {
