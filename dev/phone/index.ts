@@ -16,6 +16,9 @@ const apiPort = Number(process.env.EXPO_PUBLIC_API_PORT ?? 3000);
 // expo-notifications warns on import that Expo Go receives no pushes. The fake takes its place there.
 LogBox.ignoreLogs([/expo-notifications.*Expo Go/]);
 
+// Expo Go on Android has no service for the lock screen, and expo-audio logs that for every song.
+if (isRunningInExpoGo()) LogBox.ignoreLogs([/expo-audio playback service|lock screen (controls|metadata)/]);
+
 // In a browser, a social sign-in returns to a pop-up window, which must hand its URL to the app's window.
 maybeCompleteAuthSession();
 

@@ -6,6 +6,7 @@ import {
   launchImageLibraryAsync,
   PermissionStatus,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { MediaPicker } from '../features/files/media-picker.ts';
 
 /** Larger than any image that the server produces, and small enough to upload quickly. */
@@ -13,6 +14,12 @@ const maxImageSizePx = 2048;
 
 /** What the Android and iOS modules throw when the file's provider refuses to open it. */
 const fileAccessErrorCodes: unknown[] = ['ERR_FAILED_TO_READ_DOCUMENT', 'ERR_INVALID_FILE'];
+
+/**
+ * Android would copy a file of any size on the main thread, and in Expo Go to a directory that
+ * expo-file-system may not read. Its `content:` URI is readable without a copy.
+ */
+const copyToCacheDirectory = Platform.OS === 'ios';
 
 /** iOS ignores `aspect` and can return HEIC, which the server cannot decode. */
 async function convertToSquareJpeg(uri: string): Promise<ImageResult> {
@@ -35,7 +42,7 @@ async function convertToSquareJpeg(uri: string): Promise<ImageResult> {
 export const deviceMediaPicker: MediaPicker = {
   async pickAudio() {
     try {
-      const [asset] = (await getDocumentAsync({ type: 'audio/*' })).assets ?? [];
+      const [asset] = (await getDocumentAsync({ type: 'audio/*', copyToCacheDirectory })).assets ?? [];
       if (!asset) return { status: 'cancelled' };
       return {
         status: 'picked',

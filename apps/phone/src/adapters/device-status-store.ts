@@ -9,7 +9,7 @@ export function createDeviceStatusStore(apiBaseUrl: string): DeviceStatusStore {
     isForeground: AppState.currentState !== 'background',
   }));
 
-  // NetInfo's default reachability check calls a Google host.
+  // The default check on iOS calls a Google host. Android reports its own, which needs no timer.
   NetInfo.configure({
     reachabilityUrl: `${apiBaseUrl}/health`,
     reachabilityTest: (response) => Promise.resolve(response.ok),
@@ -18,9 +18,11 @@ export function createDeviceStatusStore(apiBaseUrl: string): DeviceStatusStore {
   NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
     store.setState({ isOnline: isConnected !== false && isInternetReachable !== false });
   });
-  // iOS reports `inactive` under system dialogs, while the app is still visible.
-  AppState.addEventListener('change', (appState) =>
-    store.setState({ isForeground: appState !== 'background' }),
-  );
+  AppState.addEventListener('change', (appState) => {
+    // iOS reports `inactive` under system dialogs, while the app is still visible.
+    store.setState({ isForeground: appState !== 'background' });
+    // A suspended iOS app receives no network changes.
+    if (appState === 'active') void NetInfo.refresh();
+  });
   return store;
 }

@@ -32,7 +32,8 @@ export class ExpoPreviewPlayer implements PreviewPlayer {
 
   release(): void {
     this.#subscription.remove();
-    this.pause();
+    this.#pendingStartMs = null;
+    // On iOS `pause` would deactivate the audio session 100 ms later, while Discover is starting.
     this.#nativePlayer.remove();
     this.#nativePlayer.release();
   }
@@ -58,7 +59,7 @@ export class ExpoPreviewPlayer implements PreviewPlayer {
     this.#onEvent({
       type: 'status',
       positionMs: Math.round(status.currentTime * 1000),
-      state: getPlayerState(status),
+      state: status.didJustFinish ? 'paused' : getPlayerState(status),
     });
   }
 }

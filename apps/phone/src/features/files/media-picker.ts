@@ -11,7 +11,7 @@ export interface SquareImage extends LocalFile {
 export type PickResult<File> =
   { status: 'picked'; file: File } | { status: 'cancelled' } | { status: 'denied' };
 
-/** A picked file is a copy that the system can purge. `FileStorage.saveFile` keeps it. */
+/** The `uri` of a picked file is temporary. `FileStorage.saveFile` keeps a copy. */
 export interface MediaPicker {
   pickAudio: () => Promise<PickResult<LocalFile>>;
   /** The photo is cropped to a square and encoded as JPEG. */
