@@ -161,11 +161,11 @@ export class FakeAudioPlayer implements AudioPlayer {
     return this.fileDurationsMs.get(uri) ?? null;
   }
 
-  /** The playlist that has not been released. */
+  /** The newest playlist that has not been released. */
   getPlaylist() {
     const playlist = this.players
       .filter((player) => player instanceof FakePlaylist)
-      .find(({ isReleased }) => !isReleased);
+      .findLast(({ isReleased }) => !isReleased);
     if (!playlist) throw new Error('No playlist is open');
     return playlist;
   }

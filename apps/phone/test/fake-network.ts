@@ -2,7 +2,7 @@
 export class FakeNetwork {
   /** Each request that left the phone, as "METHOD /path". */
   requests = [];
-  /** Replace it to delay, lose or answer a request. `send` performs the real one. */
+  /** Replace it to delay, lose or answer a request. `send` performs the real one; its abort signal follows. */
   interceptRequest = (request, send) => send();
   #deviceStatus;
   #pendingResponses = [];
@@ -17,12 +17,13 @@ export class FakeNetwork {
     if (!this.#deviceStatus.getState().isOnline) throw new TypeError('Network request failed');
     const request = `${init.method} ${new URL(url).pathname}`;
     this.requests.push(request);
-    return this.interceptRequest(request, () => {
+    const send = () => {
       // Without the app's timeout signal, a slow machine cannot fail a test.
       const response = nodeFetch(url, { ...init, signal: undefined });
       this.#pendingResponses.push(response);
       return response;
-    });
+    };
+    return this.interceptRequest(request, send, init.signal);
   };
 
   downloadBytes = async (url) => {

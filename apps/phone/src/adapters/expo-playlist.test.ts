@@ -76,11 +76,31 @@ test('reports an error when iOS passes over an item that never loaded', () => {
   expect(events).toEqual([{ type: 'error' }]);
 });
 
-test('reports an error after 15 s of buffering', () => {
+test('reports an error when a source has not started after 15 s', () => {
+  const { events, emitStatus } = startPlaylist();
+
+  emitStatus(loadingFields);
+  jest.advanceTimersByTime(15_000);
+
+  expect(events.at(-1)).toEqual({ type: 'error' });
+});
+
+test('reports no error while a started source waits for data', () => {
   const { events, emitStatus } = startPlaylist();
   emitStatus();
 
   emitStatus({ playing: false, isBuffering: true });
+  jest.advanceTimersByTime(60_000);
+
+  expect(events.at(-1)).toMatchObject({ state: 'buffering' });
+});
+
+test('reports an error when play does not restart a stalled source within 15 s', () => {
+  const { playlist, events, emitStatus } = startPlaylist();
+  emitStatus();
+  emitStatus({ playing: false, isBuffering: true });
+
+  playlist.play();
   jest.advanceTimersByTime(15_000);
 
   expect(events.at(-1)).toEqual({ type: 'error' });

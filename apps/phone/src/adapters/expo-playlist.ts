@@ -2,7 +2,7 @@ import type { AudioPlaylist, AudioPlaylistStatus } from 'expo-audio';
 import type { LockScreenMetadata, Playlist, PlaylistEvent } from '../features/playback/audio-player.ts';
 import { getPlayerState } from './expo-player-state.ts';
 
-const stallTimeoutMs = 15_000;
+const loadTimeoutMs = 15_000;
 
 type NativePlaylist = Pick<
   AudioPlaylist,
@@ -33,8 +33,10 @@ export class ExpoPlaylist implements Playlist {
   #hasEnded = false;
   #isBuffering = true;
   #shouldPlay = false;
+  /** The current source has been audible since the last `play`, and is still loaded. */
+  #hasStarted = false;
   #isOnLockScreen = false;
-  #stallTimer: ReturnType<typeof setTimeout> | undefined;
+  #loadTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
   constructor(nativePlaylist: NativePlaylist, onEvent: (event: PlaylistEvent) => void) {
     this.#nativePlaylist = nativePlaylist;
@@ -46,14 +48,15 @@ export class ExpoPlaylist implements Playlist {
 
   play(): void {
     this.#shouldPlay = true;
+    this.#hasStarted = false;
     this.#nativePlaylist.play();
-    this.#updateStallTimer();
+    this.#updateLoadTimeout();
   }
 
   pause(): void {
     this.#shouldPlay = false;
     this.#nativePlaylist.pause();
-    this.#updateStallTimer();
+    this.#updateLoadTimeout();
   }
 
   seekTo(positionMs: number): void {
@@ -124,7 +127,7 @@ export class ExpoPlaylist implements Playlist {
   #handleEnd(): void {
     this.#hasEnded = true;
     this.#isBuffering = false;
-    this.#updateStallTimer();
+    this.#updateLoadTimeout();
     this.#onEvent({ type: 'ended' });
   }
 
@@ -136,7 +139,8 @@ export class ExpoPlaylist implements Playlist {
     if (this.#pendingSeekMs !== null) this.seekTo(this.#pendingSeekMs);
 
     this.#isBuffering = state === 'buffering';
-    this.#updateStallTimer();
+    this.#hasStarted = status.isLoaded && (this.#hasStarted || status.playing);
+    this.#updateLoadTimeout();
     this.#onEvent({ type: 'status', index: this.#index, positionMs, state });
   }
 
@@ -144,6 +148,7 @@ export class ExpoPlaylist implements Playlist {
     this.#index = index;
     this.#pendingSeekMs = null;
     this.#hasSourceLoaded = false;
+    this.#hasStarted = false;
     this.#hasEnded = false;
     this.#isBuffering = true;
   }
@@ -151,13 +156,16 @@ export class ExpoPlaylist implements Playlist {
   /**
    * On iOS a failure of the last item looks like endless buffering, so only a timeout finds it.
    * Android stops timers in the background, but reports its errors itself.
+   *
+   * A source that has started and runs out of data gets no timeout. iOS resumes it when data arrives,
+   * unless the headphones were unplugged meanwhile. No status shows that, so a retry could use the speaker.
    */
-  #updateStallTimer(): void {
-    if (this.#shouldPlay && this.#isBuffering) {
-      this.#stallTimer ??= setTimeout(() => this.#onEvent({ type: 'error' }), stallTimeoutMs);
+  #updateLoadTimeout(): void {
+    if (this.#shouldPlay && this.#isBuffering && !this.#hasStarted) {
+      this.#loadTimeoutId ??= setTimeout(() => this.#onEvent({ type: 'error' }), loadTimeoutMs);
     } else {
-      clearTimeout(this.#stallTimer);
-      this.#stallTimer = undefined;
+      clearTimeout(this.#loadTimeoutId);
+      this.#loadTimeoutId = undefined;
     }
   }
 }

@@ -1,6 +1,6 @@
 import { endpoints, type ApiClient, type CurrentUser, type Session } from '@music-discovery/contract';
 import { createStore } from 'zustand/vanilla';
-import { createPhoneApiClient } from '../api/api-client.ts';
+import { createPhoneApiClient, type PhoneApiClient } from '../api/api-client.ts';
 import { hasErrorCode } from '../api/describe-error.ts';
 import { reportDeviceStatusToQueries } from '../api/query-client.ts';
 import type { Dependencies } from '../dependencies.ts';
@@ -131,11 +131,12 @@ export class SessionController {
   }
 
   /** Only the server's 401 ends a session. A network error never does. */
-  #createSessionApi(credentials: Credentials): ApiClient {
-    const { callEndpoint } = createPhoneApiClient(this.#dependencies, () => credentials.accessToken);
+  #createSessionApi(credentials: Credentials): PhoneApiClient {
+    const api = createPhoneApiClient(this.#dependencies, () => credentials.accessToken);
     return {
+      ...api,
       callEndpoint: (endpoint, input) =>
-        callEndpoint(endpoint, input).catch((error: unknown) => {
+        api.callEndpoint(endpoint, input).catch((error: unknown) => {
           if (hasErrorCode(error, 'unauthenticated') && this.#isCurrentSession(credentials)) {
             void this.#closeSession({ isExpired: true });
           }

@@ -1,5 +1,6 @@
 import type { ApiClient, Settings, Track } from '@music-discovery/contract';
 import type { QueryClient } from '@tanstack/react-query';
+import type { PhoneApiClient } from '../api/api-client.ts';
 import { createQueryClient } from '../api/query-client.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { AnalyticsEventName } from '../features/analytics/analytics.ts';
@@ -15,7 +16,7 @@ import { WriteQueue } from '../offline/write-queue.ts';
 
 interface UserSession {
   viewerId: string;
-  api: ApiClient;
+  api: PhoneApiClient;
   getAccessToken: () => string;
   getSettings: () => Settings | undefined;
 }

@@ -137,6 +137,18 @@ describe('hands-free Discover', () => {
       status: 'paused',
     });
   });
+
+  test('continues from the lock screen after an outage that outlasted the prefetched Bursts', async () => {
+    const { audioPlayer, playForSeconds, server } = await startDiscover();
+    server.isReachable = false;
+    await playForSeconds(7 * 15);
+    server.isReachable = true;
+
+    audioPlayer.getPlaylist().resumeBySystem();
+    await playForSeconds(15);
+
+    expect(audioPlayer.getPlayingUri()).toBe(getCachedBurstUri(7));
+  });
 });
 
 describe('swiping', () => {
@@ -336,6 +348,27 @@ describe('errors', () => {
       uri: `${buildTrack(1).audioUrl}?renewed`,
       positionMs: 12_000,
     });
+  });
+
+  test('releases a failed playlist only once its replacement plays', async () => {
+    const { audioPlayer, failCurrentSource, playForSeconds } = startList();
+    const failedPlaylist = audioPlayer.getPlaylist();
+
+    await failCurrentSource();
+    expect(failedPlaylist.isReleased).toBe(false);
+    await playForSeconds(1);
+
+    expect(failedPlaylist.isReleased).toBe(true);
+  });
+
+  test('releases a playlist that fails while it is paused', async () => {
+    const { audioPlayer, controller, failCurrentSource } = startList();
+    const playlist = audioPlayer.getPlaylist();
+    controller.pause();
+
+    await failCurrentSource();
+
+    expect(playlist.isReleased).toBe(true);
   });
 
   test('streams a Burst whose cached file fails', async () => {

@@ -126,8 +126,7 @@ export class PlaybackController {
     if (!this.#queue || !item) return;
 
     const { positionMs } = this.store.getState();
-    this.#playTracker ??= new PlayTracker(this.#dependencies, item.track, this.#queue.kind);
-    this.#playTracker.recordSeek(positionMs);
+    this.#startOrContinuePlay();
     this.store.setState({ status: 'buffering', isPausedForInactivity: false });
     if (!this.#player.playItem(item, this.#queue.kind, positionMs)) this.#failCurrentItem();
     this.#prepareUpcomingItems();
@@ -158,10 +157,17 @@ export class PlaybackController {
       if (status === 'playing') this.store.setState({ status: 'buffering' });
       return;
     }
-    if (state === 'playing' && status === 'paused') this.recordInput();
+    if (state === 'playing' && status === 'paused') this.#handleSystemResume();
     if (state === 'playing' && positionMs > previousPositionMs) this.#consecutiveErrorCount = 0;
     this.#playTracker?.recordPosition(positionMs);
     this.store.setState({ status: state, positionMs });
+  }
+
+  /** A call ended, or Play was pressed on a headset or the lock screen. */
+  #handleSystemResume(): void {
+    this.recordInput();
+    this.#startOrContinuePlay();
+    void this.#queue?.refill();
   }
 
   /** The player moved by itself: the item ended, or a headset or lock-screen button was pressed. */
@@ -201,7 +207,7 @@ export class PlaybackController {
     if (state.hasNext && (hasNext || isActiveStatus(state.status))) {
       this.#moveToIndex(this.#queue.getIndex() + 1, endReason);
     } else {
-      this.#player.release();
+      this.#player.rewind();
       this.store.setState({ status: 'paused', positionMs: 0 });
     }
   }
@@ -209,7 +215,8 @@ export class PlaybackController {
   /** Retries with new URLs after the first error, and moves on after the next ones. */
   async #recoverFromError(): Promise<void> {
     const { nowPlaying, status } = this.store.getState();
-    if (!nowPlaying || !isActiveStatus(status)) return;
+    // The lock screen could otherwise restart the failed playlist, whose events are ignored.
+    if (!nowPlaying || !isActiveStatus(status)) return this.#player.release();
     this.#consecutiveErrorCount += 1;
     this.store.setState({ status: 'buffering' });
     if (nowPlaying.kind === 'burst') this.#dependencies.burstCache.evict(nowPlaying.track);
@@ -218,8 +225,9 @@ export class PlaybackController {
       .refreshTrack(nowPlaying.track.id)
       .catch(() => 'unreachable' as const);
     const state = this.store.getState();
-    if (state.nowPlaying !== nowPlaying || !isActiveStatus(state.status)) return;
+    if (state.nowPlaying !== nowPlaying) return;
 
+    if (!isActiveStatus(state.status)) return this.#player.release();
     if (track === 'unreachable') return this.#failCurrentItem();
     if (track === null) return this.removeTracks(({ id }) => id === nowPlaying.track.id);
     this.#queue?.replaceTrack(track);
@@ -233,6 +241,13 @@ export class PlaybackController {
     this.#endPlay('stopped');
     this.#player.release();
     this.store.setState({ status: 'failed' });
+  }
+
+  #startOrContinuePlay(): void {
+    const { nowPlaying, positionMs } = this.store.getState();
+    if (!nowPlaying) return;
+    this.#playTracker ??= new PlayTracker(this.#dependencies, nowPlaying.track, nowPlaying.kind);
+    this.#playTracker.recordSeek(positionMs);
   }
 
   #endPlay(reason: PlayEndReason): void {

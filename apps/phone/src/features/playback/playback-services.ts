@@ -1,14 +1,9 @@
-import {
-  endpoints,
-  type ApiClient,
-  type FeedCard,
-  type Page,
-  type PageQuery,
-  type Track,
-} from '@music-discovery/contract';
+import { endpoints, type FeedCard, type Page, type PageQuery, type Track } from '@music-discovery/contract';
 import type { QueryClient } from '@tanstack/react-query';
+import type { PhoneApiClient } from '../../api/api-client.ts';
 import { hasErrorCode } from '../../api/describe-error.ts';
 import { cacheTracks } from '../../api/entity-cache.ts';
+import { queryKeys } from '../../api/query-keys.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { QueuedWrite } from '../../offline/queued-writes.ts';
 import { createStoredValue, type KeyValueStorage } from '../../offline/stored-value.ts';
@@ -16,10 +11,14 @@ import type { WriteQueue } from '../../offline/write-queue.ts';
 import { BurstCache } from './burst-cache.ts';
 import { DiscoverFeed, type SavedFeed } from './discover-feed.ts';
 import { PlaybackController, type PlaybackDependencies } from './playback-controller.ts';
+import { isActiveStatus } from './playback-state.ts';
+
+/** A track that was cached longer ago can have been removed, and its `audioUrl` can have expired. */
+const maxTrackAgeMs = 60 * 60 * 1000;
 
 interface UserContext {
   viewerId: string;
-  api: ApiClient;
+  api: PhoneApiClient;
   queryClient: QueryClient;
   storage: KeyValueStorage;
   writeQueue: WriteQueue<QueuedWrite>;
@@ -56,6 +55,12 @@ export function createPlaybackServices(
   });
   let stopSavingFeed: (() => void) | undefined;
 
+  controller.store.subscribe(({ nowPlaying, status }, previousState) => {
+    api.abortOverdueRequests();
+    const hasStarted = isActiveStatus(status) && !isActiveStatus(previousState.status);
+    if (nowPlaying && hasStarted) void verifyStaleTrack(nowPlaying.track);
+  });
+
   async function loadFeedPage(query: PageQuery): Promise<Page<FeedCard>> {
     // The server ranks with the likes and skips that it has received.
     await writeQueue.flushWrites();
@@ -86,18 +91,11 @@ export function createPlaybackServices(
     controller.removeTracks(shouldRemove);
   }
 
-  /** A stored card's track can have been removed since, and its cached Burst would still play. */
-  function verifyTracksWhenPlayed(tracks: Track[]): void {
-    const unverifiedIds = new Set(tracks.map((track) => track.id));
-    controller.store.subscribe(({ nowPlaying }) => {
-      if (nowPlaying && unverifiedIds.delete(nowPlaying.track.id))
-        void removeTrackIfUnavailable(nowPlaying.track);
-    });
-  }
-
-  async function removeTrackIfUnavailable(storedTrack: Track): Promise<void> {
-    const track = await refreshTrack(storedTrack.id).catch(() => storedTrack);
-    if (!track) removeTracks(({ id }) => id === storedTrack.id);
+  async function verifyStaleTrack(queuedTrack: Track): Promise<void> {
+    const entry = queryClient.getQueryState(queryKeys.track(queuedTrack.id));
+    if (entry && !entry.isInvalidated && Date.now() - entry.dataUpdatedAt < maxTrackAgeMs) return;
+    const track = await refreshTrack(queuedTrack.id).catch(() => queuedTrack);
+    if (!track) removeTracks(({ id }) => id === queuedTrack.id);
   }
 
   async function restoreStoredData(): Promise<void> {
@@ -106,7 +104,6 @@ export function createPlaybackServices(
       const tracks = savedFeed.cards.map((card) => card.track);
       // A request time of 0 keeps any entry that the query cache has restored.
       cacheTracks(queryClient, tracks, 0);
-      verifyTracksWhenPlayed(tracks);
       discoverFeed.restoreCards(savedFeed);
     }
     stopSavingFeed = discoverFeed.subscribeToSavedFeed((feed) => void storedFeed.writeValue(feed));

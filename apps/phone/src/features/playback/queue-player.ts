@@ -36,6 +36,11 @@ export class QueuePlayer {
   readonly #dependencies: QueuePlayerDependencies;
   readonly #listener: QueuePlayerListener;
   #playlist: Playlist | null = null;
+  /**
+   * Stays open, paused, until `playlist` plays. Releasing it earlier would end Android's foreground
+   * service, which cannot be started again in the background.
+   */
+  #replacedPlaylist: Playlist | null = null;
   /** The sources of `playlist`. Empty after an error, so that the next item gets a new playlist. */
   #sources: PlaylistSource[] = [];
   #index = 0;
@@ -92,7 +97,14 @@ export class QueuePlayer {
     this.#playlist?.seekTo(positionMs);
   }
 
+  /** Pauses at the start of the item that has ended, so that the lock screen's Play still works. */
+  rewind(): void {
+    this.pause();
+    this.#playlist?.skipTo(this.#index);
+  }
+
   release(): void {
+    this.#releaseReplacedPlaylist();
     this.#playlist?.release();
     this.#playlist = null;
     this.#sources = [];
@@ -113,14 +125,27 @@ export class QueuePlayer {
     if (index >= 0 && index <= maxPlaylistIndex) {
       this.#index = index;
       this.#playlist?.skipTo(index);
-      return;
+    } else {
+      this.#replacePlaylist(source);
     }
-    this.release();
+  }
+
+  #replacePlaylist(source: PlaylistSource): void {
+    this.pause();
+    this.#releaseReplacedPlaylist();
+    this.#replacedPlaylist = this.#playlist;
+
+    const playlist = this.#dependencies.audioPlayer.createPlaylist(source.uri, (event) => {
+      if (playlist === this.#playlist) this.#handleEvent(event);
+    });
+    this.#playlist = playlist;
     this.#sources = [source];
     this.#index = 0;
-    this.#playlist = this.#dependencies.audioPlayer.createPlaylist(source.uri, (event) =>
-      this.#handleEvent(event),
-    );
+  }
+
+  #releaseReplacedPlaylist(): void {
+    this.#replacedPlaylist?.release();
+    this.#replacedPlaylist = null;
   }
 
   #truncateSources(sourceCount: number): void {
@@ -136,6 +161,7 @@ export class QueuePlayer {
     switch (event.type) {
       case 'status':
         this.#index = event.index;
+        if (event.state === 'playing' && event.positionMs > 0) this.#releaseReplacedPlaylist();
         return this.#listener.onStatus({
           itemKey: source.itemKey,
           positionMs: event.positionMs,
