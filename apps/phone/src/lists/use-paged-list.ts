@@ -17,7 +17,7 @@ export interface PagedList<Item> {
 }
 
 export function usePagedList<Item>(queryKey: QueryKey, loadPage: LoadPage<Item>): PagedList<Item> {
-  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+  const { data, error, isFetching, isRefetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => loadPage(pageParam ?? undefined),
     // The cache is stored as JSON, which would turn an undefined page parameter into null.
@@ -26,6 +26,12 @@ export function usePagedList<Item>(queryKey: QueryKey, loadPage: LoadPage<Item>)
   });
   useRefetchOnReturn(refetch);
 
+  async function loadNextPage(): Promise<void> {
+    // `fetchNextPage` would cancel a running refetch, and leave the earlier pages out of date.
+    if (isRefetching) await refetch({ cancelRefetch: false });
+    await fetchNextPage({ cancelRefetch: false });
+  }
+
   return {
     // An id can move to a later page between two requests, and must not be listed twice.
     items: data && [...new Set(data.pages.flatMap((page) => page.items))],
@@ -33,7 +39,7 @@ export function usePagedList<Item>(queryKey: QueryKey, loadPage: LoadPage<Item>)
     nextCursor: data?.pages.at(-1)?.nextCursor ?? null,
     loadPage,
     loadNextPage: () => {
-      if (hasNextPage) void fetchNextPage();
+      if (hasNextPage) void loadNextPage();
     },
     refetch,
   };

@@ -5,6 +5,7 @@ import { useOpenPendingLink } from '../features/links/use-open-pending-link.ts';
 import { PushNavigation } from '../features/push/push-navigation.tsx';
 import { ShareTrackProvider } from '../features/sharing/share-track-context.tsx';
 import { Top8Provider } from '../features/top8/top8-context.tsx';
+import { useRefetchAfterPublishing } from '../features/tracks/use-refetch-after-publishing.ts';
 import { useRejectedWriteToasts } from '../offline/use-rejected-write-toasts.ts';
 import { SignedInProvider } from '../session/session-context.tsx';
 
@@ -25,10 +26,12 @@ export function MainLayout(): ReactNode {
 function MainStack(): ReactNode {
   useChatConnection();
   useOpenPendingLink();
+  useRefetchAfterPublishing();
   useRejectedWriteToasts();
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    // From iOS 26 a swipe anywhere goes back, which would take drags from the seek bar and the Burst window.
+    <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="tracks/[trackId]/index" options={{ animation: 'slide_from_bottom' }} />
     </Stack>

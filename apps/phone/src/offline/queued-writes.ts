@@ -35,7 +35,9 @@ async function sendLike(
   { trackId, isLiked }: LikeWrite,
 ): Promise<void> {
   const endpoint = isLiked ? endpoints.likeTrack : endpoints.unlikeTrack;
-  cacheTracks(queryClient, [await api.callEndpoint(endpoint, { params: { trackId } })]);
+  const track = await api.callEndpoint(endpoint, { params: { trackId } });
+  await queryClient.cancelQueries({ queryKey: queryKeys.track(trackId) });
+  cacheTracks(queryClient, [track]);
   await queryClient.invalidateQueries({ queryKey: queryKeys.likedTracks(viewerId) });
 }
 
@@ -45,6 +47,7 @@ async function sendFollow(
 ): Promise<void> {
   const endpoint = isFollowed ? endpoints.followUser : endpoints.unfollowUser;
   const profile = await api.callEndpoint(endpoint, { params: { userId } });
+  await queryClient.cancelQueries({ queryKey: queryKeys.profile(userId) });
   cacheUsers(queryClient, [profile]);
   queryClient.setQueryData(queryKeys.profile(userId), profile);
   const staleKeys = [
@@ -61,7 +64,6 @@ async function sendTop8(
   { trackIds }: Top8Write,
 ): Promise<void> {
   const { items } = await api.callEndpoint(endpoints.setTop8, { body: { trackIds } });
-  // A request that started before this write would bring the earlier order back.
   await queryClient.cancelQueries({ queryKey: queryKeys.top8(viewerId) });
   const previousIds = queryClient.getQueryData<string[]>(queryKeys.top8(viewerId)) ?? [];
   queryClient.setQueryData(queryKeys.top8(viewerId), cacheTracks(queryClient, items));
@@ -71,7 +73,10 @@ async function sendTop8(
     void queryClient.invalidateQueries({ queryKey: queryKeys.track(trackId) });
 }
 
-/** Updates the cache before it resolves, so that no screen flickers when the pending write is removed. */
+/**
+ * Updates the cache before it resolves, so that no screen flickers when the pending write is removed.
+ * A running query for the same data is cancelled, because its response would restore the earlier state.
+ */
 export function sendWrite(context: WriteContext, write: QueuedWrite): Promise<void> {
   switch (write.kind) {
     case 'like':

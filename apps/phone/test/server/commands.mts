@@ -35,7 +35,7 @@ export function createCommands(dependencies) {
         verifyCallback: async () => identity,
       };
     },
-    runJob: (queueName) => realJobHandlers[queueName]({}),
+    runJob: (queueName, payload = {}) => realJobHandlers[queueName](payload),
     /** With 'throw' the queue's jobs fail, with 'drop' they never run, and with null they work again. */
     setQueueFault: (queueName, fault) => queueFaults.set(queueName, fault),
 

@@ -1,5 +1,6 @@
 import type { ApiClient, Upload } from '@music-discovery/contract';
 import { createStore } from 'zustand/vanilla';
+import { NetworkError } from '../../api/api-client.ts';
 import { hasErrorCode } from '../../api/describe-error.ts';
 import type { FileStorage } from '../files/file-storage.ts';
 import { UploadRejectedError } from '../files/upload-errors.ts';
@@ -64,14 +65,17 @@ export class DraftUploader {
     }
   }
 
+  #isReady({ file }: UploadTask): boolean {
+    return this.store.getState()[file.relativePath]?.phase === 'ready';
+  }
+
   #setStatus({ file }: UploadTask, status: UploadStatus): void {
     this.store.setState({ [file.relativePath]: status });
   }
 
   async #runTask(task: UploadTask): Promise<FinalUploadStatus> {
-    // A ready upload stays ready while it is checked again, so that the Burst picker stays on screen.
-    if (this.store.getState()[task.file.relativePath]?.phase !== 'ready')
-      this.#setStatus(task, { phase: 'processing' });
+    // A ready upload stays ready until the server says otherwise, so that the Burst picker stays on screen.
+    if (!this.#isReady(task)) this.#setStatus(task, { phase: 'processing' });
 
     let status: FinalUploadStatus;
     try {
@@ -83,7 +87,8 @@ export class DraftUploader {
       status = { phase: 'failed', error };
     }
     this.#runningTasks.delete(task);
-    this.#setStatus(task, status);
+    const isUnreachable = status.phase === 'failed' && status.error instanceof NetworkError;
+    if (!isUnreachable || !this.#isReady(task)) this.#setStatus(task, status);
     return status;
   }
 

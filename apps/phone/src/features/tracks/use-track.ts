@@ -1,5 +1,6 @@
 import { endpoints, type ApiClient, type Track } from '@music-discovery/contract';
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { hasErrorCode } from '../../api/describe-error.ts';
 import { queryKeys } from '../../api/query-keys.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 
@@ -13,7 +14,8 @@ export function createTrackQueryOptions<Selection = Track>(
   return {
     queryKey: queryKeys.track(trackId),
     queryFn: () => api.callEndpoint(endpoints.getTrack, { params: { trackId } }),
-    refetchInterval: (query) => query.state.data?.state === 'processing' && processingPollIntervalMs,
+    refetchInterval: ({ state: { data: track, error } }) =>
+      track?.state === 'processing' && !hasErrorCode(error, 'not_found') && processingPollIntervalMs,
   };
 }
 

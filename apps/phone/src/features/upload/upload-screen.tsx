@@ -31,9 +31,12 @@ export function UploadScreen(): ReactNode {
   useAutomaticUpload(draft, 'audio');
   useAutomaticUpload(draft, 'cover');
 
-  if (draftId === undefined) return <AudioStep onDraftCreated={(id) => router.setParams({ draftId: id })} />;
+  if (!draft) {
+    // Publishing deletes the draft just before the Song screen replaces this one.
+    return publish.isIdle && <AudioStep onDraftCreated={(id) => router.setParams({ draftId: id })} />;
+  }
 
-  switch (draft?.step) {
+  switch (draft.step) {
     case 'audio':
       return <AudioStep draft={draft} coverUri={coverUri} />;
     case 'cover':
@@ -50,8 +53,5 @@ export function UploadScreen(): ReactNode {
           onPublish={() => publish.mutate(draft, { onSuccess: ({ id }) => router.replace(`/tracks/${id}`) })}
         />
       );
-    case undefined:
-      // The draft was just published, and the Song screen is replacing this one.
-      return null;
   }
 }

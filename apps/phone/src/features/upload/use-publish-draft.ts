@@ -7,6 +7,7 @@ import { useUserServices } from '../../session/session-context.tsx';
 import type { UserServices } from '../../session/user-services.ts';
 import type { Draft, DraftFile, DraftFileKind } from '../drafts/draft-store.ts';
 import { areDetailsComplete } from '../track-form/track-details.ts';
+import { publishMutationKey } from '../tracks/use-publish-track.ts';
 
 /** Safe to repeat: the server knows a track by its audio upload, so a lost response creates no duplicate. */
 async function publishDraft({ api, draftStore, draftUploader }: UserServices, draft: Draft): Promise<Track> {
@@ -47,6 +48,7 @@ export function usePublishDraft(): UseMutationResult<Track, Error, Draft> {
   const { draftStore, queryClient, recordEvent } = services;
 
   return useMutation({
+    mutationKey: publishMutationKey,
     mutationFn: (draft) => publishDraft(services, draft),
     onSuccess: async (track, draft) => {
       cacheTracks(queryClient, [track]);
