@@ -31,6 +31,8 @@ const config: ExpoConfig = {
     bundleIdentifier: applicationId,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
+    // The share sheet's Save Video action needs this text.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: 'Save the video of a song to your photos.' },
   },
   android: {
     package: applicationId,
@@ -40,7 +42,11 @@ const config: ExpoConfig = {
       monochromeImage: `${assetDirectory}/monochrome-icon.png`,
       backgroundColor,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     intentFilters: linkHost
       ? [
           {

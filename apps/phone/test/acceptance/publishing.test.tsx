@@ -37,7 +37,7 @@ async function goToBurstStep() {
   await goToDetailsStep();
   await pressControl('Pop', 'radio');
   await pressControl('Next: pick your Burst');
-  await screen.findByRole('slider', { name: 'Burst start' });
+  await screen.findByRole('adjustable', { name: 'Burst start' });
 }
 
 async function waitForPublishedTracks(user) {
@@ -146,6 +146,32 @@ describe('Upload', () => {
     const [track] = await waitForPublishedTracks(user);
     const audio = await user.client.getTrackAudio({ params: { trackId: track.id } });
     expect(track.burstStartMs).toBe(audio.suggestedBurstStartMs);
+  });
+
+  test('shows the track on the own Profile when its processing ends after Song was closed', async () => {
+    const { user } = await openUpload();
+    await runServerCommand('setQueueFault', 'cut-burst', 'drop');
+    await goToBurstStep();
+    await pressControl('Publish');
+    await pressControl('Close');
+    await pressControl('Profile', 'tab');
+    await screen.findByRole('button', { name: 'Upload a track' });
+    const [track] = (await user.client.listOwnTracks()).items;
+
+    await runServerCommand('runJob', 'cut-burst', { trackId: track.id, burstStartMs: track.burstStartMs });
+
+    expect(await screen.findByRole('button', { name: /^Glass Orchard by/ })).toBeOnTheScreen();
+  });
+
+  test('keeps the Burst picker when Publish gets no response', async () => {
+    const { device } = await openUpload();
+    await goToBurstStep();
+    device.network.interceptRequest = () => Promise.reject(new TypeError('Request lost'));
+
+    await pressControl('Publish');
+
+    await screen.findByText(/your draft is saved/);
+    expect(screen.getByRole('adjustable', { name: 'Burst start' })).toBeOnTheScreen();
   });
 
   test('publishes one track, with later edits, after a lost response', async () => {

@@ -162,7 +162,7 @@ describe('opening a shared link', () => {
     await userEvent.paste(screen.getByLabelText('Display name'), 'New Listener');
     await pressButton('Start listening');
 
-    expect(await screen.findByRole('slider')).toBeOnTheScreen();
+    expect(await screen.findByRole('adjustable')).toBeOnTheScreen();
   });
 
   test('opens the profile while a song covers the tabs', async () => {

@@ -42,7 +42,7 @@ export function DiscoverCard({ item, index, onOpenFeedback }: DiscoverCardProps)
 
   function openSong(): void {
     playTrack(track.id);
-    router.push(`/tracks/${track.id}`);
+    router.navigate(`/tracks/${track.id}`);
   }
 
   return (
@@ -65,7 +65,7 @@ export function DiscoverCard({ item, index, onOpenFeedback }: DiscoverCardProps)
           <Pressable
             role="link"
             accessibilityLabel={artist.displayName}
-            onPress={() => router.push(`/users/${artist.id}`)}
+            onPress={() => router.navigate(`/users/${artist.id}`)}
             style={[styles.artistRow, styles.flexible]}
           >
             <Avatar url={artist.avatarUrl} name={artist.displayName} />

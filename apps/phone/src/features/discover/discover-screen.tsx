@@ -19,7 +19,7 @@ import { VerticalPager } from './vertical-pager.tsx';
 
 export function DiscoverScreen(): ReactNode {
   const { controller, discoverFeed } = usePlayback();
-  const { selectCard, togglePause } = useDiscoverControls();
+  const { selectCard } = useDiscoverControls();
   const items = useStore(discoverFeed.queue.store, (state) => state.items);
   const index = useStore(discoverFeed.queue.store, (state) => state.index);
   const isPlaying = usePlaybackState(
@@ -49,7 +49,7 @@ export function DiscoverScreen(): ReactNode {
   return (
     <Screen backdrop={<CoverBackdrop url={items[index]?.track.thumbnailUrl} />}>
       <TabHeader title="Discover" />
-      <View style={styles.feed} onTouchStart={() => controller.recordInput()} onMagicTap={togglePause}>
+      <View style={styles.feed} onTouchStart={() => controller.recordInput()}>
         <VerticalPager
           index={index}
           pageCount={items.length + 1}

@@ -61,11 +61,13 @@ export function SeekBar({ track, onSeek }: SeekBarProps): ReactNode {
 
   const panGesture = usePanGesture({
     activeOffsetX: [-spacing.xs, spacing.xs],
+    failOffsetY: [-spacing.sm, spacing.sm],
     onUpdate: (event) => {
       draggedFraction.set(getFractionAt(event.x));
     },
     onDeactivate: (event) => {
-      scheduleOnRN(seekToFraction, getFractionAt(event.x));
+      if (event.canceled) draggedFraction.set(null);
+      else scheduleOnRN(seekToFraction, getFractionAt(event.x));
     },
   });
   const tapGesture = useTapGesture({
@@ -88,7 +90,8 @@ export function SeekBar({ track, onSeek }: SeekBarProps): ReactNode {
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives `role="slider"` no trait, so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       accessibilityLabel="Position"
       accessibilityHint={`The Burst starts at ${formatDuration(burstStartMs)}`}
       aria-valuetext={`${formatDuration(elapsedMs)} of ${formatDuration(durationMs)}`}

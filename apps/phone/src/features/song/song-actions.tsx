@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
@@ -18,11 +18,17 @@ import type { SongDetails } from './song-details.ts';
 
 export function SongActions({ track }: { track: SongDetails }): ReactNode {
   const router = useRouter();
+  const navigation = useNavigation();
   const { viewerId } = useUserServices();
   const [openSheetName, setOpenSheetName] = useState<'send' | 'report' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheetName(null);
   const trackId = track.id;
   const isOwner = track.artist.id === viewerId;
+
+  function closeSong(): void {
+    // The user can have left Song while the deletion was pending.
+    if (navigation.isFocused()) router.back();
+  }
 
   return (
     <View>
@@ -39,7 +45,7 @@ export function SongActions({ track }: { track: SongDetails }): ReactNode {
           <TrackActionButton
             label="Edit"
             icon={Pencil}
-            onPress={() => router.push(`/tracks/${trackId}/edit`)}
+            onPress={() => router.navigate(`/tracks/${trackId}/edit`)}
           />
         )}
         {isOwner ? (
@@ -54,7 +60,7 @@ export function SongActions({ track }: { track: SongDetails }): ReactNode {
         trackId={trackId}
         isOpen={openSheetName === 'delete'}
         onClose={closeSheet}
-        onDeleted={() => router.back()}
+        onDeleted={closeSong}
       />
     </View>
   );

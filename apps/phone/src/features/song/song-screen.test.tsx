@@ -58,6 +58,41 @@ test('keeps a full song playing in the mini player after returning to Discover',
   expect(device.audioPlayer.getPlayingUri()).toContain('/audio.m4a');
 });
 
+test('opens one Song screen for a double tap', async () => {
+  await openDiscover();
+  const fullSongButton = screen.getByRole('button', { name: 'Full song' });
+  await fireEvent.press(fullSongButton);
+  await fireEvent.press(fullSongButton);
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('tab', { name: 'Discover' })).toBeOnTheScreen();
+});
+
+test('keeps a like when an earlier request for the song is answered later', async () => {
+  const { device, session } = await openDiscover();
+  const { queryClient, writeQueue } = session.store.getState().services;
+  const staleResponse = Promise.withResolvers();
+  const likeWrite = Promise.withResolvers();
+  device.network.interceptRequest = async (request, send) => {
+    const response = await send();
+    if (request.startsWith('GET /v1/tracks/')) {
+      staleResponse.resolve();
+      await likeWrite.promise;
+    }
+    return response;
+  };
+  await pressButton('Full song');
+  await staleResponse.promise;
+
+  await pressButton('Like');
+  likeWrite.resolve(writeQueue.flushWrites());
+
+  await likeWrite.promise;
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  expect(await screen.findByRole('button', { name: 'Unlike' })).toBeOnTheScreen();
+});
+
 test('replaces a full song with a Burst when Discover is swiped', async () => {
   const { device } = await openDiscover();
   await pressButton('Full song');
@@ -76,7 +111,9 @@ test('plays the cached Burst instead of the full song while offline', async () =
   await pressButton('Full song');
   await playAudio(device, 2000);
 
-  expect(screen.getByRole('slider', { name: 'Position' })).toHaveAccessibilityValue({ text: '1:02 of 3:00' });
+  expect(screen.getByRole('adjustable', { name: 'Position' })).toHaveAccessibilityValue({
+    text: '1:02 of 3:00',
+  });
 });
 
 test('stops the audio and deletes the cached Bursts at sign-out', async () => {
@@ -124,7 +161,7 @@ test('seeks with the accessibility action', async () => {
   await pressButton('Play song');
   await playAudio(device, 5000);
 
-  await fireEvent(screen.getByRole('slider', { name: 'Position' }), 'accessibilityAction', {
+  await fireEvent(screen.getByRole('adjustable', { name: 'Position' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 

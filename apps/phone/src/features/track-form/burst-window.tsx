@@ -57,6 +57,7 @@ export function BurstWindow({ audio, burstStartMs, onDrag, onDrop, onStep }: Bur
 
   const panGesture = usePanGesture({
     activeOffsetX: [-spacing.xs, spacing.xs],
+    failOffsetY: [-spacing.sm, spacing.sm],
     onActivate: () => {
       isDragging.set(true);
     },
@@ -85,7 +86,7 @@ export function BurstWindow({ audio, burstStartMs, onDrag, onDrop, onStep }: Bur
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         accessibilityLabel="Burst start"
         aria-valuetext={formatDuration(burstStartMs)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
