@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SheetList } from '../../lists/sheet-list.tsx';
 import { useIsOnline } from '../../offline/use-is-online.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { BottomSheet } from '../../ui/bottom-sheet.tsx';
@@ -12,7 +13,6 @@ import { OverlappingAvatars } from '../../ui/overlapping-avatars.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, size, spacing } from '../../ui/tokens.ts';
 import { formatConversationTitle, formatSendFailure } from './chat-format.ts';
-import { SheetList } from './sheet-list.tsx';
 import { useConversations } from './use-inbox.ts';
 import { useSendMessage, useUnsentMessages } from './use-outbox.ts';
 

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useDebouncedValue } from '../../api/use-debounced-value.ts';
+import { SearchField } from '../../lists/search-field.tsx';
 import { StackHeader } from '../../navigation/stack-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Recommendations } from './recommendations.tsx';
 import { RoleFilter, useRoleFilter } from './role-filter.tsx';
-import { SearchField } from './search-field.tsx';
 import { SearchResults, UserSearchResults } from './search-results.tsx';
 
 export function ExploreScreen(): ReactNode {

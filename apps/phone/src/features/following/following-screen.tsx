@@ -4,11 +4,11 @@ import { TabHeader } from '../../navigation/tab-header.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { TrackCarousel } from '../tracks/track-carousel.tsx';
+import { useLikedTracks } from '../tracks/use-liked-tracks.ts';
 import { FollowArtistsState, NoLikesState } from './empty-states.tsx';
 import { LikedTrackList } from './liked-track-list.tsx';
 import { ReleaseCard } from './release-card.tsx';
 import { useFollowingTracks } from './use-following-tracks.ts';
-import { useLikedTracks } from './use-liked-tracks.ts';
 
 const maxLikedRowCount = 10;
 

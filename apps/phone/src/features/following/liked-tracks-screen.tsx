@@ -3,9 +3,9 @@ import { StackHeader } from '../../navigation/stack-header.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { PlayAllButton } from '../tracks/play-all-button.tsx';
+import { useLikedTracks } from '../tracks/use-liked-tracks.ts';
 import { NoLikesState } from './empty-states.tsx';
 import { LikedTrackList } from './liked-track-list.tsx';
-import { useLikedTracks } from './use-liked-tracks.ts';
 
 export function LikedTracksScreen(): ReactNode {
   const list = useLikedTracks(useUserServices().viewerId);

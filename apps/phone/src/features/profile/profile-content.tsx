@@ -5,11 +5,11 @@ import { PagedListView, type PagedListViewProps } from '../../lists/paged-list-v
 import { useUserServices } from '../../session/session-context.tsx';
 import { formatCount, formatDuration, pluralizeNoun } from '../../ui/format.ts';
 import { SegmentedTabs } from '../../ui/segmented-tabs.tsx';
-import { useLikedTracks } from '../following/use-liked-tracks.ts';
 import type { QueueList } from '../playback/use-play-track.ts';
 import { Top8Section } from '../top8/top8-section.tsx';
 import type { Top8 } from '../top8/use-top8.ts';
 import { TrackRow } from '../tracks/track-row.tsx';
+import { useLikedTracks } from '../tracks/use-liked-tracks.ts';
 import { useTrack } from '../tracks/use-track.ts';
 import { useUserTracks } from '../tracks/use-user-tracks.ts';
 import { UserRow } from '../users/user-row.tsx';

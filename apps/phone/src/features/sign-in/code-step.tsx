@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import collage from '../../../assets/sign-in-collage.webp';
 import { hasErrorCode } from '../../api/describe-error.ts';
+import { describeSignInError } from '../../session/describe-sign-in-error.ts';
 import { useSession } from '../../session/session-context.tsx';
 import { Button } from '../../ui/button.tsx';
 import { CoverBackdrop } from '../../ui/cover-backdrop.tsx';
@@ -12,7 +13,6 @@ import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import type { SocialCredentials } from '../social-sign-in/authorize-with-provider.ts';
 import { CodeField } from './code-field.tsx';
-import { describeSignInError } from './describe-sign-in-error.ts';
 import { ResendButton } from './resend-button.tsx';
 
 interface CodeStepProps {

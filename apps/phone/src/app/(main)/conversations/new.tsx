@@ -1,1 +1,1 @@
-export { NewGroupScreen as default } from '../../../features/chat/new-group-screen.tsx';
+export { NewGroupScreen as default } from '../../../features/groups/new-group-screen.tsx';

@@ -1,1 +1,1 @@
-export { InboxScreen as default } from '../../../../features/chat/inbox-screen.tsx';
+export { InboxScreen as default } from '../../../../features/inbox/inbox-screen.tsx';

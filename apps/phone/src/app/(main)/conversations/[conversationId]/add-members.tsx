@@ -1,1 +1,1 @@
-export { AddMembersScreen as default } from '../../../../features/chat/add-members-screen.tsx';
+export { AddMembersScreen as default } from '../../../../features/groups/add-members-screen.tsx';

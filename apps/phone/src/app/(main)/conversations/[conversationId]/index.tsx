@@ -1,1 +1,1 @@
-export { ChatScreen as default } from '../../../../features/chat/chat-screen.tsx';
+export { ChatScreen as default } from '../../../../features/conversation/chat-screen.tsx';

@@ -1,1 +1,1 @@
-export { ChatSettingsScreen as default } from '../../../../features/chat/chat-settings-screen.tsx';
+export { ChatSettingsScreen as default } from '../../../../features/conversation/chat-settings-screen.tsx';

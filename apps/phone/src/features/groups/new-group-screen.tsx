@@ -11,9 +11,9 @@ import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { UnsavedChangesGuard } from '../../ui/unsaved-changes-guard.tsx';
+import { useChatMutation } from '../chat/use-chat-mutation.ts';
 import { GroupNameField, isGroupNameValid } from './group-name-field.tsx';
 import { MemberPicker } from './member-picker.tsx';
-import { useChatMutation } from './use-chat-mutation.ts';
 
 const minSelectedCount = limits.minGroupMemberCount - 1;
 

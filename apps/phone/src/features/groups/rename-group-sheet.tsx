@@ -4,9 +4,9 @@ import { describeError } from '../../api/describe-error.ts';
 import { BottomSheet } from '../../ui/bottom-sheet.tsx';
 import { Button } from '../../ui/button.tsx';
 import { InlineError } from '../../ui/inline-error.tsx';
-import type { ConversationProps } from './conversation-loader.tsx';
+import type { ConversationProps } from '../chat/conversation-loader.tsx';
+import { useChatMutation } from '../chat/use-chat-mutation.ts';
 import { GroupNameField, isGroupNameValid } from './group-name-field.tsx';
-import { useChatMutation } from './use-chat-mutation.ts';
 
 interface RenameGroupSheetProps extends ConversationProps {
   isOpen: boolean;

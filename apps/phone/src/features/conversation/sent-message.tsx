@@ -4,12 +4,12 @@ import { useUserServices } from '../../session/session-context.tsx';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import { formatClockTime, formatDay, formatShortName } from './chat-format.ts';
+import { formatClockTime, formatDay, formatShortName } from '../chat/chat-format.ts';
+import { MessageBubble } from '../chat/message-bubble.tsx';
+import { TrackCard } from '../chat/track-card.tsx';
+import { UnavailableNotice } from '../chat/unavailable-notice.tsx';
 import { MessageActions } from './message-actions.tsx';
-import { MessageBubble } from './message-bubble.tsx';
 import type { SentRow } from './message-rows.ts';
-import { TrackCard } from './track-card.tsx';
-import { UnavailableNotice } from './unavailable-notice.tsx';
 
 const avatarSize = 28;
 

@@ -8,8 +8,8 @@ import { useState, type ReactNode } from 'react';
 import { useOpenInTab } from '../../navigation/use-open-in-tab.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { ActionSheet, type SheetAction } from '../../ui/action-sheet.tsx';
+import { useCopyMessage } from '../chat/use-copy-message.ts';
 import { ReportSheet } from '../reports/report-sheet.tsx';
-import { useCopyMessage } from './use-copy-message.ts';
 
 interface MessageActionsProps {
   message: Message;

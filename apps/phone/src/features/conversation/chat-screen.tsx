@@ -7,10 +7,10 @@ import { OfflineBanner } from '../../ui/offline-banner.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
+import { ConversationLoader, type SummaryProps } from '../chat/conversation-loader.tsx';
 import { ConnectButton } from '../connections/connect-button.tsx';
 import { ChatHeader } from './chat-header.tsx';
 import { Composer } from './composer.tsx';
-import { ConversationLoader, type SummaryProps } from './conversation-loader.tsx';
 import { MessageList } from './message-list.tsx';
 
 export function ChatScreen(): ReactNode {

@@ -10,11 +10,11 @@ import { IconButton } from '../../ui/icon-button.tsx';
 import { InlineError } from '../../ui/inline-error.tsx';
 import { textInputAppearance } from '../../ui/text-field.tsx';
 import { color, size, spacing, typography } from '../../ui/tokens.ts';
+import { formatLengthError } from '../chat/chat-format.ts';
+import type { MessageContent } from '../chat/outbox.ts';
+import { useSendMessage } from '../chat/use-outbox.ts';
 import { TrackRow } from '../tracks/track-row.tsx';
-import { formatLengthError } from './chat-format.ts';
-import type { MessageContent } from './outbox.ts';
 import { TrackPickerSheet } from './track-picker-sheet.tsx';
-import { useSendMessage } from './use-outbox.ts';
 
 const emptyDraft: MessageContent = { body: '', trackId: null };
 

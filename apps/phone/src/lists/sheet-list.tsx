@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeError } from '../../api/describe-error.ts';
-import type { PagedList } from '../../lists/use-paged-list.ts';
-import { Button } from '../../ui/button.tsx';
-import { ErrorState } from '../../ui/error-state.tsx';
-import { RowPlaceholders } from '../../ui/row-placeholders.tsx';
-import { Text } from '../../ui/text.tsx';
-import { size, spacing } from '../../ui/tokens.ts';
+import { describeError } from '../api/describe-error.ts';
+import { Button } from '../ui/button.tsx';
+import { ErrorState } from '../ui/error-state.tsx';
+import { RowPlaceholders } from '../ui/row-placeholders.tsx';
+import { Text } from '../ui/text.tsx';
+import { size, spacing } from '../ui/tokens.ts';
+import type { PagedList } from './use-paged-list.ts';
 
 const placeholderRowCount = 3;
 

@@ -5,8 +5,8 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useDependencies } from '../../dependencies.ts';
 import { useUserServices } from '../../session/session-context.tsx';
-import { chatKeys } from './chat-keys.ts';
-import { loadHistory, loadOlderMessages, trimHistory } from './message-history.ts';
+import { chatKeys } from '../chat/chat-keys.ts';
+import { loadHistory, loadOlderMessages, trimHistory } from '../chat/message-history.ts';
 
 interface Messages {
   /** Newest first. Undefined until they are loaded or restored. */

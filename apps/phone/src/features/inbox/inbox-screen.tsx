@@ -9,9 +9,9 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { OfflineBanner } from '../../ui/offline-banner.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { ConnectionsCard } from '../connections/connections-card.tsx';
+import { useConversations } from '../chat/use-inbox.ts';
+import { ConnectionsCard } from './connections-card.tsx';
 import { ConversationRow } from './conversation-row.tsx';
-import { useConversations } from './use-inbox.ts';
 
 export function InboxScreen(): ReactNode {
   const router = useRouter();

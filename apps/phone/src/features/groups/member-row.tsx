@@ -7,9 +7,9 @@ import { Button } from '../../ui/button.tsx';
 import { ConfirmationSheet } from '../../ui/confirmation-sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { size, spacing } from '../../ui/tokens.ts';
+import type { ConversationProps } from '../chat/conversation-loader.tsx';
+import { useChatMutation } from '../chat/use-chat-mutation.ts';
 import { UserRow } from '../users/user-row.tsx';
-import type { ConversationProps } from './conversation-loader.tsx';
-import { useChatMutation } from './use-chat-mutation.ts';
 
 export function MemberRow({ conversation, userId }: ConversationProps & { userId: string }): ReactNode {
   const { viewerId } = useUserServices();

@@ -17,11 +17,11 @@ import { SectionHeader } from '../../ui/section-header.tsx';
 import { SwitchRow } from '../../ui/switch-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import { formatConversationTitle } from './chat-format.ts';
-import { ConversationLoader, type ConversationProps } from './conversation-loader.tsx';
-import { MemberRow } from './member-row.tsx';
-import { RenameGroupSheet } from './rename-group-sheet.tsx';
-import { useChatMutation } from './use-chat-mutation.ts';
+import { formatConversationTitle } from '../chat/chat-format.ts';
+import { ConversationLoader, type ConversationProps } from '../chat/conversation-loader.tsx';
+import { useChatMutation } from '../chat/use-chat-mutation.ts';
+import { MemberRow } from '../groups/member-row.tsx';
+import { RenameGroupSheet } from '../groups/rename-group-sheet.tsx';
 
 export function ChatSettingsScreen(): ReactNode {
   return <ConversationLoader content={ChatSettings} />;

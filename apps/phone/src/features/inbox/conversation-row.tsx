@@ -10,7 +10,7 @@ import { OverlappingAvatars } from '../../ui/overlapping-avatars.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, size, spacing } from '../../ui/tokens.ts';
-import { formatConversationTitle, formatInboxTime, formatPreview } from './chat-format.ts';
+import { formatConversationTitle, formatInboxTime, formatPreview } from '../chat/chat-format.ts';
 
 export function ConversationRow({ conversation }: { conversation: ConversationSummary }): ReactNode {
   const router = useRouter();

@@ -8,8 +8,8 @@ import { IconButton } from '../../ui/icon-button.tsx';
 import { OverlappingAvatars } from '../../ui/overlapping-avatars.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, size, spacing } from '../../ui/tokens.ts';
-import { formatConversationTitle, formatNameList, formatShortName } from './chat-format.ts';
-import type { SummaryProps } from './conversation-loader.tsx';
+import { formatConversationTitle, formatNameList, formatShortName } from '../chat/chat-format.ts';
+import type { SummaryProps } from '../chat/conversation-loader.tsx';
 
 function formatSubtitle(
   { kind, members, previewMembers }: SummaryProps['conversation'],

@@ -5,12 +5,12 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { ErrorState } from '../../ui/error-state.tsx';
 import { Skeleton } from '../../ui/skeleton.tsx';
 import { radius, spacing } from '../../ui/tokens.ts';
-import type { SummaryProps } from './conversation-loader.tsx';
+import type { SummaryProps } from '../chat/conversation-loader.tsx';
+import { UnsentMessage } from '../chat/unsent-message.tsx';
+import { useUnsentMessages } from '../chat/use-outbox.ts';
 import { buildMessageRows, type MessageRow } from './message-rows.ts';
 import { SentMessage } from './sent-message.tsx';
-import { UnsentMessage } from './unsent-message.tsx';
 import { useMarkRead, useMessages } from './use-messages.ts';
-import { useUnsentMessages } from './use-outbox.ts';
 
 /** New messages scroll into view only within this distance of the newest one, not while reading history. */
 const visibleContentPosition = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };

@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebouncedValue } from '../../api/use-debounced-value.ts';
+import { SheetList } from '../../lists/sheet-list.tsx';
 import type { PagedList } from '../../lists/use-paged-list.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { BottomSheet } from '../../ui/bottom-sheet.tsx';
@@ -10,10 +11,9 @@ import { SegmentedTabs } from '../../ui/segmented-tabs.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { useTrackSearch } from '../explore/explore-lists.ts';
-import { useLikedTracks } from '../following/use-liked-tracks.ts';
 import { TrackRow } from '../tracks/track-row.tsx';
+import { useLikedTracks } from '../tracks/use-liked-tracks.ts';
 import { useUserTracks } from '../tracks/use-user-tracks.ts';
-import { SheetList } from './sheet-list.tsx';
 
 const libraryTabs = [
   { value: 'liked', label: 'Liked songs' },

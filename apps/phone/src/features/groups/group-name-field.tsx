@@ -1,7 +1,7 @@
 import { groupNameSchema, limits } from '@music-discovery/contract';
 import type { ReactNode } from 'react';
 import { TextField } from '../../ui/text-field.tsx';
-import { formatLengthError } from './chat-format.ts';
+import { formatLengthError } from '../chat/chat-format.ts';
 
 export function isGroupNameValid(name: string): boolean {
   return groupNameSchema.safeParse(name).success;

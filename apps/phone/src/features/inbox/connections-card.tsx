@@ -12,7 +12,7 @@ import { Text } from '../../ui/text.tsx';
 import { color, radius, size, spacing } from '../../ui/tokens.ts';
 import { formatNameList, formatShortName } from '../chat/chat-format.ts';
 import { useInboxCounts } from '../chat/use-inbox.ts';
-import { useConnectionRequests } from './use-connections.ts';
+import { useConnectionRequests } from '../connections/use-connections.ts';
 
 function formatSenders(displayNames: string[]): string {
   const names = displayNames.slice(0, 2).map(formatShortName);

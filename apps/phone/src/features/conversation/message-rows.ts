@@ -1,6 +1,6 @@
 import type { Message } from '@music-discovery/contract';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import type { FailedMessage, OutgoingMessage } from './outbox.ts';
+import type { FailedMessage, OutgoingMessage } from '../chat/outbox.ts';
 
 /** A pause of this length gets a line with the day and time. */
 const minPauseMinutes = 30;

@@ -6,9 +6,9 @@ import { Button } from '../../ui/button.tsx';
 import { InlineError } from '../../ui/inline-error.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { ConversationLoader, type ConversationProps } from './conversation-loader.tsx';
+import { ConversationLoader, type ConversationProps } from '../chat/conversation-loader.tsx';
+import { useChatMutation } from '../chat/use-chat-mutation.ts';
 import { MemberPicker } from './member-picker.tsx';
-import { useChatMutation } from './use-chat-mutation.ts';
 
 export function AddMembersScreen(): ReactNode {
   return <ConversationLoader content={AddMembers} />;
