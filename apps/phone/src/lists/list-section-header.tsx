@@ -13,7 +13,7 @@ interface ListSectionHeaderProps {
 /** A section title, with "See all" unless the list is empty. */
 export function ListSectionHeader({ title, list, href }: ListSectionHeaderProps): ReactNode {
   const router = useRouter();
-  const action = { label: 'See all', onPress: () => router.push(href) };
+  const action = { label: 'See all', onPress: () => router.navigate(href) };
 
   return <SectionHeader title={title} action={list.items?.length ? action : undefined} />;
 }

@@ -18,8 +18,12 @@ export function TabHeader({ title }: { title: string }): ReactNode {
         title={title}
         actions={
           <>
-            <IconButton icon={Search} accessibilityLabel="Explore" onPress={() => router.push('/explore')} />
-            <IconButton icon={Plus} accessibilityLabel="Upload" onPress={() => router.push('/upload')} />
+            <IconButton
+              icon={Search}
+              accessibilityLabel="Explore"
+              onPress={() => router.navigate('/explore')}
+            />
+            <IconButton icon={Plus} accessibilityLabel="Upload" onPress={() => router.navigate('/upload')} />
           </>
         }
       />

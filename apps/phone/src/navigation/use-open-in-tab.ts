@@ -4,7 +4,7 @@ import { use } from 'react';
 
 /**
  * Returns a function that opens a screen of the tab stacks, such as a profile, from anywhere.
- * From a screen that covers the tabs, a plain `router.push` would create a second set of tabs.
+ * From a screen that covers the tabs, a plain `router.navigate` would create a second set of tabs.
  */
 export function useOpenInTab(): (href: Href) => void {
   const router = useRouter();
@@ -12,6 +12,6 @@ export function useOpenInTab(): (href: Href) => void {
 
   return (href) => {
     if (!isInsideTabs) router.dismissAll();
-    router.push(href);
+    router.navigate(href);
   };
 }

@@ -55,7 +55,7 @@ export function TrackCard({ trackId, onLongPress }: TrackCardProps): ReactNode {
         accessibilityLabel={`${title} by ${artist.displayName}`}
         accessibilityActions={onLongPress && [{ name: 'longpress', label: 'Message options' }]}
         onAccessibilityAction={onLongPress}
-        onPress={() => router.push(`/tracks/${trackId}`)}
+        onPress={() => router.navigate(`/tracks/${trackId}`)}
         onLongPress={onLongPress}
         style={styles.row}
       >

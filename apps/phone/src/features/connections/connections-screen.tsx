@@ -84,7 +84,7 @@ function Connections(): ReactNode {
         <EmptyState
           title="No connections yet"
           message="Connections can message you and add you to groups."
-          action={{ label: 'Find people', onPress: () => router.push('/explore') }}
+          action={{ label: 'Find people', onPress: () => router.navigate('/explore') }}
         />
       }
     />

@@ -27,7 +27,7 @@ export function PlaylistList(): ReactNode {
   );
 
   function openPlaylist({ id }: FeaturedPlaylist): void {
-    router.push(`/curation/playlists/${id}`);
+    router.navigate(`/curation/playlists/${id}`);
   }
 
   async function createPlaylist(title: string): Promise<void> {

@@ -53,7 +53,7 @@ function PlayableTrack({ track }: { track: Track }): ReactNode {
     <View style={styles.row}>
       <Pressable
         accessibilityLabel={`${track.title} by ${track.artist.displayName}`}
-        onPress={() => router.push(`/tracks/${track.id}`)}
+        onPress={() => router.navigate(`/tracks/${track.id}`)}
         style={[styles.row, styles.link]}
       >
         <CoverArt url={track.thumbnailUrl} />
@@ -75,7 +75,7 @@ function ReportedUser({ user }: { user: UserSummary }): ReactNode {
   return (
     <Pressable
       accessibilityLabel={user.displayName}
-      onPress={() => router.push(`/users/${user.id}`)}
+      onPress={() => router.navigate(`/users/${user.id}`)}
       style={styles.row}
     >
       <Avatar url={user.avatarUrl} name={user.displayName} size={size.thumbnail} />

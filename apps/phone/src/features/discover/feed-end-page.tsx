@@ -26,7 +26,7 @@ export function FeedEndPage(): ReactNode {
     <EmptyState
       title="No new songs yet"
       message="Songs appear here as soon as artists publish them."
-      action={{ label: 'Upload a track', onPress: () => router.push('/upload') }}
+      action={{ label: 'Upload a track', onPress: () => router.navigate('/upload') }}
     />
   );
 }

@@ -51,7 +51,7 @@ export function OpenCallCard({ trackId, list }: { trackId: string; list: QueueLi
         role="link"
         accessibilityLabel={artist.displayName}
         aria-valuetext={description}
-        onPress={() => router.push(`/users/${artist.id}`)}
+        onPress={() => router.navigate(`/users/${artist.id}`)}
         style={styles.artist}
       >
         <View style={styles.avatar}>

@@ -30,7 +30,7 @@ export function OpenCallsScreen(): ReactNode {
           <EmptyState
             title="No open calls right now"
             message="Say who you're looking for when you publish a track."
-            action={{ label: 'Upload a track', onPress: () => router.push('/upload') }}
+            action={{ label: 'Upload a track', onPress: () => router.navigate('/upload') }}
           />
         }
         keyExtractor={(trackId) => trackId}

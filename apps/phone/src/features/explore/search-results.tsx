@@ -59,7 +59,7 @@ function UserSection({
 
   const seeAllAction = {
     label: 'See all',
-    onPress: () => router.push({ pathname: '/explore/people', params: { query } }),
+    onPress: () => router.navigate({ pathname: '/explore/people', params: { query } }),
   };
 
   function renderRows(): ReactNode {

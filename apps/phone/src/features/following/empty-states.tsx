@@ -21,7 +21,7 @@ export function FollowArtistsState({ title = 'No new songs yet' }: { title?: str
     <EmptyState
       title={title}
       message="Follow artists from Explore to hear their new songs first."
-      action={{ label: 'Find artists', onPress: () => router.push('/explore') }}
+      action={{ label: 'Find artists', onPress: () => router.navigate('/explore') }}
     />
   );
 }

@@ -50,7 +50,7 @@ export function GenreChart({ genre, list, onScroll }: ChartListProps & { genre: 
         <EmptyState
           title="No songs in this genre yet"
           message="The first one to be published goes straight to No. 1."
-          action={{ label: 'Upload a track', onPress: () => router.push('/upload') }}
+          action={{ label: 'Upload a track', onPress: () => router.navigate('/upload') }}
         />
       }
       renderItem={({ item, index }) => renderTrack(item, index)}

@@ -63,7 +63,7 @@ export function InsightsScreen(): ReactNode {
         {track?.publishedAt && (
           <Pressable
             accessibilityLabel={`Open ${track.title}`}
-            onPress={() => router.push(`/tracks/${trackId}`)}
+            onPress={() => router.navigate(`/tracks/${trackId}`)}
             style={styles.track}
           >
             <CoverArt url={track.thumbnailUrl} size={48} />

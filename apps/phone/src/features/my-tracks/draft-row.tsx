@@ -30,7 +30,7 @@ export function DraftRow({ draft }: { draft: Draft }): ReactNode {
 
   /** The Upload screen also resumes the draft's uploads. */
   function openDraft(): void {
-    router.push({ pathname: '/upload', params: { draftId: draft.id } });
+    router.navigate({ pathname: '/upload', params: { draftId: draft.id } });
   }
 
   return (

@@ -58,7 +58,7 @@ export function MyTracksScreen(): ReactNode {
   const { backdrop, setScrollOffset } = useFadingBackdrop(useFirstThumbnailUrl(trackIds));
 
   function openUpload(): void {
-    router.push('/upload');
+    router.navigate('/upload');
   }
 
   const header = (

@@ -36,7 +36,7 @@ export function OwnTrackMenu({ trackId }: { trackId: string }): ReactNode {
       <TrackMenuButton
         trackId={trackId}
         extraActions={[
-          { label: 'Edit', icon: Pencil, onPress: () => router.push(`/tracks/${trackId}/edit`) },
+          { label: 'Edit', icon: Pencil, onPress: () => router.navigate(`/tracks/${trackId}/edit`) },
           { label: 'Download original', icon: Download, onPress: () => downloadOriginal() },
           { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => setIsDeleteSheetOpen(true) },
         ]}

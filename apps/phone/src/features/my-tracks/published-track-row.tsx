@@ -44,7 +44,7 @@ export function PublishedTrackRow({ trackId }: { trackId: string }): ReactNode {
       <Pressable
         accessibilityLabel={[track.title, ...spokenStats, featuredStatus].join(', ')}
         accessibilityHint="Opens insights"
-        onPress={() => router.push(`/tracks/${trackId}/insights`)}
+        onPress={() => router.navigate(`/tracks/${trackId}/insights`)}
         style={styles.summary}
       >
         <CoverArt url={track.thumbnailUrl} size={Math.round(windowWidth * coverWidthRatio)} />

@@ -40,7 +40,7 @@ export function UnpublishedTrackRow({ trackId }: { trackId: string }): ReactNode
       title={track.title}
       coverUrl={track.state === 'removed' ? undefined : track.thumbnailUrl}
       status={describeTrackState(track)}
-      onPress={() => router.push(`/tracks/${trackId}`)}
+      onPress={() => router.navigate(`/tracks/${trackId}`)}
       button={
         <>
           {track.state === 'draft' && <Button label="Publish" {...buttonProps} />}

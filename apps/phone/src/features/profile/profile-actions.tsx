@@ -23,14 +23,14 @@ export function ProfileActions({ profile }: { profile: Profile }): ReactNode {
             label="Edit"
             accessibilityLabel="Edit profile"
             icon={Pencil}
-            onPress={() => router.push('/edit-profile')}
+            onPress={() => router.navigate('/edit-profile')}
             style={styles.button}
           />
           <Button
             label="My Tracks"
             variant="secondary"
             icon={Disc3}
-            onPress={() => router.push('/my-tracks')}
+            onPress={() => router.navigate('/my-tracks')}
             style={styles.button}
           />
         </>

@@ -26,7 +26,7 @@ export function ProfileEmptyState({ listName, isOwn }: ProfileEmptyStateProps): 
         <EmptyState
           title={title}
           message="Publish one, and listeners hear it in Discover within seconds."
-          action={{ label: 'Upload a track', onPress: () => router.push('/upload') }}
+          action={{ label: 'Upload a track', onPress: () => router.navigate('/upload') }}
         />
       );
     case 'likes':

@@ -49,7 +49,11 @@ function ProfileScreen({ userId, onBack }: { userId: string; onBack?: () => void
   function renderHeaderAction(): ReactNode {
     if (isOwn)
       return (
-        <IconButton icon={Settings} accessibilityLabel="Settings" onPress={() => router.push('/settings')} />
+        <IconButton
+          icon={Settings}
+          accessibilityLabel="Settings"
+          onPress={() => router.navigate('/settings')}
+        />
       );
     return profile && <ProfileMenu profile={profile} />;
   }

@@ -43,12 +43,12 @@ export function ProfileSummary({ profile }: { profile: Profile }): ReactNode {
               {
                 count: followerCount,
                 label: pluralizeNoun(followerCount, 'follower'),
-                onPress: () => router.push(`/users/${profile.id}/followers`),
+                onPress: () => router.navigate(`/users/${profile.id}/followers`),
               },
               {
                 count: profile.followingCount,
                 label: 'following',
-                onPress: () => router.push(`/users/${profile.id}/following`),
+                onPress: () => router.navigate(`/users/${profile.id}/following`),
               },
             ]}
           />

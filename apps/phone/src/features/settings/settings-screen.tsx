@@ -31,7 +31,7 @@ export function SettingsScreen(): ReactNode {
                 icon={Award}
                 label="Curation"
                 description="Reports and featured playlists"
-                onPress={() => router.push('/curation')}
+                onPress={() => router.navigate('/curation')}
               />
             </RowGroup>
           </View>
@@ -47,7 +47,7 @@ export function SettingsScreen(): ReactNode {
               value={settings.isExplicitHidden}
               onValueChange={(isExplicitHidden) => updateSettings({ isExplicitHidden })}
             />
-            <MenuRow label="Hidden artists" onPress={() => router.push('/settings/hidden-artists')} />
+            <MenuRow label="Hidden artists" onPress={() => router.navigate('/settings/hidden-artists')} />
           </RowGroup>
         </Section>
         <Section title="Privacy">
@@ -58,7 +58,7 @@ export function SettingsScreen(): ReactNode {
               value={settings.isAnalyticsEnabled}
               onValueChange={(isAnalyticsEnabled) => updateSettings({ isAnalyticsEnabled })}
             />
-            <MenuRow label="Blocked users" onPress={() => router.push('/settings/blocked-users')} />
+            <MenuRow label="Blocked users" onPress={() => router.navigate('/settings/blocked-users')} />
           </RowGroup>
         </Section>
         <Section title="Account">

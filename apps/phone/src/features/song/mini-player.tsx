@@ -42,7 +42,7 @@ function MiniPlayerBar({ track, kind }: Pick<NowPlaying, 'track' | 'kind'>): Rea
       <Pressable
         accessibilityLabel={`Now playing: ${title}`}
         accessibilityHint="Opens the song"
-        onPress={() => router.push(`/tracks/${track.id}`)}
+        onPress={() => router.navigate(`/tracks/${track.id}`)}
         style={styles.track}
       >
         <CoverArt url={thumbnailUrl} size={40} />

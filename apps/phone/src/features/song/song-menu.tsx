@@ -23,7 +23,7 @@ export function SongMenu({ track }: { track: SongDetails }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
   const ownerActions: SheetAction[] = [
-    { label: 'Insights', icon: ChartLine, onPress: () => router.push(`/tracks/${track.id}/insights`) },
+    { label: 'Insights', icon: ChartLine, onPress: () => router.navigate(`/tracks/${track.id}/insights`) },
     { label: 'My Tracks', icon: ListMusic, onPress: () => openInTab('/my-tracks') },
   ];
   const listenerActions: SheetAction[] = [

@@ -89,7 +89,7 @@ function EmptySlot({ height, isNext }: { height: number; isNext: boolean }): Rea
   return (
     <Pressable
       accessibilityLabel="Add a song"
-      onPress={() => router.push('/top8/add')}
+      onPress={() => router.navigate('/top8/add')}
       style={[styles.emptySlot, { height }]}
     >
       <View style={styles.emptyCover}>

@@ -43,7 +43,7 @@ export function Top8Section({ owner, top8: { trackIds, error, refetch } }: Top8S
                 label="Edit"
                 accessibilityLabel="Edit Top 8"
                 variant="text"
-                onPress={() => router.push('/top8')}
+                onPress={() => router.navigate('/top8')}
               />
             )}
             <PlayAllButton list={{ items: trackIds }} />

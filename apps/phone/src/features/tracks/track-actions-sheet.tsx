@@ -41,7 +41,7 @@ export function TrackActionsSheet({
     { label: isLiked ? 'Unlike' : 'Like', icon: isLiked ? HeartOff : Heart, onPress: toggleLike },
     { label: top8Label, icon: Star, onPress: toggleTop8 },
     { label: 'Share', icon: Share, onPress: () => shareTrack(trackId) },
-    { label: 'Go to song', icon: Disc3, onPress: () => router.push(`/tracks/${trackId}`) },
+    { label: 'Go to song', icon: Disc3, onPress: () => router.navigate(`/tracks/${trackId}`) },
   ];
   if (track.artistId !== viewerId) {
     actions.push({

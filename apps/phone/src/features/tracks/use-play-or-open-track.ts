@@ -8,5 +8,5 @@ export function usePlayOrOpenTrack(trackId: string, list: QueueList | undefined)
   const playTrack = usePlayTrack();
   const { isPlaying } = useTrackPlayback(trackId);
 
-  return () => (isPlaying ? router.push(`/tracks/${trackId}`) : playTrack(trackId, { list }));
+  return () => (isPlaying ? router.navigate(`/tracks/${trackId}`) : playTrack(trackId, { list }));
 }
