@@ -27,7 +27,7 @@ const feedReasonSchema = z.discriminatedUnion('kind', [
 
 export type FeedReason = z.output<typeof feedReasonSchema>;
 
-export const feedCardSchema = z.object({ track: trackSchema, reason: feedReasonSchema });
+const feedCardSchema = z.object({ track: trackSchema, reason: feedReasonSchema });
 
 export type FeedCard = z.output<typeof feedCardSchema>;
 

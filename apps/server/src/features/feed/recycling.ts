@@ -64,7 +64,9 @@ export async function listRecycledEntries(
   return buildEntries(heardTracks);
 }
 
-/** The excluded tracks that were served longest ago. The feed repeats them when no other track is eligible. */
+/**
+ * The excluded tracks that were served longest ago. The feed repeats them when no other track is eligible.
+ */
 export async function listRepeatedEntries(
   database: Database,
   { viewerId, excludedTrackIds }: FeedContext,

@@ -64,7 +64,8 @@ async function loadReactions(
     )`,
   );
   const reactions = sql<{ kind: Reaction['kind']; trackId: string; createdAt: Date }>`(
-    SELECT 'like' AS kind, track_id, created_at FROM ${selectRecentLikes(viewerId, maxLikeCount)} AS recent_likes
+    SELECT 'like' AS kind, track_id, created_at
+    FROM ${selectRecentLikes(viewerId, maxLikeCount)} AS recent_likes
     UNION ALL (
       SELECT 'dislike', track_id, created_at FROM dislikes
       WHERE user_id = ${viewerId} ORDER BY created_at DESC LIMIT ${maxDislikeCount}

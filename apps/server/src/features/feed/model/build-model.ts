@@ -66,7 +66,9 @@ function trainModel({ trackIds, followeeIds, users, meanGenreShares }: Interacti
   return { meanGenreShares, trackRows, userRows };
 }
 
-/** Trains both models on the current likes and follows, and switches requests to them. It blocks its thread. */
+/**
+ * Trains both models on the current likes and follows, and switches requests to them. It blocks its thread.
+ */
 export async function buildFeedModel(database: Database): Promise<void> {
   await saveModel(database, trainModel(await loadInteractions(database)));
 }

@@ -1,11 +1,11 @@
 // The factor model: alternating least squares (ALS) for implicit feedback.
 //
-// Each user is a row of a matrix, and each track and followee is a column. A cell is 1 for a like or a follow,
-// and otherwise 0. Training finds a short vector for every row and column, such that their dot product is
-// close to the cell. The vectors are too short to memorize the matrix, so a 0 with a high product is a track
-// that the user would probably like.
+// Each user is a row of a matrix, and each track and followee is a column. A cell is 1 for a like or a
+// follow, and otherwise 0. Training finds a short vector for every row and column, such that their dot
+// product is close to the cell. The vectors are too short to memorize the matrix, so a 0 with a high product
+// is a track that the user would probably like.
 
-import { at, sum, sumBy } from 'es-toolkit';
+import { at, range, sum, sumBy, zipWith } from 'es-toolkit';
 import { CholeskyDecomposition, inverse, Matrix } from 'ml-matrix';
 import { createHash } from 'node:crypto';
 import { addScaledVector, calculateDotProduct } from './vectors.ts';
@@ -26,7 +26,8 @@ export interface Column {
 
 /**
  * Returns each column's confidence, given its number of 1s. A like of a little-known track says more about a
- * listener than a like of a hit. Popularity is relative to the typical like's, so the catalogue's size cancels.
+ * listener than a like of a hit. Popularity is relative to the typical like's, so the catalogue's size
+ * cancels.
  */
 export function calculateConfidences(counts: number[], typicalConfidence: number): number[] {
   const typicalCount = Math.exp(sumBy(counts, (count) => count * Math.log(count)) / sum(counts));
@@ -34,8 +35,8 @@ export function calculateConfidences(counts: number[], typicalConfidence: number
 }
 
 /**
- * Returns the vector x that best predicts 1 for `columns` and 0 for all others. The factors y must be whitened.
- * It solves (I + Σ (confidence - 1) y yᵀ) x = Σ confidence × y by the conjugate gradient method.
+ * Returns the vector x that best predicts 1 for `columns` and 0 for all others. The factors y must be
+ * whitened. It solves (I + Σ (confidence - 1) y yᵀ) x = Σ confidence × y by the conjugate gradient method.
  */
 export function solveVector(columns: Column[]): Float32Array {
   const solution = new Float32Array(factorCount);
@@ -63,7 +64,9 @@ export function solveVector(columns: Column[]): Float32Array {
   return solution;
 }
 
-/** The part of `solution · targetFactors` that is due to `column`, one of the columns that it was solved from. */
+/**
+ * The part of `solution · targetFactors` that is due to `column`, one of the columns that it was solved from.
+ */
 export function calculateColumnContribution(
   { factors, confidence }: Column,
   solution: Float32Array,
@@ -102,7 +105,10 @@ function whitenVectors(vectors: Float32Array[]): Float32Array[] {
   return whiteningMatrix;
 }
 
-/** Writes Wᵀ × `solution` to `target`, which converts a whitened problem's solution to the original coordinates. */
+/**
+ * Writes Wᵀ × `solution` to `target`, which converts a whitened problem's solution to the original
+ * coordinates.
+ */
 function restoreCoordinates(
   target: Float32Array,
   solution: Float32Array,
@@ -112,10 +118,18 @@ function restoreCoordinates(
   whiteningMatrix.forEach((row, rowIndex) => addScaledVector(target, row, solution[rowIndex] ?? 0));
 }
 
-/** Pseudo-random values from -0.1 to 0.1 that depend only on `seed`, so that training is repeatable. */
-function createInitialFactors(seed: number): Float32Array {
+/** Zero vectors that share one buffer, which takes less memory than a buffer each. */
+function allocateVectors(vectorCount: number): Float32Array[] {
+  const values = new Float32Array(vectorCount * factorCount);
+  return range(vectorCount).map((index) => values.subarray(index * factorCount, (index + 1) * factorCount));
+}
+
+/**
+ * Writes pseudo-random values from -0.1 to 0.1 that depend only on `seed`, so that training is repeatable.
+ */
+function initializeVector(vector: Float32Array, seed: number): void {
   const bytes = createHash('shake128', { outputLength: factorCount }).update(String(seed)).digest();
-  return new Float32Array(bytes).map((byte) => (byte / 255 - 0.5) / 5);
+  bytes.forEach((byte, index) => (vector[index] = (byte / 255 - 0.5) / 5));
 }
 
 interface InteractionMatrix {
@@ -132,12 +146,10 @@ export function trainColumns({
   rowIndexesByColumn,
   confidences,
 }: InteractionMatrix): Column[] {
-  const columns = confidences.map((confidence, index) => ({
-    confidence,
-    factors: createInitialFactors(index),
-  }));
-  const columnVectors = columns.map((column) => column.factors);
-  const rowVectors = columnIndexesByRow.map(() => new Float32Array(factorCount));
+  const rowVectors = allocateVectors(columnIndexesByRow.length);
+  const columnVectors = allocateVectors(confidences.length);
+  columnVectors.forEach(initializeVector);
+  const columns = zipWith(confidences, columnVectors, (confidence, factors) => ({ confidence, factors }));
 
   for (let iteration = 0; iteration < iterationCount; iteration++) {
     const columnWhitening = whitenVectors(columnVectors);

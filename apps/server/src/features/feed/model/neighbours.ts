@@ -20,7 +20,9 @@ export function getNeighbourWeight({ indexes, weights }: Neighbours, modelIndex:
   return rank === -1 ? 0 : (weights[rank] ?? 0);
 }
 
-/** Returns a function that finds one track's neighbours, so that the caller need not hold them all in memory. */
+/**
+ * Returns a function that finds one track's neighbours, so that the caller need not hold them all in memory.
+ */
 export function createNeighbourFinder(
   trackIndexesByUser: number[][],
   userIndexesByTrack: number[][],

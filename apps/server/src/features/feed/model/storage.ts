@@ -28,8 +28,9 @@ function* splitIntoBatches<Row>(
 }
 
 /**
- * Requests switch to `model` with the last statement, so they never see part of it. The model that it replaces
- * stays for the requests in progress. The next call deletes that one, and any that a crash left incomplete.
+ * Requests switch to `model` with the last statement, so they never see part of it. The model that it
+ * replaces stays for the requests in progress. The next call deletes that one, and any that a crash left
+ * incomplete.
  */
 export async function saveModel(database: Database, model: FeedModel): Promise<void> {
   await database.deleteFrom('feedModels').where('id', 'is distinct from', currentModelId).execute();

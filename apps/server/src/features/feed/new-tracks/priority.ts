@@ -38,7 +38,9 @@ function getTier({ ageHours, artistImpressionCount }: NewTrack): number {
   return artistImpressionCount < Math.max(scheduledCount, 1) ? tiers.behindSchedule : tiers.onSchedule;
 }
 
-/** Once a track has likes, it goes to listeners who resemble its likers and leaves the rest to other tracks. */
+/**
+ * Once a track has likes, it goes to listeners who resemble its likers and leaves the rest to other tracks.
+ */
 function calculateLikerLift({ likerTastes = [] }: NewTrack, viewerTaste: Float32Array): number {
   if (likerTastes.length === 0) return 1;
   const similarities = likerTastes.map((taste) => Math.max(0, calculateDotProduct(taste, viewerTaste)));
@@ -59,7 +61,9 @@ function calculatePriority(track: NewTrack, signals: Signals): number {
   return calculateLift(track, signals) / (halvingImpressionCount + track.artistImpressionCount);
 }
 
-/** Orders `tracks` for the viewer's new-track slots. Every artist's first track precedes any artist's second. */
+/**
+ * Orders `tracks` for the viewer's new-track slots. Every artist's first track precedes any artist's second.
+ */
 export function sortNewTracks<Track extends NewTrack>(tracks: Track[], signals: Signals): Track[] {
   const sortedTracks = tracks
     .map((track) => ({ track, tier: getTier(track), priority: calculatePriority(track, signals) }))

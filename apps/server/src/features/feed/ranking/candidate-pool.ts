@@ -36,7 +36,8 @@ function listTopKeys<Key>(scores: Map<Key, number>, limit: number): Key[] {
 function selectTrackIdsByModelIndex(modelId: number | null, modelIndexes: number[]): CandidateSource {
   return sql`(
     SELECT track_id FROM unnest(${modelIndexes}::integer[]) AS neighbour_index, LATERAL (
-      SELECT track_id FROM feed_model_tracks WHERE model_index = neighbour_index AND model_id = ${modelId} LIMIT 1
+      SELECT track_id FROM feed_model_tracks
+      WHERE model_index = neighbour_index AND model_id = ${modelId} LIMIT 1
     ) AS neighbour
   )`;
 }
@@ -95,7 +96,9 @@ function canFillPage(pool: Candidate[], pageSize: number): boolean {
   return new Set(pool.map((candidate) => candidate.artistId)).size > pageSize;
 }
 
-/** Stage 1 of the ranking: collects the few hundred tracks that are worth scoring. A track can appear twice. */
+/**
+ * Stage 1 of the ranking: collects the few hundred tracks that are worth scoring. A track can appear twice.
+ */
 export async function loadCandidatePool(
   database: Database,
   context: FeedContext,

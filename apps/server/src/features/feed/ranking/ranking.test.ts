@@ -134,7 +134,9 @@ describe('without a model', () => {
 });
 
 describe('with a model', () => {
-  /** Builds a model in which the tracks of each returned pair are similar. 30 other tracks are more popular. */
+  /**
+   * Builds a model in which the tracks of each returned pair are similar. 30 other tracks are more popular.
+   */
   async function createSimilarPairs(database, pairCount) {
     await createOldTracks(database, 30, { score: 10 });
     const pairs = chunk(await createOldTracks(database, 2 * pairCount), 2);

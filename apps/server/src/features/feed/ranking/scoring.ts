@@ -7,7 +7,9 @@ import type { Signals } from './signals.ts';
 const tasteWeight = 1;
 const similarityWeight = 0.25;
 const followeeLikeWeight = 0.2;
-/** With few likes in the whole catalogue, every taste prediction is near 0, and scaling it up would add noise. */
+/**
+ * With few likes in the whole catalogue, every taste prediction is near 0, and scaling it up would add noise.
+ */
 const minBestTastePrediction = 0.1;
 /** The model signals rise by this fraction in a genre that holds all of the viewer's likes. */
 const genreMatchBoost = 0.2;
@@ -46,8 +48,9 @@ export function calculateModelScores({ id, factors, modelIndex }: Candidate, sig
 }
 
 /**
- * Returns what to multiply each model score by. The three have different units, so each is divided by its best
- * value among the candidates. They are then scaled together so that the best sum is 1, even if a signal is absent.
+ * Returns what to multiply each model score by. The three have different units, so each is divided by its
+ * best value among the candidates. They are then scaled together so that the best sum is 1, even if a signal
+ * is absent.
  */
 function calculateModelScales(candidateScores: ModelScores[]): ModelScores {
   const findBest = (getValue: (scores: ModelScores) => number): number =>

@@ -15,7 +15,9 @@ const dislikePenalty = 0.7;
 /** The viewer's activity, summarized for scoring. It is calculated on every request. */
 export interface Signals {
   likes: Reaction[];
-  /** Its dot product with a track's factors predicts, from about 0 to 1, whether the viewer likes the track. */
+  /**
+   * Its dot product with a track's factors predicts, from about 0 to 1, whether the viewer likes the track.
+   */
   tasteVector: Float32Array;
   /** `tasteVector` scaled to length 1. Null if the model knows none of the viewer's likes and follows. */
   tasteDirection: Float32Array | null;
