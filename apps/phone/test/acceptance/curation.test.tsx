@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { pressControl } from '../press-control.ts';
 import { renderApp } from '../render-app.tsx';
 import { createSignedInUser, createTrack } from '../test-server.ts';
+import { pressControl } from '../user-actions.ts';
 
 async function createReportedTrack() {
   const track = await createTrack();
@@ -19,11 +19,11 @@ test('check 12: a track that a curator adds to the featured playlist shows "Sele
   await screen.findByText('Featured: Not selected');
 
   await renderApp({ user: curator, url: '/settings' });
-  await pressControl('button', 'Curation');
-  await pressControl('tab', 'Featured playlists');
-  await pressControl('button', 'Finalists');
+  await pressControl('Curation');
+  await pressControl('Featured playlists', 'tab');
+  await pressControl('Finalists');
   await userEvent.paste(await screen.findByLabelText('Search songs to add'), 'night');
-  await pressControl('button', 'Add Night Bus');
+  await pressControl('Add Night Bus');
   await screen.findByRole('button', { name: 'Remove Night Bus' });
 
   await renderApp({ user: artist, url: '/my-tracks' });
@@ -34,12 +34,12 @@ test('creates and activates a playlist', async () => {
   const curator = await createSignedInUser({ isCurator: true });
   await renderApp({ user: curator, url: '/curation' });
 
-  await pressControl('tab', 'Featured playlists');
-  await pressControl('button', 'New playlist');
+  await pressControl('Featured playlists', 'tab');
+  await pressControl('New playlist');
   await userEvent.paste(await screen.findByLabelText('Title'), 'Finalists');
-  await pressControl('button', 'Save');
-  await pressControl('switch', 'Active');
-  await pressControl('button', 'Make active');
+  await pressControl('Save');
+  await pressControl('Active', 'switch');
+  await pressControl('Make active');
 
   await screen.findByRole('switch', { name: 'Active', checked: true });
   expect(await curator.client.getActiveFeaturedPlaylist()).toMatchObject({
@@ -65,9 +65,9 @@ test('reports a song from its screen', async () => {
   const track = await createTrack({ title: 'Night Bus' });
   await renderApp({ user: await createSignedInUser(), url: `/tracks/${track.id}` });
 
-  await pressControl('button', 'Report');
-  await pressControl('radio', 'Copyright');
-  await pressControl('button', 'Send report');
+  await pressControl('Report');
+  await pressControl('Copyright', 'radio');
+  await pressControl('Send report');
 
   await screen.findByText(/Report sent/);
   expect((await curator.client.listReports()).items).toMatchObject([
@@ -82,7 +82,7 @@ test('plays a reported song in place', async () => {
     url: '/curation',
   });
 
-  await pressControl('button', 'Play song');
+  await pressControl('Play song');
 
   await waitFor(() => expect(device.audioPlayer.getPlayingUri()).toContain(`${track.id}/audio`));
 });
@@ -91,8 +91,8 @@ test('removes a reported song', async () => {
   const { getTrack } = await createReportedTrack();
   await renderApp({ user: await createSignedInUser({ isCurator: true }), url: '/curation' });
 
-  await pressControl('button', 'Remove song');
-  await pressControl('button', 'Remove');
+  await pressControl('Remove song');
+  await pressControl('Remove');
 
   await screen.findByText('No open reports');
   await expect(getTrack()).rejects.toMatchObject({ code: 'not_found' });
@@ -104,8 +104,8 @@ test('undoes a removal', async () => {
   await curator.client.resolveReport({ params: { reportId: report.id }, body: { state: 'upheld' } });
   await renderApp({ user: curator, url: '/curation' });
 
-  await pressControl('tab', 'Upheld');
-  await pressControl('button', 'Undo');
+  await pressControl('Upheld', 'tab');
+  await pressControl('Undo');
 
   await screen.findByText('No upheld reports');
   expect(await getTrack()).toMatchObject({ state: 'published' });

@@ -1,9 +1,9 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { pressControl } from '../../../test/press-control.ts';
 import { renderApp, setDeviceStatus } from '../../../test/render-app.tsx';
 import { createTestDevice } from '../../../test/test-device.ts';
 import { createSignedInUser, runServerCommand } from '../../../test/test-server.ts';
+import { pressControl } from '../../../test/user-actions.ts';
 
 function waitForRegisteredToken(token) {
   return waitFor(async () =>
@@ -33,7 +33,7 @@ test('asks for permission only after the first follow, then registers the device
   await screen.findByRole('button', { name: 'Follow Bex' });
   expect(device.pushNotifications.promptCount).toBe(0);
 
-  await pressControl('button', 'Follow Bex');
+  await pressControl('Follow Bex');
 
   await waitForRegisteredToken(device.pushNotifications.token);
 });
@@ -45,7 +45,7 @@ test('asks after the first message, and not again after a refusal', async () => 
 
   for (const text of ['First', 'Second']) {
     await userEvent.paste(await screen.findByLabelText('Message'), text);
-    await pressControl('button', 'Send');
+    await pressControl('Send');
     await screen.findByText(text);
   }
 
@@ -128,7 +128,7 @@ test('clears the shown notifications at sign-out', async () => {
   const { device } = await renderApp({ user: await createSignedInUser(), url: '/settings' });
   device.pushNotifications.receiveNotification(buildPayload('message.new'));
 
-  await pressControl('button', 'Sign out');
+  await pressControl('Sign out');
 
   await waitFor(() => expect(device.pushNotifications.shownNotifications).toEqual([]));
 });

@@ -1,9 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { pressControl } from '../../../test/press-control.ts';
 import { renderApp, setDeviceStatus } from '../../../test/render-app.tsx';
 import { createTestDevice } from '../../../test/test-device.ts';
 import { createSignedInUser, createTrack, runServerCommand } from '../../../test/test-server.ts';
+import { pressControl } from '../../../test/user-actions.ts';
 
 function waitForSavedSettings({ client }, expectedSettings) {
   return waitFor(async () =>
@@ -18,7 +18,7 @@ test.each([
   const user = await createSignedInUser();
   await renderApp({ user, url: '/settings' });
 
-  await pressControl('switch', name);
+  await pressControl(name, 'switch');
 
   await waitForSavedSettings(user, expectedSettings);
 });
@@ -29,8 +29,8 @@ test('keeps a notification toggle that is made before the previous one is saved'
   const delay = Promise.withResolvers();
   device.network.interceptRequest = (request, send) => delay.promise.then(send);
 
-  await pressControl('switch', 'New followers');
-  await pressControl('switch', 'Messages');
+  await pressControl('New followers', 'switch');
+  await pressControl('Messages', 'switch');
   delay.resolve();
 
   await waitForSavedSettings(user, { disabledPushEvents: ['follow.new', 'message.new'] });
@@ -40,7 +40,7 @@ test('reverts a switch that cannot be saved, and says so', async () => {
   const { device } = await renderApp({ user: await createSignedInUser(), url: '/settings' });
   await setDeviceStatus(device, { isOnline: false });
 
-  await pressControl('switch', 'Messages');
+  await pressControl('Messages', 'switch');
 
   await screen.findByText(/That wasn't saved/);
   await waitFor(() => expect(screen.getByRole('switch', { name: 'Messages' })).toBeChecked());
@@ -51,7 +51,7 @@ test("offers the system's settings once the notification permission is denied fo
   device.pushNotifications.permission = { isGranted: false, canAskAgain: false };
   await renderApp({ user: await createSignedInUser(), url: '/settings', device });
 
-  await pressControl('button', 'Open Settings');
+  await pressControl('Open Settings');
 
   expect(Linking.openSettings).toHaveBeenCalled();
 });
@@ -62,8 +62,8 @@ test('unblocks a user', async () => {
   await user.client.blockUser({ params: { userId: blockedUser.id } });
   await renderApp({ user, url: '/settings' });
 
-  await pressControl('button', 'Blocked users');
-  await pressControl('button', 'Unblock Bex');
+  await pressControl('Blocked users');
+  await pressControl('Unblock Bex');
 
   expect(await screen.findByText('Nobody is blocked')).toBeVisible();
 });
@@ -74,8 +74,8 @@ test('unhides an artist', async () => {
   await user.client.hideArtist({ params: { userId: artist.id } });
   await renderApp({ user, url: '/settings' });
 
-  await pressControl('button', 'Hidden artists');
-  await pressControl('button', 'Unhide Bex');
+  await pressControl('Hidden artists');
+  await pressControl('Unhide Bex');
 
   expect(await screen.findByText('No hidden artists')).toBeVisible();
 });
@@ -83,7 +83,7 @@ test('unhides an artist', async () => {
 test('signs out without asking when nothing is unsent', async () => {
   await renderApp({ user: await createSignedInUser(), url: '/settings' });
 
-  await pressControl('button', 'Sign out');
+  await pressControl('Sign out');
 
   expect(await screen.findByRole('button', { name: 'Email me a code' })).toBeVisible();
 });
@@ -96,19 +96,19 @@ test('asks before a sign-out that would discard a like', async () => {
     .getState()
     .services.writeQueue.enqueueWrite({ kind: 'like', trackId: track.id, isLiked: true });
 
-  await pressControl('button', 'Sign out');
-  await pressControl('button', 'Stay signed in');
+  await pressControl('Sign out');
+  await pressControl('Stay signed in');
 
   expect(session.store.getState().status).toBe('signedIn');
 });
 
 test('deletes the account only once its handle is typed', async () => {
   await renderApp({ user: await createSignedInUser({ handle: 'mika' }), url: '/settings' });
-  await pressControl('button', 'Delete account');
+  await pressControl('Delete account');
   expect(await screen.findByRole('button', { name: 'Delete my account' })).toBeDisabled();
 
   await userEvent.paste(screen.getByLabelText('Type your handle to confirm'), '@Mika');
-  await pressControl('button', 'Delete my account');
+  await pressControl('Delete my account');
 
   await screen.findByRole('button', { name: 'Email me a code' });
   expect(await runServerCommand('selectRows', 'users')).toMatchObject([{ email: null }]);

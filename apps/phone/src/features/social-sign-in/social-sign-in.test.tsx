@@ -1,8 +1,8 @@
 import { appSignInUrl } from '@music-discovery/contract';
 import { screen, userEvent } from '@testing-library/react-native';
-import { pressControl } from '../../../test/press-control.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { createSignedInUser, runServerCommand } from '../../../test/test-server.ts';
+import { pressControl } from '../../../test/user-actions.ts';
 
 const email = 'ada@example.com';
 
@@ -28,7 +28,7 @@ test("opens Profile setup with the provider's name for a new account", async () 
   await enableGoogle({ displayName: 'Ada Lovelace' });
   await renderApp();
 
-  await pressControl('button', 'Continue with Google');
+  await pressControl('Continue with Google');
 
   expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Ada Lovelace');
 });
@@ -38,7 +38,7 @@ test('attaches the identity with an email code when the provider is not authorit
   await enableGoogle({ isEmailAuthoritative: false });
   await renderApp();
 
-  await pressControl('button', 'Continue with Google');
+  await pressControl('Continue with Google');
   await userEvent.paste(await screen.findByLabelText('Code'), await runServerCommand('getLatestCode', email));
 
   await screen.findByRole('tab', { name: 'Discover' });
@@ -50,7 +50,7 @@ test('shows an error when the provider fails', async () => {
   const { device } = await renderApp();
   device.authBrowser.openAuthSession = async () => `${appSignInUrl}?error=failed`;
 
-  await pressControl('button', 'Continue with Google');
+  await pressControl('Continue with Google');
 
   expect(await screen.findByText("Can't sign in right now, retry")).toBeVisible();
 });
@@ -60,7 +60,7 @@ test('shows no error when the user closes the browser', async () => {
   const { device } = await renderApp();
   device.authBrowser.openAuthSession = async () => null;
 
-  await pressControl('button', 'Continue with Google');
+  await pressControl('Continue with Google');
 
   await screen.findByRole('button', { name: 'Continue with Google', disabled: false });
   expect(screen.queryByRole('alert')).toBeNull();
