@@ -13,6 +13,7 @@ const errorStatuses = {
   not_connected: 403,
   not_found: 404,
   handle_taken: 409,
+  report_already_resolved: 409,
   undo_unavailable: 409,
   upload_not_ready: 409,
   upload_not_pending: 409,

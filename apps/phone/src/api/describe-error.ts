@@ -15,6 +15,7 @@ const errorMessages: Partial<Record<ErrorCode, string>> = {
   handle_taken: 'That handle is taken.',
   upload_not_ready: "Your file isn't ready yet. Try again in a moment.",
   track_removed: 'This track has been removed.',
+  report_already_resolved: 'This report has already been resolved.',
   undo_unavailable: "That has been deleted for good, so it can't be restored.",
   request_recently_declined: `Your last request was declined. You can ask again ${limits.declinedRequestWaitDays} days after that.`,
   request_not_pending: 'That request is no longer open.',

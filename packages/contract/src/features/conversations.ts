@@ -47,6 +47,8 @@ const conversationInputSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('direct'), memberIds: z.tuple([idSchema]) }),
   z.object({
     kind: z.literal('group'),
+    /** The idempotency key: a repeat returns the existing group unchanged. */
+    id: idSchema.optional(),
     memberIds: otherMemberIdsSchema.min(limits.minGroupMemberCount - 1),
     name: groupNameSchema,
   }),

@@ -70,7 +70,11 @@ export const reportEndpoints = {
     summary: 'Upholds or dismisses a report. Dismissing an upheld report undoes the removal or suspension',
     access: 'curator',
     params: z.object({ reportId: idSchema }),
-    body: z.object({ state: reportStateSchema.exclude(['open']) }),
+    body: z.object({
+      state: reportStateSchema.exclude(['open']),
+      /** The state that the curator saw. It keeps a late dismissal from undoing another curator's removal. */
+      expectedState: reportStateSchema.optional(),
+    }),
     response: reportStatusSchema,
   },
 } as const satisfies EndpointTable;

@@ -6,8 +6,8 @@ import { describeError } from '../../api/describe-error.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { Button } from '../../ui/button.tsx';
 import { ConfirmationSheet } from '../../ui/confirmation-sheet.tsx';
-import { InlineError } from '../../ui/inline-error.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useShowToast } from '../../ui/toast.tsx';
 import { spacing } from '../../ui/tokens.ts';
 
 const actionTexts = {
@@ -38,24 +38,24 @@ function isRemovedByReport({ content, reportedUser }: Report, track: Track): boo
 
 export function ReportActions({ report }: { report: Report }): ReactNode {
   const { api, playback, queryClient } = useUserServices();
+  const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
-  const {
-    mutate: resolveReport,
-    isPending,
-    error,
-  } = useMutation({
+  const { mutate: resolveReport, isPending } = useMutation({
     mutationFn: (state: 'upheld' | 'dismissed') =>
-      api.callEndpoint(endpoints.resolveReport, { params: { reportId: report.id }, body: { state } }),
+      api.callEndpoint(endpoints.resolveReport, {
+        params: { reportId: report.id },
+        body: { state, expectedState: report.state },
+      }),
     onSuccess: ({ state }) => {
       if (state === 'upheld') playback.removeTracks((track) => isRemovedByReport(report, track));
-      return queryClient.invalidateQueries({ queryKey: ['reports'], refetchType: 'all' });
     },
+    onError: (error) => showToast({ message: `That wasn't saved. ${describeError(error)}` }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: ['reports'], refetchType: 'all' }),
   });
   const texts = actionTexts[report.content.kind];
 
   return (
     <>
-      <InlineError message={error ? describeError(error) : undefined} />
       <View style={styles.actions}>
         {report.state === 'open' && (
           <Button

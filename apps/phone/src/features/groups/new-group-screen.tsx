@@ -3,6 +3,7 @@ import { Redirect, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../api/describe-error.ts';
+import { useDependencies } from '../../dependencies.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { Button } from '../../ui/button.tsx';
 import { FieldLabel } from '../../ui/field-label.tsx';
@@ -17,18 +18,30 @@ import { MemberPicker } from './member-picker.tsx';
 
 const minSelectedCount = limits.minGroupMemberCount - 1;
 
+interface NewGroup {
+  id: string;
+  name: string;
+  memberIds: string[];
+}
+
 export function NewGroupScreen(): ReactNode {
   const router = useRouter();
   const { viewerId } = useUserServices();
-  const [name, setName] = useState('');
-  const [memberIds, setMemberIds] = useState<string[]>([]);
+  const { createUuid } = useDependencies();
+  const [group, setGroup] = useState<NewGroup>(() => ({ id: createUuid(), name: '', memberIds: [] }));
   const [isSubmitted, setIsSubmitted] = useState(false);
   const creation = useChatMutation((api) =>
-    api.callEndpoint(endpoints.createConversation, { body: { kind: 'group', name, memberIds } }),
+    api.callEndpoint(endpoints.createConversation, { body: { kind: 'group', ...group } }),
   );
   if (creation.data) return <Redirect href={`/conversations/${creation.data.id}`} />;
 
+  const { name, memberIds } = group;
   const hasEnoughMembers = memberIds.length >= minSelectedCount;
+
+  /** A retry keeps the id. An edit replaces it, or the server would answer with the group as first sent. */
+  function updateGroup(changes: Partial<NewGroup>): void {
+    setGroup({ ...group, ...changes, id: createUuid() });
+  }
 
   function submitGroup(): void {
     setIsSubmitted(true);
@@ -39,12 +52,16 @@ export function NewGroupScreen(): ReactNode {
     <Screen>
       <ScreenHeader title="New group" variant="compact" onBack={router.back} />
       <View style={styles.name}>
-        <GroupNameField name={name} onNameChange={setName} isSubmitted={isSubmitted} />
+        <GroupNameField
+          name={name}
+          onNameChange={(text) => updateGroup({ name: text })}
+          isSubmitted={isSubmitted}
+        />
       </View>
       <MemberPicker
         currentIds={[viewerId]}
         selectedIds={memberIds}
-        onSelectedIdsChange={setMemberIds}
+        onSelectedIdsChange={(selectedIds) => updateGroup({ memberIds: selectedIds })}
         header={
           <View style={styles.membersLabel}>
             <FieldLabel label="Members" hint={`${memberIds.length} selected`} />

@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import {
   insertConnections,
@@ -121,6 +122,33 @@ describe('groups', () => {
     const body = { kind: 'group', name: 'Trio', memberIds: [recipient.id, thirdUser.id] };
 
     await expect(sender.client.createConversation({ body })).rejects.toMatchObject({ code: 'not_connected' });
+  });
+
+  test('creates one group for concurrent requests with the same id', async ({
+    database,
+    sender,
+    recipient,
+    thirdUser,
+  }) => {
+    await insertConnections(database, sender, [recipient, thirdUser]);
+    const body = { kind: 'group', id: randomUUID(), name: 'Trio', memberIds: [recipient.id, thirdUser.id] };
+
+    await Promise.all(range(3).map(() => sender.client.createConversation({ body })));
+
+    expect((await recipient.client.listConversations()).items).toMatchObject([{ id: body.id }]);
+  });
+
+  test('returns not_found for a new group whose id belongs to a conversation of other users', async ({
+    database,
+    sender,
+    recipient,
+    thirdUser,
+    directId,
+  }) => {
+    await insertConnections(database, thirdUser, [sender, recipient]);
+    const body = { kind: 'group', id: directId, name: 'Trio', memberIds: [sender.id, recipient.id] };
+
+    await expect(thirdUser.client.createConversation({ body })).rejects.toMatchObject({ code: 'not_found' });
   });
 
   test("refuses an addition who is another member's connection only", async ({

@@ -1,5 +1,6 @@
 import { ApiError, limits } from '@music-discovery/contract';
 import { difference } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 import type { Database } from '../../database/database.ts';
 import { lockUsers } from '../../database/row-locks.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -49,21 +50,31 @@ async function insertGroupMembers(
     .execute();
 }
 
-/** Returns the new conversation's id. */
+interface GroupInput {
+  viewerId: string;
+  id?: string;
+  name: string;
+  memberIds: string[];
+}
+
+/** Returns the conversation's id. If `id` exists, nothing changes, and `viewerId` need not be a member of it. */
 export function createGroup(
   { clock, database }: GroupDependencies,
-  { viewerId, memberIds, name }: { viewerId: string; memberIds: string[]; name: string },
+  { viewerId, id: conversationId = randomUUID(), name, memberIds }: GroupInput,
 ): Promise<string> {
   const userIds = [viewerId, ...memberIds];
   const createdAt = clock.getNow();
   return database.transaction().execute(async (transaction) => {
     await lockUsers(transaction, userIds);
-    await requireConnections(transaction, viewerId, memberIds);
-    const { id: conversationId } = await transaction
+    const newGroup = await transaction
       .insertInto('conversations')
-      .values({ kind: 'group', name, createdAt })
+      .values({ id: conversationId, kind: 'group', name, createdAt })
+      .onConflict((conflict) => conflict.column('id').doNothing())
       .returning('id')
-      .executeTakeFirstOrThrow();
+      .executeTakeFirst();
+    if (!newGroup) return conversationId;
+
+    await requireConnections(transaction, viewerId, memberIds);
     await insertGroupMembers(transaction, { conversationId, userIds, createdAt });
     await publishConversationUpdate(transaction, conversationId, userIds);
     return conversationId;

@@ -181,6 +181,21 @@ test('dismissing an upheld report restores the track', async ({ curator, reporte
   });
 });
 
+test('rejects the dismissal of an upheld report when expectedState is open', async ({
+  curator,
+  reporter,
+  trackId,
+}) => {
+  const report = await resolveReport(curator, await sendReport(reporter, { trackId }), 'upheld');
+
+  const dismissal = curator.client.resolveReport({
+    params: { reportId: report.id },
+    body: { state: 'dismissed', expectedState: 'open' },
+  });
+
+  await expect(dismissal).rejects.toMatchObject({ code: 'report_already_resolved' });
+});
+
 test('dismissing an upheld report restores the account and its tracks', async ({
   artist,
   curator,

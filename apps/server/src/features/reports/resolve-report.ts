@@ -1,4 +1,4 @@
-import { ApiError, type ReportStatus } from '@music-discovery/contract';
+import { ApiError, type ReportState, type ReportStatus } from '@music-discovery/contract';
 import type { Selectable } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { lockTracks, lockUsers } from '../../database/row-locks.ts';
@@ -15,6 +15,7 @@ interface Resolution {
   viewerId: string;
   reportId: string;
   state: 'upheld' | 'dismissed';
+  expectedState?: ReportState;
 }
 
 /** The locks serialize the resolutions of one target with each other and with its deletion. */
@@ -60,12 +61,18 @@ async function undoReport(transaction: Database, { id, trackId, userId, canUndo 
 
 export async function resolveReport(
   { clock, database }: Pick<Dependencies, 'clock' | 'database'>,
-  { viewerId, reportId, state }: Resolution,
+  { viewerId, reportId, state, expectedState }: Resolution,
 ): Promise<ReportStatus> {
   const now = clock.getNow();
   await database.transaction().execute(async (transaction) => {
     const report = await lockAndGetReport(transaction, reportId);
     if (report.state === state) return;
+    if (expectedState && report.state !== expectedState) {
+      throw new ApiError(
+        'report_already_resolved',
+        `Report ${reportId} has state ${report.state}, but expectedState is ${expectedState}`,
+      );
+    }
 
     const updateTargetReports = transaction
       .updateTable('reports')
