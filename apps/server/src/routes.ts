@@ -1,4 +1,5 @@
 import type { Dependencies } from './dependencies.ts';
+import { registerAccountDeletionRoutes } from './features/account-deletion/routes.ts';
 import { registerAccountRoutes } from './features/account/routes.ts';
 import { registerAuthRoutes } from './features/auth/routes.ts';
 import { registerBlockRoutes } from './features/blocks/routes.ts';
@@ -26,6 +27,7 @@ import { registerUploadRoutes } from './features/uploads/routes.ts';
 import type { Router } from './http/router.ts';
 
 export function registerRoutes(router: Router, dependencies: Dependencies): void {
+  registerAccountDeletionRoutes(router, dependencies);
   registerAccountRoutes(router, dependencies);
   registerAuthRoutes(router, dependencies);
   registerBlockRoutes(router, dependencies);

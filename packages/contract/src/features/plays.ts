@@ -7,7 +7,7 @@ const playKindSchema = z.enum(['burst', 'full']);
 
 export type PlayKind = z.output<typeof playKindSchema>;
 
-export const playReportSchema = z.object({
+const playReportSchema = z.object({
   trackId: idSchema,
   kind: playKindSchema,
   /** Audio actually heard, seeks excluded. */

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { enqueuePush } from '../push/enqueue-push.ts';
-import { requireVisibleTrack } from '../visibility/visibility.ts';
+import { requireAvailableTrack } from '../visibility/visibility.ts';
 import { createPlaylistNotFoundError, type ViewerAndPlaylist } from './list-featured.ts';
 
 type EditDependencies = Pick<Dependencies, 'clock' | 'database' | 'jobQueue'>;
@@ -96,7 +96,7 @@ export function addFeaturedTrack(
   { viewerId, playlistId, trackId }: PlaylistEntry,
 ): Promise<void> {
   return editAndNotifyArtists(dependencies, viewerId, async (transaction) => {
-    await requireVisibleTrack(transaction, { viewerId, trackId });
+    await requireAvailableTrack(transaction, { viewerId, trackId });
     await transaction
       .selectFrom('featuredPlaylists')
       .select('id')

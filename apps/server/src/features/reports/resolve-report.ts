@@ -6,7 +6,7 @@ import type { Tables } from '../../database/tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { deleteUserSessions } from '../auth/sessions.ts';
 import { eraseMessage } from '../chat/erase-message.ts';
-import { removeTracks, restoreTrack } from '../removal/remove-tracks.ts';
+import { removeTracks, restoreTrack } from '../tracks/remove-tracks.ts';
 import { canUndoColumn } from './can-undo.ts';
 
 type ReportRow = Selectable<Tables['reports']> & { canUndo: boolean };

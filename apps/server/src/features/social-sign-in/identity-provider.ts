@@ -1,18 +1,18 @@
 import { ApiError, type IdentityProviderName } from '@music-discovery/contract';
 
 /** The values that tie a provider's response to the request that the server made. */
-export interface AuthorizationRequest {
+interface AuthorizationRequest {
   callbackUrl: string;
   state: string;
   nonce: string;
   codeVerifier: string;
 }
 
-export interface ProviderIdentity {
+interface ProviderIdentity {
   /** The `sub` claim. */
   subject: string;
   email: string | null;
-  /** Whether the provider's word proves that the user owns `email` now. */
+  /** Whether the provider's claims prove that the user owns `email` now. */
   isEmailAuthoritative: boolean;
   displayName: string | null;
   refreshToken: string | null;

@@ -13,7 +13,6 @@ import {
 
 interface Top8Change {
   userId: string;
-  previousIds: string[];
   nextIds: string[];
   now: Date;
 }
@@ -42,21 +41,20 @@ function insertHiddenEntries(requestedIds: string[], previousIds: string[], hidd
   return nextIds;
 }
 
-async function saveTop8(
-  transaction: Database,
-  { userId, previousIds, nextIds, now }: Top8Change,
-): Promise<void> {
-  // `removeTracks` can delete an entry between `lockTop8` and `lockTracks`, so the decrements
-  // follow the rows that are deleted here instead of `previousIds`.
+async function saveTop8(transaction: Database, { userId, nextIds, now }: Top8Change): Promise<void> {
+  // `removeTracks` can delete an entry between `lockTop8` and `lockTracks`, so the counts follow
+  // the rows that this statement finds, and not the ids that `lockTop8` returned.
   await sql`
     WITH deleted_entries AS (
       DELETE FROM top8_entries
-      WHERE user_id = ${userId} AND track_id = ${matchAnyId(difference(previousIds, nextIds))}
+      WHERE user_id = ${userId} AND track_id <> ALL(${nextIds}::uuid[])
       RETURNING track_id
     ), decremented_tracks AS (
       UPDATE tracks SET top8_count = top8_count - 1 WHERE id IN (SELECT track_id FROM deleted_entries)
     ), incremented_tracks AS (
-      UPDATE tracks SET top8_count = top8_count + 1 WHERE id = ${matchAnyId(difference(nextIds, previousIds))}
+      UPDATE tracks SET top8_count = top8_count + 1
+      WHERE id = ${matchAnyId(nextIds)}
+        AND id NOT IN (SELECT track_id FROM top8_entries WHERE user_id = ${userId})
     )
     INSERT INTO top8_entries (user_id, track_id, position, created_at)
     SELECT ${userId}, track_id, position, ${now}
@@ -84,7 +82,7 @@ export async function setTop8(
     const hiddenIds = availableTracks.filter((track) => !track.isVisible).map((track) => track.id);
 
     const nextIds = insertHiddenEntries(intersection(trackIds, availableIds), previousIds, hiddenIds);
-    await saveTop8(transaction, { userId: viewerId, previousIds, nextIds, now: clock.getNow() });
+    await saveTop8(transaction, { userId: viewerId, nextIds, now: clock.getNow() });
     return difference(nextIds, hiddenIds);
   });
   return { items: await loadTracks(dependencies, viewerId, visibleIds), nextCursor: null };

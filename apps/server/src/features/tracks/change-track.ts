@@ -1,10 +1,10 @@
 import type { Track, TrackChanges } from '@music-discovery/contract';
 import type { Dependencies } from '../../dependencies.ts';
-import { removeTracks } from '../removal/remove-tracks.ts';
 import { requireReadyUpload } from '../uploads/require-ready-upload.ts';
 import type { ViewerAndTrack } from '../visibility/visibility.ts';
 import { loadTrack, type TrackDependencies } from './load-tracks.ts';
 import { requireEditableTrack, requireOwnTrack } from './own-track.ts';
+import { removeTracks } from './remove-tracks.ts';
 import { requireValidBurstStart } from './require-burst-start.ts';
 
 export type TrackChangeDependencies = TrackDependencies & Pick<Dependencies, 'jobQueue'>;

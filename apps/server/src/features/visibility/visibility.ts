@@ -94,13 +94,3 @@ export function requireAvailableTrack(
     .where('tracks.id', '=', trackId)
     .executeTakeFirstOrThrow(() => createTrackNotFoundError(trackId));
 }
-
-export async function requireVisibleTrack(
-  database: Database,
-  { viewerId, trackId }: ViewerAndTrack,
-): Promise<void> {
-  await selectVisibleTracks(database, viewerId)
-    .select('tracks.id')
-    .where('tracks.id', '=', trackId)
-    .executeTakeFirstOrThrow(() => createTrackNotFoundError(trackId));
-}

@@ -3,9 +3,9 @@ import type { Dependencies } from '../../dependencies.ts';
 import { deleteUserSessions } from '../auth/sessions.ts';
 import { deleteChatActivity } from '../chat/delete-chat-activity.ts';
 import { deleteFeedActivity } from '../feed/delete-feed-activity.ts';
-import { deleteSocialActivity } from '../removal/delete-social-activity.ts';
-import { removeTracks } from '../removal/remove-tracks.ts';
 import { deleteIdentities } from '../social-sign-in/identities.ts';
+import { removeTracks } from '../tracks/remove-tracks.ts';
+import { deleteSocialActivity } from './delete-social-activity.ts';
 
 async function deleteOwnTracks(transaction: Database, userId: string, now: Date): Promise<void> {
   const tracks = await transaction

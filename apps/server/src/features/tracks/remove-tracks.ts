@@ -57,16 +57,13 @@ export async function removeTracks(
 }
 
 /**
- * Publishes a removed track again, unless its owner deleted it, and returns whether it did.
- * The caller checks that the track's files still exist. Top 8 entries are not restored.
+ * Publishes a removed track again, without its Top 8 entries. The caller holds the track's lock, and has
+ * checked that its owner has not deleted it and that its files still exist.
  */
-export async function restoreTrack(transaction: Database, trackId: string): Promise<boolean> {
-  const { numUpdatedRows } = await transaction
+export async function restoreTrack(transaction: Database, trackId: string): Promise<void> {
+  await transaction
     .updateTable('tracks')
     .set({ state: 'published', removedAt: null, removalReason: null })
     .where('id', '=', trackId)
-    .where('removalReason', 'is not', null)
-    .where('deletedAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
+    .execute();
 }

@@ -8,6 +8,10 @@ import { createPushToken, createTrack } from '../../../test/factories.ts';
 import { generateImage } from '../../../test/media-generators.ts';
 import { test as publishingTest } from '../../../test/publishing-fixtures.ts';
 import { queueNames, queues } from '../../jobs/queues.ts';
+import { blockUser } from '../blocks/blocks.ts';
+import { createConnectionRequest } from '../connection-requests/create-request.ts';
+import { followUser } from '../follows/follows.ts';
+import { createReport } from '../reports/create-report.ts';
 import { saveIdentity } from '../social-sign-in/identities.ts';
 
 const test = publishingTest.extend({
@@ -115,6 +119,28 @@ test("takes the account's tracks out of other users' Top 8s", async ({ artist, d
     { trackId: remainingTrack.id, position: 1 },
   ]);
 });
+
+test.for([
+  ['follow', followUser],
+  ['block', blockUser],
+  [
+    'connection request',
+    (dependencies, { viewerId, userId }) => createConnectionRequest(dependencies, { viewerId, toId: userId }),
+  ],
+  [
+    'report',
+    (dependencies, { viewerId, userId }) => createReport(dependencies, viewerId, { reason: 'spam', userId }),
+  ],
+])(
+  'refuses a %s whose session was checked before the deletion',
+  async ([, runWrite], { artist, dependencies, otherUser }) => {
+    await artist.client.deleteAccount();
+
+    const write = runWrite(dependencies, { viewerId: artist.id, userId: otherUser.id });
+
+    await expect(write).rejects.toMatchObject({ code: 'unauthenticated' });
+  },
+);
 
 test('leaves no file and no personal data once the scheduled jobs have run', async ({
   artist,
