@@ -1,5 +1,5 @@
 import { NotFound, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
-import { retry } from 'es-toolkit';
+import { noop, retry } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { open, unlink, writeFile, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -27,6 +27,8 @@ function createClient(config: S3Config): S3 {
     // Several S3-compatible stores reject the checksum trailers that the SDK sends by default.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
+    // Callers log each error. The SDK would also print plain text between the JSON log lines.
+    logger: { debug: noop, info: noop, warn: noop, error: noop },
     requestHandler: {
       connectionTimeout: connectionTimeoutMs,
       socketTimeout: idleTimeoutMs,
