@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import { once } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 
@@ -6,14 +7,22 @@ import type { Logger } from 'pino';
 export const drainTimeoutMs = 8000;
 const shutdownTimeoutMs = 15_000;
 const idleCheckIntervalMs = 100;
+const stopSignals = ['SIGINT', 'SIGTERM'] satisfies NodeJS.Signals[];
 
 /** Runs `closeResources` and exits, after SIGTERM, SIGINT or an uncaught error. */
 export function registerShutdown(logger: Logger, closeResources: () => Promise<void>): void {
-  closeWithGrace({ delay: shutdownTimeoutMs, logger }, async ({ err, signal }) => {
-    if (err) logger.fatal({ err }, 'Uncaught error');
-    logger.info({ signal }, 'Shutdown started');
-    await closeResources();
-  });
+  const { close } = closeWithGrace(
+    { delay: shutdownTimeoutMs, logger, skip: stopSignals },
+    async ({ err }) => {
+      if (err) logger.fatal({ err }, 'Uncaught error');
+      logger.info('Shutdown started');
+      await closeResources();
+    },
+  );
+  // npm forwards signals, so one that is sent to the process group arrives twice. close-with-grace's own
+  // handler would exit at the second.
+  const handleSignal = once(close);
+  for (const signal of stopSignals) process.on(signal, handleSignal);
 }
 
 /** Stops listening and waits for running requests. Those that exceed `drainTimeoutMs` are disconnected. */
