@@ -1,23 +1,32 @@
 import { limits } from '@music-discovery/contract';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDebouncedValue } from '../api/use-debounced-value.ts';
 import { IconButton } from '../ui/icon-button.tsx';
 import { TextField } from '../ui/text-field.tsx';
 import { spacing } from '../ui/tokens.ts';
 
-interface SearchFieldProps {
+interface SearchInput {
   value: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ value, onChangeText }: SearchFieldProps): ReactNode {
+/** The state of a `SearchField`. `query` follows the text once the user stops typing, and can be empty. */
+export function useSearchQuery(): { query: string; input: SearchInput } {
+  const [text, setText] = useState('');
+  // A lone "@" is the start of a handle, not yet a query.
+  const query = useDebouncedValue(text.trim() === '@' ? '' : text.trim());
+  return { query, input: { value: text, onChangeText: setText } };
+}
+
+export function SearchField({ label, value, onChangeText }: SearchInput & { label: string }): ReactNode {
   return (
     <View style={styles.field}>
       <TextField
-        label="Search people and songs"
-        placeholder="Search people and songs"
+        label={label}
+        placeholder={label}
         isLabelHidden
         shape="pill"
         icon={Search}

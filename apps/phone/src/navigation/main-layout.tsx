@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useChatConnection } from '../features/chat/use-chat-connection.ts';
+import { useFailedMessageToasts } from '../features/chat/use-outbox.ts';
 import { useOpenPendingLink } from '../features/links/use-open-pending-link.ts';
 import { PushNavigation } from '../features/push/push-navigation.tsx';
 import { ShareTrackProvider } from '../features/sharing/share-track-context.tsx';
@@ -25,6 +26,7 @@ export function MainLayout(): ReactNode {
 /** The tabs, and above them the screens that cover the tab bar. */
 function MainStack(): ReactNode {
   useChatConnection();
+  useFailedMessageToasts();
   useOpenPendingLink();
   useRefetchAfterPublishing();
   useRejectedWriteToasts();

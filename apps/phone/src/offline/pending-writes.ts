@@ -22,6 +22,10 @@ export function usePendingLike(trackId: string): LikeWrite | undefined {
   );
 }
 
+export function usePendingFollows(): FollowWrite[] {
+  return usePendingWrites((writes) => writes.filter((write) => write.kind === 'follow'));
+}
+
 export function usePendingFollow(userId: string): FollowWrite | undefined {
   return usePendingWrites((writes) =>
     writes.filter((write) => write.kind === 'follow').find((write) => write.userId === userId),

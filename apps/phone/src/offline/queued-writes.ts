@@ -1,4 +1,10 @@
-import { endpoints, type ApiClient, type PlayReport } from '@music-discovery/contract';
+import {
+  endpoints,
+  type ApiClient,
+  type PlayReport,
+  type Profile,
+  type UserSummary,
+} from '@music-discovery/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import { cacheTracks, cacheUsers } from '../api/entity-cache.ts';
 import { queryKeys } from '../api/query-keys.ts';
@@ -48,15 +54,18 @@ async function sendFollow(
   const endpoint = isFollowed ? endpoints.followUser : endpoints.unfollowUser;
   const profile = await api.callEndpoint(endpoint, { params: { userId } });
   await queryClient.cancelQueries({ queryKey: queryKeys.profile(userId) });
+  const wasFollowed = queryClient.getQueryData<UserSummary>(queryKeys.user(userId))?.isFollowed ?? false;
+  const countChange = Number(isFollowed) - Number(wasFollowed);
   cacheUsers(queryClient, [profile]);
   queryClient.setQueryData(queryKeys.profile(userId), profile);
-  const staleKeys = [
+  queryClient.setQueryData<Profile>(
     queryKeys.profile(viewerId),
-    queryKeys.followees(viewerId),
-    queryKeys.followers(userId),
-    queryKeys.followingTracks,
-  ];
+    (ownProfile) => ownProfile && { ...ownProfile, followingCount: ownProfile.followingCount + countChange },
+  );
+
+  const staleKeys = [queryKeys.profile(viewerId), queryKeys.followers(userId), queryKeys.followingTracks];
   for (const queryKey of staleKeys) void queryClient.invalidateQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey: queryKeys.followees(viewerId) });
 }
 
 async function sendTop8(

@@ -56,9 +56,13 @@ export function createChatServices(
       addLiveMessage(queryClient, message);
       scheduleInboxRefresh();
     },
-    onStale: () => void refreshChat(),
+    onStale: () => {
+      void refreshChat();
+      // The network can recover while the phone stays online, and the backoff alone would wait up to 60 s.
+      void outbox.queue.flushWrites();
+    },
   });
-  const outbox = new Outbox({
+  const outbox: Outbox = new Outbox({
     deviceStatus,
     storage,
     sendMessage: ({ conversationId, ...message }) => connection.sendMessage(conversationId, message),

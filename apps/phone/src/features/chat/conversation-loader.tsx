@@ -2,13 +2,17 @@ import type { Conversation, ConversationSummary } from '@music-discovery/contrac
 import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { describeError, hasErrorCode } from '../../api/describe-error.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { ErrorState } from '../../ui/error-state.tsx';
 import { RowPlaceholders } from '../../ui/row-placeholders.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import { UnsentMessage } from './unsent-message.tsx';
 import { findCachedSummary, useConversation } from './use-inbox.ts';
+import { useUnsentMessages } from './use-outbox.ts';
 
 export interface ConversationProps {
   conversation: Conversation;
@@ -36,7 +40,7 @@ export function ConversationLoader({
   if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_input')) {
     return (
       <StatusScreen>
-        <EmptyState title="Chat unavailable" message="You're no longer in this chat." />
+        <UnavailableConversation conversationId={conversationId} />
       </StatusScreen>
     );
   }
@@ -53,6 +57,20 @@ export function ConversationLoader({
   );
 }
 
+/** Lists the unsent messages, so that the user can still copy or delete them. */
+function UnavailableConversation({ conversationId }: { conversationId: string }): ReactNode {
+  const unsentMessages = useUnsentMessages(conversationId);
+
+  return (
+    <ScrollView contentContainerStyle={styles.unavailable}>
+      <EmptyState title="Chat unavailable" message="You're no longer in this chat." />
+      {unsentMessages.map((message) => (
+        <UnsentMessage key={message.id} message={message} />
+      ))}
+    </ScrollView>
+  );
+}
+
 function StatusScreen({ children }: { children: ReactNode }): ReactNode {
   const router = useRouter();
 
@@ -63,3 +81,7 @@ function StatusScreen({ children }: { children: ReactNode }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  unavailable: { flexGrow: 1, padding: spacing.gutter },
+});

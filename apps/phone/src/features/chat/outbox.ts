@@ -18,6 +18,10 @@ export interface FailedMessage extends OutgoingMessage {
   errorCode: ErrorCode;
 }
 
+export function isFailedMessage(message: OutgoingMessage): message is FailedMessage {
+  return 'errorCode' in message;
+}
+
 interface UnqueuedMessages {
   /** What is in each conversation's composer, by conversation id. */
   drafts: Record<string, MessageContent | undefined>;

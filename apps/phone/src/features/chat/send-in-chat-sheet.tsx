@@ -13,6 +13,7 @@ import { OverlappingAvatars } from '../../ui/overlapping-avatars.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, size, spacing } from '../../ui/tokens.ts';
 import { formatConversationTitle, formatSendFailure } from './chat-format.ts';
+import { isFailedMessage } from './outbox.ts';
 import { useConversations } from './use-inbox.ts';
 import { useSendMessage, useUnsentMessages } from './use-outbox.ts';
 
@@ -68,7 +69,7 @@ function RecipientRow({
   const sendMessage = useSendMessage(conversation.id);
   const [messageId, setMessageId] = useState<string>();
   const unsentMessage = useUnsentMessages(conversation.id).find((message) => message.id === messageId);
-  const failedMessage = unsentMessage && 'errorCode' in unsentMessage ? unsentMessage : undefined;
+  const failedMessage = unsentMessage && isFailedMessage(unsentMessage) ? unsentMessage : undefined;
   const title = formatConversationTitle(conversation);
 
   return (

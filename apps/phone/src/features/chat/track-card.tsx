@@ -9,13 +9,11 @@ import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, spacing } from '../../ui/tokens.ts';
 import { Waveform } from '../../ui/waveform.tsx';
-import { PlayPauseButton } from '../playback/play-pause-button.tsx';
 import type { PlaybackState } from '../playback/playback-state.ts';
-import { usePlayTrack } from '../playback/use-play-track.ts';
 import { usePlaybackProgress } from '../playback/use-playback-progress.ts';
-import { usePlayback, useTrackPlayback } from '../playback/use-playback.ts';
-import { selectSongDetails } from '../song/song-details.ts';
+import { useTrackPlayback } from '../playback/use-playback.ts';
 import { ExplicitBadge } from '../tracks/explicit-badge.tsx';
+import { TrackPlayButton } from '../tracks/track-play-button.tsx';
 import { useTrack } from '../tracks/use-track.ts';
 import { bubbleRadius } from './message-bubble.tsx';
 import { UnavailableNotice } from './unavailable-notice.tsx';
@@ -33,10 +31,8 @@ interface TrackCardProps {
 /** A track that plays where it is shown. Its cover and title open Song. */
 export function TrackCard({ trackId, onLongPress }: TrackCardProps): ReactNode {
   const router = useRouter();
-  const playTrack = usePlayTrack();
-  const { controller } = usePlayback();
-  const { isCurrent, isPlaying } = useTrackPlayback(trackId);
-  const track = useTrack(trackId, selectSongDetails);
+  const { isCurrent } = useTrackPlayback(trackId);
+  const track = useTrack(trackId, (fields) => fields);
   const selectPlayedFraction = useCallback(
     ({ nowPlaying, positionMs }: PlaybackState) =>
       nowPlaying?.track.id === trackId && nowPlaying.kind === 'full'
@@ -73,12 +69,7 @@ export function TrackCard({ trackId, onLongPress }: TrackCardProps): ReactNode {
         </View>
       </Pressable>
       <View style={styles.row}>
-        <PlayPauseButton
-          variant="primary"
-          subject="song"
-          isPlaying={isPlaying}
-          onPress={() => (isCurrent ? controller.togglePause() : playTrack(trackId))}
-        />
+        <TrackPlayButton trackId={trackId} />
         <View aria-hidden style={styles.flexible}>
           <Waveform
             peaks={track.waveformPeaks}

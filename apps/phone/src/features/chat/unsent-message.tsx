@@ -8,11 +8,11 @@ import { Text } from '../../ui/text.tsx';
 import { color, spacing } from '../../ui/tokens.ts';
 import { formatSendFailure } from './chat-format.ts';
 import { MessageBubble } from './message-bubble.tsx';
-import type { FailedMessage, OutgoingMessage } from './outbox.ts';
+import { isFailedMessage, type FailedMessage, type OutgoingMessage } from './outbox.ts';
 import { TrackCard } from './track-card.tsx';
 import { useCopyMessage } from './use-copy-message.ts';
 
-export function UnsentMessage({ message }: { message: OutgoingMessage | FailedMessage }): ReactNode {
+export function UnsentMessage({ message }: { message: OutgoingMessage }): ReactNode {
   const copyMessage = useCopyMessage();
   const { body, trackId } = message;
 
@@ -27,7 +27,7 @@ export function UnsentMessage({ message }: { message: OutgoingMessage | FailedMe
         />
       )}
       {trackId !== null && <TrackCard trackId={trackId} />}
-      {'errorCode' in message ? <FailedStatus message={message} /> : <PendingStatus />}
+      {isFailedMessage(message) ? <FailedStatus message={message} /> : <PendingStatus />}
     </View>
   );
 }

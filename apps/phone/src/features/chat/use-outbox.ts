@@ -1,10 +1,13 @@
+import { useRouter } from 'expo-router';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useDependencies } from '../../dependencies.ts';
 import { useUserServices } from '../../session/session-context.tsx';
-import type { FailedMessage, MessageContent, OutgoingMessage } from './outbox.ts';
+import { useShowToast } from '../../ui/toast.tsx';
+import type { MessageContent, OutgoingMessage } from './outbox.ts';
 
 /** A conversation's failed messages, then its queued ones, each oldest first. */
-export function useUnsentMessages(conversationId: string): (OutgoingMessage | FailedMessage)[] {
+export function useUnsentMessages(conversationId: string): OutgoingMessage[] {
   const { outbox } = useUserServices().chat;
   const failedMessages = useStore(outbox.store, (state) => state.failedMessages);
   const queuedMessages = useStore(outbox.queue.store, (state) => state.writes);
@@ -24,4 +27,27 @@ export function useSendMessage(conversationId: string): (content: MessageContent
     void pushRegistration.requestPermissionOnce();
     return id;
   };
+}
+
+/** A queued message can be refused long after the user has left its chat. */
+export function useFailedMessageToasts(): void {
+  const router = useRouter();
+  const showToast = useShowToast();
+  const { outbox } = useUserServices().chat;
+
+  useEffect(
+    () =>
+      outbox.store.subscribe(({ failedMessages }, previousState) => {
+        const message = failedMessages.at(-1);
+        if (!message || previousState.failedMessages.includes(message)) return;
+        showToast({
+          message: "A message wasn't sent.",
+          action: {
+            label: 'Open chat',
+            onPress: () => router.navigate(`/conversations/${message.conversationId}`),
+          },
+        });
+      }),
+    [outbox, router, showToast],
+  );
 }

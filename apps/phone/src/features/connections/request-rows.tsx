@@ -13,9 +13,7 @@ interface RequestRowProps {
   request: PendingConnectionRequest;
 }
 
-export function IncomingRequestCard({
-  request: { id, user, note, track, createdAt },
-}: RequestRowProps): ReactNode {
+export function IncomingRequestCard({ request: { id, user, note, track } }: RequestRowProps): ReactNode {
   const {
     mutate: resolveRequest,
     isPending,

@@ -1,6 +1,6 @@
 import type { Message } from '@music-discovery/contract';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import type { FailedMessage, OutgoingMessage } from '../chat/outbox.ts';
+import type { OutgoingMessage } from '../chat/outbox.ts';
 
 /** A pause of this length gets a line with the day and time. */
 const minPauseMinutes = 30;
@@ -14,7 +14,7 @@ export interface SentRow {
   isLastOfRun: boolean;
 }
 
-export type MessageRow = SentRow | { kind: 'unsent'; message: OutgoingMessage | FailedMessage };
+export type MessageRow = SentRow | { kind: 'unsent'; message: OutgoingMessage };
 
 function isPauseBetween(earlier: Message, later: Message): boolean {
   return differenceInMinutes(later.sentAt, earlier.sentAt) >= minPauseMinutes;

@@ -1,18 +1,16 @@
-import { limits } from '@music-discovery/contract';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDebouncedValue } from '../../api/use-debounced-value.ts';
+import { SearchField, useSearchQuery } from '../../lists/search-field.tsx';
 import { SheetList } from '../../lists/sheet-list.tsx';
 import type { PagedList } from '../../lists/use-paged-list.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { BottomSheet } from '../../ui/bottom-sheet.tsx';
 import { SegmentedTabs } from '../../ui/segmented-tabs.tsx';
-import { TextField } from '../../ui/text-field.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import { useTrackSearch } from '../explore/explore-lists.ts';
 import { TrackRow } from '../tracks/track-row.tsx';
 import { useLikedTracks } from '../tracks/use-liked-tracks.ts';
+import { useTrackSearch } from '../tracks/use-track-search.ts';
 import { useUserTracks } from '../tracks/use-user-tracks.ts';
 
 const libraryTabs = [
@@ -43,25 +41,15 @@ export function TrackPickerSheet({ isOpen, onClose, onPick }: TrackPickerSheetPr
 }
 
 function TrackPicker({ onPick }: PickerProps): ReactNode {
-  const [text, setText] = useState('');
-  const query = useDebouncedValue(text.trim());
+  const { query, input } = useSearchQuery();
 
   return (
-    <View style={styles.picker}>
-      <TextField
-        label="Search songs"
-        isLabelHidden
-        placeholder="Search songs"
-        shape="pill"
-        icon={Search}
-        autoCorrect={false}
-        returnKeyType="search"
-        maxLength={limits.maxSearchQueryLength}
-        value={text}
-        onChangeText={setText}
-      />
+    <>
+      <View style={styles.fullWidth}>
+        <SearchField label="Search songs" {...input} />
+      </View>
       {query === '' ? <Library onPick={onPick} /> : <SearchResults query={query} onPick={onPick} />}
-    </View>
+    </>
   );
 }
 
@@ -72,7 +60,7 @@ function Library({ onPick }: PickerProps): ReactNode {
 
   return (
     <>
-      <View style={styles.tabs}>
+      <View style={[styles.fullWidth, styles.tabs]}>
         <SegmentedTabs tabs={libraryTabs} value={tab} onValueChange={setTab} />
       </View>
       <TrackOptions list={lists[tab]} emptyMessage="Nothing here yet. Search for any song." onPick={onPick} />
@@ -106,6 +94,6 @@ function TrackOptions({ list, emptyMessage, onPick }: TrackOptionsProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  picker: { gap: spacing.sm },
-  tabs: { marginHorizontal: -spacing.gutter },
+  fullWidth: { marginHorizontal: -spacing.gutter },
+  tabs: { marginBottom: spacing.sm },
 });

@@ -3,10 +3,13 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { NetworkError } from '../../api/api-client.ts';
 import { useDependencies } from '../../dependencies.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { chatKeys } from '../chat/chat-keys.ts';
 import { loadHistory, loadOlderMessages, trimHistory } from '../chat/message-history.ts';
+
+const maxMarkReadRetryCount = 3;
 
 interface Messages {
   /** Newest first. Undefined until they are loaded or restored. */
@@ -56,6 +59,7 @@ export function useMarkRead(conversationId: string, messages: Message[] | undefi
         params: { conversationId },
         body: { sequenceNumber },
       }),
+    retry: (failureCount, error) => error instanceof NetworkError && failureCount < maxMarkReadRetryCount,
     onSuccess: chat.scheduleInboxRefresh,
   });
 

@@ -1,16 +1,13 @@
 import { endpoints, limits } from '@music-discovery/contract';
-import Search from 'lucide-react-native/icons/search';
-import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useDebouncedValue } from '../../api/use-debounced-value.ts';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTrackList } from '../../lists/entity-lists.ts';
+import { SearchField, useSearchQuery } from '../../lists/search-field.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { TextField } from '../../ui/text-field.tsx';
-import { spacing } from '../../ui/tokens.ts';
-import { useTrackSearch } from '../explore/explore-lists.ts';
 import { TrackList } from '../tracks/track-list.tsx';
+import { useTrackSearch } from '../tracks/use-track-search.ts';
 import { useTrack } from '../tracks/use-track.ts';
 import { playlistsQueryKey, usePlaylistMutation } from './use-playlist-mutation.ts';
 
@@ -23,8 +20,7 @@ interface PlaylistTracksProps {
 /** The playlist's tracks or, while the field has text, the search results. Each row has Add or Remove. */
 export function PlaylistTracks({ playlistId, header }: PlaylistTracksProps): ReactNode {
   const { api } = useUserServices();
-  const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim());
+  const { query, input } = useSearchQuery();
   const entries = useTrackList([...playlistsQueryKey, playlistId, 'tracks'], (cursor) =>
     api.callEndpoint(endpoints.listFeaturedTracks, {
       params: { playlistId },
@@ -43,20 +39,7 @@ export function PlaylistTracks({ playlistId, header }: PlaylistTracksProps): Rea
 
   return (
     <>
-      <View style={styles.search}>
-        <TextField
-          label="Search songs to add"
-          placeholder="Search songs to add"
-          isLabelHidden
-          shape="pill"
-          icon={Search}
-          autoCorrect={false}
-          enterKeyHint="search"
-          maxLength={limits.maxSearchQueryLength}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </View>
+      <SearchField label="Search songs to add" {...input} />
       {query === '' ? (
         <TrackList
           list={entries}
@@ -120,6 +103,5 @@ function EntryButton({ isIncluded, ...params }: EntryButtonProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.md },
   entryButton: { minWidth: 92, marginRight: 10 },
 });

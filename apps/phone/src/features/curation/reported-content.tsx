@@ -2,15 +2,13 @@ import type { Report, Track, UserSummary } from '@music-discovery/contract';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../ui/avatar.tsx';
 import { CoverArt } from '../../ui/cover-art.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { RowLabel } from '../../ui/row-label.tsx';
 import { Text } from '../../ui/text.tsx';
-import { color, radius, size, spacing } from '../../ui/tokens.ts';
-import { PlayPauseButton } from '../playback/play-pause-button.tsx';
-import { usePlayTrack } from '../playback/use-play-track.ts';
-import { usePlayback, useTrackPlayback } from '../playback/use-playback.ts';
+import { color, radius, spacing } from '../../ui/tokens.ts';
+import { TrackPlayButton } from '../tracks/track-play-button.tsx';
+import { UserIdentity } from '../users/user-identity.tsx';
 
 export function ReportedContent({ report: { content, reportedUser } }: { report: Report }): ReactNode {
   switch (content.kind) {
@@ -45,9 +43,6 @@ export function ReportedContent({ report: { content, reportedUser } }: { report:
 
 function PlayableTrack({ track }: { track: Track }): ReactNode {
   const router = useRouter();
-  const { controller } = usePlayback();
-  const playTrack = usePlayTrack();
-  const { isCurrent, isPlaying } = useTrackPlayback(track.id);
 
   return (
     <View style={styles.row}>
@@ -59,12 +54,7 @@ function PlayableTrack({ track }: { track: Track }): ReactNode {
         <CoverArt url={track.thumbnailUrl} />
         <RowLabel label={track.title} description={track.artist.displayName} />
       </Pressable>
-      <PlayPauseButton
-        subject="song"
-        variant="primary"
-        isPlaying={isPlaying}
-        onPress={() => (isCurrent ? controller.togglePause() : playTrack(track.id))}
-      />
+      <TrackPlayButton trackId={track.id} />
     </View>
   );
 }
@@ -78,8 +68,7 @@ function ReportedUser({ user }: { user: UserSummary }): ReactNode {
       onPress={() => router.navigate(`/users/${user.id}`)}
       style={styles.row}
     >
-      <Avatar url={user.avatarUrl} name={user.displayName} size={size.thumbnail} />
-      <RowLabel label={user.displayName} description={`@${user.handle}`} />
+      <UserIdentity user={user} maxNameLineCount={4} />
     </Pressable>
   );
 }

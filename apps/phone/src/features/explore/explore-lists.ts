@@ -42,10 +42,3 @@ export function useUserSearch(query: string, role: Role | undefined): PagedList<
     api.callEndpoint(endpoints.searchUsers, { query: { query, role, cursor } }),
   );
 }
-
-export function useTrackSearch(query: string): PagedList<string> {
-  const { api } = useUserServices();
-  return useTrackList(['trackSearch', { query }], (cursor) =>
-    api.callEndpoint(endpoints.searchTracks, { query: { query, cursor } }),
-  );
-}

@@ -1,6 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { useDebouncedValue } from '../../api/use-debounced-value.ts';
-import { SearchField } from '../../lists/search-field.tsx';
+import type { ReactNode } from 'react';
+import { SearchField, useSearchQuery } from '../../lists/search-field.tsx';
 import { StackHeader } from '../../navigation/stack-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Recommendations } from './recommendations.tsx';
@@ -8,9 +7,7 @@ import { RoleFilter, useRoleFilter } from './role-filter.tsx';
 import { SearchResults, UserSearchResults } from './search-results.tsx';
 
 export function ExploreScreen(): ReactNode {
-  const [text, setText] = useState('');
-  // A lone "@" is the start of a handle, not yet a query.
-  const query = useDebouncedValue(text.trim() === '@' ? '' : text.trim());
+  const { query, input } = useSearchQuery();
   const { role, onRoleChange } = useRoleFilter();
 
   /** The keys return a list to its top when the query or the role changes. */
@@ -23,7 +20,7 @@ export function ExploreScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title="Explore" offlineMessage="Search needs a connection." />
-      <SearchField value={text} onChangeText={setText} />
+      <SearchField label="Search people and songs" {...input} />
       <RoleFilter role={role} onRoleChange={onRoleChange} />
       {renderContent()}
     </Screen>

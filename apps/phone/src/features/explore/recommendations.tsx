@@ -18,6 +18,7 @@ export function Recommendations({ role }: { role: Role | undefined }): ReactNode
   return (
     <SuggestionList
       list={truncateList(suggestions, maxSuggestionCount)}
+      role={role}
       refetchHeader={openCalls.refetch}
       ListHeaderComponent={
         <>
@@ -31,7 +32,6 @@ export function Recommendations({ role }: { role: Role | undefined }): ReactNode
               <TrackCarousel
                 list={openCalls}
                 errorMessage="Can't load open calls"
-
                 cardHeightRatio={1.36}
                 renderCard={(trackId) => <OpenCallCard trackId={trackId} list={openCalls} />}
               />

@@ -8,9 +8,10 @@ import { ErrorState } from '../../ui/error-state.tsx';
 import { RowPlaceholders } from '../../ui/row-placeholders.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
 import { TrackList } from '../tracks/track-list.tsx';
+import { useTrackSearch } from '../tracks/use-track-search.ts';
 import { UserList } from '../users/user-list.tsx';
 import { UserRow } from '../users/user-row.tsx';
-import { useTrackSearch, useUserSearch } from './explore-lists.ts';
+import { useUserSearch } from './explore-lists.ts';
 
 const maxUserRowCount = 3;
 
@@ -41,8 +42,11 @@ export function UserSearchResults({ query, role }: { query: string; role: Role |
   return (
     <UserList
       list={users}
+      shownRole={role}
       keyboardDismissMode="on-drag"
-      emptyState={<NoResultsState title={`No ${role ?? 'one'} matches “${query}”`} />}
+      emptyState={
+        <NoResultsState title={role ? `No ${role} matches “${query}”` : `Nobody matches “${query}”`} />
+      }
     />
   );
 }

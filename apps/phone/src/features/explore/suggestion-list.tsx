@@ -1,4 +1,4 @@
-import { genreLabels, roleLabels, type SuggestionReason } from '@music-discovery/contract';
+import { genreLabels, roleLabels, type Role, type SuggestionReason } from '@music-discovery/contract';
 import type { ReactNode } from 'react';
 import { PagedListView, type PagedListViewProps } from '../../lists/paged-list-view.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
@@ -25,26 +25,31 @@ function describeReason(reason: SuggestionReason): string {
   }
 }
 
-type SuggestionListProps = Pick<
+interface SuggestionListProps extends Pick<
   PagedListViewProps<Suggestion>,
   'list' | 'ListHeaderComponent' | 'refetchHeader'
->;
+> {
+  /** The role that `list` is filtered by. */
+  role: Role | undefined;
+}
 
-export function SuggestionList(props: SuggestionListProps): ReactNode {
+export function SuggestionList({ role, ...listViewProps }: SuggestionListProps): ReactNode {
   return (
     <PagedListView
-      {...props}
+      {...listViewProps}
       errorMessage="Can't load suggestions"
       emptyState={
         <EmptyState
-          title="No one to suggest yet"
-          message="Like a few songs, or search for someone by name."
+          title={role ? `No ${role}s to suggest yet` : 'No one to suggest yet'}
+          message="People you already follow aren't listed here. Search to find anyone by name."
         />
       }
       placeholderThumbnail="avatar"
       keyboardDismissMode="on-drag"
       keyExtractor={({ userId }) => userId}
-      renderItem={({ item }) => <UserRow userId={item.userId} detail={describeReason(item.reason)} />}
+      renderItem={({ item }) => (
+        <UserRow userId={item.userId} shownRole={role} detail={describeReason(item.reason)} />
+      )}
     />
   );
 }

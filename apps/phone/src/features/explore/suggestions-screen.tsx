@@ -13,7 +13,7 @@ export function SuggestionsScreen(): ReactNode {
     <Screen>
       <StackHeader title="People to follow" offlineMessage="Follows will sync later." />
       <RoleFilter role={role} onRoleChange={onRoleChange} />
-      <SuggestionList key={role} list={list} />
+      <SuggestionList key={role} list={list} role={role} />
     </Screen>
   );
 }

@@ -7,13 +7,13 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PagedListView } from '../../lists/paged-list-view.tsx';
 import { useOpenInTab } from '../../navigation/use-open-in-tab.ts';
-import { Avatar } from '../../ui/avatar.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, opacity, size, spacing } from '../../ui/tokens.ts';
 import { useConnections } from '../connections/use-connections.ts';
 import { useUser } from '../users/use-user.ts';
+import { UserIdentity } from '../users/user-identity.tsx';
 
 interface MemberPickerProps {
   /** The group's present members, who are shown as selected and cannot be changed. */
@@ -103,15 +103,7 @@ function MemberOption({ userId, isChecked, isDisabled, onPress }: MemberOptionPr
       onPress={onPress}
       style={[styles.row, isDisabled && styles.disabled]}
     >
-      <Avatar url={user.avatarUrl} name={user.displayName} size={size.thumbnail} />
-      <View style={styles.flexible}>
-        <Text variant="bodyStrong" numberOfLines={1}>
-          {user.displayName}
-        </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          @{user.handle}
-        </Text>
-      </View>
+      <UserIdentity user={user} />
       {isChecked ? (
         <CircleCheck size={28} color={color.onAccent} fill={color.accent} />
       ) : (

@@ -11,6 +11,14 @@ import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, size, spacing } from '../../ui/tokens.ts';
 import { formatConversationTitle, formatInboxTime, formatPreview } from '../chat/chat-format.ts';
+import { isFailedMessage, type OutgoingMessage } from '../chat/outbox.ts';
+import { useUnsentMessages } from '../chat/use-outbox.ts';
+
+function formatUnsentPreview(unsentMessages: OutgoingMessage[]): string | undefined {
+  if (unsentMessages.some(isFailedMessage)) return 'Message not sent';
+  const lastMessage = unsentMessages.at(-1);
+  return lastMessage && `Sending: ${lastMessage.body || 'a song'}`;
+}
 
 export function ConversationRow({ conversation }: { conversation: ConversationSummary }): ReactNode {
   const router = useRouter();
@@ -18,7 +26,9 @@ export function ConversationRow({ conversation }: { conversation: ConversationSu
   const { id, isMuted, lastActivityAt, lastMessage, previewMembers, unreadCount } = conversation;
   const isUnread = unreadCount > 0;
   const title = formatConversationTitle(conversation);
-  const preview = formatPreview(conversation, viewerId);
+  const unsentMessages = useUnsentMessages(id);
+  const preview = formatUnsentPreview(unsentMessages) ?? formatPreview(conversation, viewerId);
+  const previewColor = isUnread ? 'textPrimary' : 'textSecondary';
   const time = formatInboxTime(lastActivityAt);
   const details = [isUnread && `${unreadCount} unread`, isMuted && 'Muted', preview, time];
 
@@ -44,7 +54,7 @@ export function ConversationRow({ conversation }: { conversation: ConversationSu
           {lastMessage?.track && <CoverArt url={lastMessage.track.thumbnailUrl} size={20} />}
           <Text
             variant={isUnread ? 'label' : 'caption'}
-            color={isUnread ? 'textPrimary' : 'textSecondary'}
+            color={unsentMessages.some(isFailedMessage) ? 'danger' : previewColor}
             numberOfLines={1}
             style={styles.flexible}
           >

@@ -1,6 +1,7 @@
 import { endpoints } from '@music-discovery/contract';
 import { useIsFocused, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
+import { NetworkError } from '../../api/api-client.ts';
 import { describeError } from '../../api/describe-error.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
@@ -21,7 +22,11 @@ export function useOpenPendingLink(): void {
       if (router.canDismiss()) router.dismissAll();
       router.push(`/users/${profile.id}`);
     } catch (error) {
-      showToast({ message: `Can't open this profile. ${describeError(error)}` });
+      const retryAction = { label: 'Retry', onPress: () => setLink({ handle }) };
+      showToast({
+        message: `Can't open this profile. ${describeError(error)}`,
+        action: error instanceof NetworkError ? retryAction : undefined,
+      });
     }
   }
 

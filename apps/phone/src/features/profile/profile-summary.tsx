@@ -7,9 +7,9 @@ import { pluralizeNoun } from '../../ui/format.ts';
 import { StatsRow } from '../../ui/stats-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import { useFollow } from '../users/use-follow.ts';
 import { ProfileActions } from './profile-actions.tsx';
 import { ProfileLinks } from './profile-links.tsx';
+import { useFollowCounts } from './use-follow-counts.ts';
 
 const minRegularWindowWidth = 360;
 const maxLargeNameLength = 13;
@@ -18,10 +18,8 @@ const maxLargeNameLength = 13;
 export function ProfileSummary({ profile }: { profile: Profile }): ReactNode {
   const router = useRouter();
   const isNarrow = useWindowDimensions().width < minRegularWindowWidth;
-  const { isFollowed } = useFollow(profile.id);
+  const { followerCount, followingCount } = useFollowCounts(profile);
 
-  // The count includes the viewer's pending follow or unfollow.
-  const followerCount = profile.followerCount - Number(profile.isFollowed) + Number(isFollowed);
   const isNameLarge = !isNarrow && profile.displayName.length <= maxLargeNameLength;
   const tags = [
     profile.roles.map((role) => roleLabels[role]).join(', '),
@@ -46,7 +44,7 @@ export function ProfileSummary({ profile }: { profile: Profile }): ReactNode {
                 onPress: () => router.navigate(`/users/${profile.id}/followers`),
               },
               {
-                count: profile.followingCount,
+                count: followingCount,
                 label: 'following',
                 onPress: () => router.navigate(`/users/${profile.id}/following`),
               },

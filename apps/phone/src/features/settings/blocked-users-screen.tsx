@@ -1,15 +1,12 @@
 import { endpoints, type UserSummary } from '@music-discovery/contract';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { describeError } from '../../api/describe-error.ts';
-import { PagedListView } from '../../lists/paged-list-view.tsx';
 import { usePagedList } from '../../lists/use-paged-list.ts';
 import { StackHeader } from '../../navigation/stack-header.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
-import { UserActionRow } from './user-action-row.tsx';
+import { UserActionList } from './user-action-list.tsx';
 
 export function BlockedUsersScreen(): ReactNode {
   const { api, queryClient } = useUserServices();
@@ -17,36 +14,20 @@ export function BlockedUsersScreen(): ReactNode {
   const blockedUsers = usePagedList(['blockedUsers'], (cursor) =>
     api.callEndpoint(endpoints.listBlockedUsers, { query: { cursor } }),
   );
-  const {
-    mutate: unblockUser,
-    isPending,
-    variables: pendingUser,
-  } = useMutation({
-    mutationFn: (user: UserSummary) =>
-      api.callEndpoint(endpoints.unblockUser, { params: { userId: user.id } }),
-    onSuccess: (_, user) => {
-      showToast({ message: `${user.displayName} is unblocked` });
-      // A block affects every list.
-      return queryClient.invalidateQueries();
-    },
-    onError: (error) => showToast({ message: `That wasn't saved. ${describeError(error)}` }),
-  });
+
+  async function unblockUser(user: UserSummary): Promise<void> {
+    await api.callEndpoint(endpoints.unblockUser, { params: { userId: user.id } });
+    showToast({ message: `${user.displayName} is unblocked` });
+    // A block affects every list.
+    await queryClient.invalidateQueries();
+  }
 
   return (
     <Screen>
       <StackHeader title="Blocked users" offlineMessage="Unblocking needs a connection." />
-      <PagedListView
+      <UserActionList
         list={blockedUsers}
-        keyExtractor={(user) => user.id}
-        renderItem={({ item: user }) => (
-          <UserActionRow
-            user={user}
-            actionLabel="Unblock"
-            isLoading={isPending && pendingUser.id === user.id}
-            onAction={() => unblockUser(user)}
-          />
-        )}
-        placeholderThumbnail="avatar"
+        action={{ label: 'Unblock', run: unblockUser }}
         errorMessage="Can't load blocked users"
         emptyState={
           <EmptyState

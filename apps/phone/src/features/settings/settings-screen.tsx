@@ -23,7 +23,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title="Settings" offlineMessage="Changing a setting needs a connection." />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {isCurator && (
           <View style={styles.rows}>
             <RowGroup>

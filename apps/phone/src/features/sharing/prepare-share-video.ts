@@ -2,27 +2,25 @@ import { endpoints, type ApiClient, type Track } from '@music-discovery/contract
 import type { DownloadedFile, Sharing } from './sharing.ts';
 
 const pollIntervalMs = 500;
-const renderTimeoutMs = 45_000;
+const videoTimeoutMs = 45_000;
 
-export class RenderTimeoutError extends Error {
-  override readonly name = 'RenderTimeoutError';
+interface VideoDependencies {
+  api: ApiClient;
+  sharing: Sharing;
 }
 
-/** Requests the track's share video, waits until it is rendered, and downloads it. */
-export async function prepareShareVideo(
-  { api, sharing }: { api: ApiClient; sharing: Sharing },
+export class VideoTimeoutError extends Error {
+  override readonly name = 'VideoTimeoutError';
+}
+
+async function renderAndDownloadVideo(
+  { api, sharing }: VideoDependencies,
   track: Track,
   signal: AbortSignal,
 ): Promise<DownloadedFile> {
   const params = { trackId: track.id };
-  const deadlineMs = Date.now() + renderTimeoutMs;
   let video = await api.callEndpoint(endpoints.requestShareVideo, { params });
   while (video.state === 'rendering') {
-    if (Date.now() >= deadlineMs) {
-      throw new RenderTimeoutError(
-        `The video of track ${track.id} was not ready after ${renderTimeoutMs} ms`,
-      );
-    }
     await new Promise<void>((resolve) => setTimeout(resolve, pollIntervalMs));
     signal.throwIfAborted();
     video = await api.callEndpoint(endpoints.getShareVideo, { params });
@@ -31,4 +29,21 @@ export async function prepareShareVideo(
 
   const fileName = `${track.title} - ${track.artist.displayName}.mp4`;
   return sharing.downloadFile({ url: video.videoUrl, fileName, signal });
+}
+
+/** Gets the track's share video onto the phone. One timeout covers the render and the download. */
+export async function prepareShareVideo(
+  dependencies: VideoDependencies,
+  track: Track,
+  signal: AbortSignal,
+): Promise<DownloadedFile> {
+  const timeoutSignal = AbortSignal.timeout(videoTimeoutMs);
+  try {
+    return await renderAndDownloadVideo(dependencies, track, AbortSignal.any([signal, timeoutSignal]));
+  } catch (error) {
+    if (!timeoutSignal.aborted) throw error;
+    throw new VideoTimeoutError(`The video of track ${track.id} was not ready after ${videoTimeoutMs} ms`, {
+      cause: error,
+    });
+  }
 }

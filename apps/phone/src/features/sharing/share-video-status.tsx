@@ -2,6 +2,7 @@ import type { Track } from '@music-discovery/contract';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { NetworkError } from '../../api/api-client.ts';
 import { hasErrorCode } from '../../api/describe-error.ts';
 import { useDependencies } from '../../dependencies.ts';
 import { useUserServices } from '../../session/session-context.tsx';
@@ -10,7 +11,7 @@ import { InlineError } from '../../ui/inline-error.tsx';
 import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import { prepareShareVideo, RenderTimeoutError } from './prepare-share-video.ts';
+import { prepareShareVideo, VideoTimeoutError } from './prepare-share-video.ts';
 import type { DownloadedFile } from './sharing.ts';
 
 /** The height of the progress view, which the error view keeps so that the buttons below do not move. */
@@ -20,8 +21,10 @@ export const videoDisabledMessage = 'The artist has turned off videos for this s
 
 function describeVideoError(error: unknown, isOnline: boolean): string {
   if (hasErrorCode(error, 'forbidden')) return videoDisabledMessage;
-  if (!isOnline) return 'The video needs a connection. Share the link instead.';
-  if (error instanceof RenderTimeoutError) return 'The video is taking too long. Share the link instead.';
+  if (hasErrorCode(error, 'not_found')) return 'This song is no longer available.';
+  if (!isOnline || error instanceof NetworkError)
+    return 'The video needs a connection. Share the link instead.';
+  if (error instanceof VideoTimeoutError) return 'The video is taking too long. Share the link instead.';
   return "We couldn't make the video. Share the link instead.";
 }
 

@@ -24,7 +24,12 @@ export function SongContent({ track }: { track: SongDetails }): ReactNode {
   const isPublished = track.state === 'published';
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    // Without `keyboardShouldPersistTaps`, this view would take the first tap in the Connect sheet.
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       <SongCover trackId={track.id} coverUrl={track.coverUrl} />
       <View>
         <TrackTitle title={track.title} isExplicit={track.explicit} />
