@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { installFakeTimeout } from '../fake-timeout.ts';
 import { renderApp, setDeviceStatus } from '../render-app.tsx';
 import { createSignedInUser, createTrack, runServerCommand, serverUrl } from '../test-server.ts';
 
@@ -33,15 +34,14 @@ describe('sharing a song', () => {
 
   test('check 10: with the renderer down, the link is offered instead', async () => {
     await runServerCommand('setQueueFault', 'render-share-video', 'drop');
+    const expireTimeout = installFakeTimeout(45_000);
     const track = await createTrack();
     const { sharing } = await renderSongScreen(track);
     await pressButton('Share');
     await screen.findByText('Preparing video…');
 
-    const realNow = Date.now;
-    const dateNowSpy = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 45_000);
+    expireTimeout();
     await screen.findByText('The video is taking too long. Share the link instead.');
-    dateNowSpy.mockRestore();
     await pressButton('Share link only');
 
     expect(sharing.sharedLinks).toEqual([`${serverUrl}/t/${track.id}`]);

@@ -3,26 +3,19 @@ import { PagedListView, type PagedListViewProps } from '../../lists/paged-list-v
 import { TrackRow } from './track-row.tsx';
 
 interface TrackListProps extends Omit<PagedListViewProps<string>, 'renderItem' | 'errorMessage'> {
-  /** Numbers the rows, starting with this rank. */
-  firstRank?: number;
   renderTrailing?: (trackId: string) => ReactNode;
 }
 
 /** A paged list of tracks. Pressing a row queues the rest of the list, unloaded pages included. */
-export function TrackList({ list, firstRank, renderTrailing, ...listViewProps }: TrackListProps): ReactNode {
+export function TrackList({ list, renderTrailing, ...listViewProps }: TrackListProps): ReactNode {
   return (
     <PagedListView
       {...listViewProps}
       list={list}
       errorMessage="Can't load these songs"
       keyExtractor={(trackId) => trackId}
-      renderItem={({ item: trackId, index }) => (
-        <TrackRow
-          trackId={trackId}
-          list={list}
-          rank={firstRank === undefined ? undefined : firstRank + index}
-          trailing={renderTrailing?.(trackId)}
-        />
+      renderItem={({ item: trackId }) => (
+        <TrackRow trackId={trackId} list={list} trailing={renderTrailing?.(trackId)} />
       )}
     />
   );
