@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { pressControl } from './press-control.ts';
 import { createSignedInUser } from './test-server.ts';
+import { pressControl } from './user-actions.ts';
 
 /** A new user who is connected with `user`. `conversationId` is their direct conversation. */
 export async function createConnectedUser(user, displayName) {
@@ -9,6 +9,12 @@ export async function createConnectedUser(user, displayName) {
   await user.client.createConnectionRequest({ body: { toId: peer.id } });
   const { conversationId } = await peer.client.createConnectionRequest({ body: { toId: user.id } });
   return { ...peer, conversationId };
+}
+
+export async function createConnectedPair() {
+  const user = await createSignedInUser();
+  const peer = await createConnectedUser(user, 'Bex Anoro');
+  return { user, peer, conversationId: peer.conversationId, url: `/conversations/${peer.conversationId}` };
 }
 
 export function postMessage(sender, conversationId, content) {
@@ -21,5 +27,5 @@ export async function listMessages(reader, conversationId) {
 
 export async function sendText(text) {
   await userEvent.paste(await screen.findByPlaceholderText('Message'), text);
-  await pressControl('button', 'Send');
+  await pressControl('Send');
 }

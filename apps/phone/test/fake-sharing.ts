@@ -6,16 +6,14 @@ export class FakeSharing implements Sharing {
   readonly sharedFiles = [];
   readonly sharedLinks: string[] = [];
   readonly copiedTexts: string[] = [];
-  readonly #fetch;
+  readonly #downloadBytes;
 
-  constructor(fetch) {
-    this.#fetch = fetch;
+  constructor(downloadBytes) {
+    this.#downloadBytes = downloadBytes;
   }
 
   async downloadFile({ url, fileName }) {
-    const response = await this.#fetch(url, { method: 'GET' });
-    if (!response.ok) throw new Error(`GET ${url} returned ${response.status}`);
-    return { uri: `file:///cache/${fileName}`, fileName, bytes: Buffer.from(await response.arrayBuffer()) };
+    return { uri: `file:///cache/${fileName}`, fileName, bytes: Buffer.from(await this.#downloadBytes(url)) };
   }
 
   async shareFile(file) {

@@ -12,3 +12,9 @@ export function installFakeTimeout(timeoutMs) {
     );
   return () => abortController.abort();
 }
+
+/** The result of a request that gets no response. */
+export async function rejectOnAbort(signal) {
+  if (!signal.aborted) await new Promise((resolve) => signal.addEventListener('abort', resolve));
+  throw signal.reason;
+}

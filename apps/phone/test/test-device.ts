@@ -4,8 +4,8 @@ import { FakeAudioPlayer } from './fake-audio-player.ts';
 import { FakeAuthBrowser } from './fake-auth-browser.ts';
 import { FakeMediaPicker } from './fake-media-picker.ts';
 import { FakeNetwork } from './fake-network.ts';
-import { FakeSharing } from './fake-sharing.ts';
 import { FakePushNotifications } from './fake-push-notifications.ts';
+import { FakeSharing } from './fake-sharing.ts';
 import { InMemoryBurstDirectory } from './in-memory-burst-directory.ts';
 import { InMemoryFileStorage } from './in-memory-file-storage.ts';
 import { createInMemoryStorage } from './in-memory-storage.ts';
@@ -33,7 +33,7 @@ export function createTestDevice() {
     openBurstDirectory: () => burstDirectory,
     pushNotifications: new FakePushNotifications(),
     secureStorage: createInMemoryStorage(),
-    sharing: new FakeSharing(network.fetch),
+    sharing: new FakeSharing(network.downloadBytes),
     storage: createInMemoryStorage(),
   };
 }

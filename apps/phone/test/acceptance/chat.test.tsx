@@ -1,9 +1,15 @@
 import { socketPath } from '@music-discovery/contract';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { createConnectedUser, listMessages, postMessage, sendText } from '../chat-setup.ts';
-import { pressControl } from '../press-control.ts';
+import {
+  createConnectedPair,
+  createConnectedUser,
+  listMessages,
+  postMessage,
+  sendText,
+} from '../chat-setup.ts';
 import { renderApp, setDeviceStatus } from '../render-app.tsx';
 import { createSignedInUser, createTrack, serverUrl } from '../test-server.ts';
+import { pressControl } from '../user-actions.ts';
 
 /** Opens a real socket for `user`, and returns the array that collects its frames. */
 async function recordFrames(user) {
@@ -16,14 +22,8 @@ async function recordFrames(user) {
   return { frames, close: () => socket.close() };
 }
 
-async function createPair() {
-  const user = await createSignedInUser();
-  const peer = await createConnectedUser(user, 'Bex Anoro');
-  return { user, peer, conversationId: peer.conversationId, url: `/conversations/${peer.conversationId}` };
-}
-
 async function createGroup() {
-  const { user, peer } = await createPair();
+  const { user, peer } = await createConnectedPair();
   const otherPeer = await createConnectedUser(user, 'Wren Talo');
   const { id } = await user.client.createConversation({
     body: { kind: 'group', name: 'Basement Sessions', memberIds: [peer.id, otherPeer.id] },
@@ -36,26 +36,26 @@ test('check 8: an accepted request opens a chat whose song card the other user c
   const recipient = await createSignedInUser();
   const track = await createTrack({ artistId: sender.id, title: 'Glass Orchard' });
   await renderApp({ user: sender, url: `/users/${recipient.id}` });
-  await pressControl('button', 'Connect');
-  await pressControl('button', 'Send request');
+  await pressControl('Connect');
+  await pressControl('Send request');
   await screen.findByRole('button', { name: 'Requested' });
 
   await renderApp({ user: recipient, url: '/inbox' });
-  await pressControl('button', 'Connection requests');
-  await pressControl('button', 'Accept Mika Orrel');
+  await pressControl('Connection requests');
+  await pressControl('Accept Mika Orrel');
   await screen.findByText('No requests');
 
   await renderApp({ user: sender, url: `/users/${recipient.id}` });
-  await pressControl('button', 'Message');
-  await pressControl('button', 'Attach a song');
-  await pressControl('tab', 'Your tracks');
-  await pressControl('button', 'Glass Orchard by Mika Orrel');
-  await pressControl('button', 'Send');
+  await pressControl('Message');
+  await pressControl('Attach a song');
+  await pressControl('Your tracks', 'tab');
+  await pressControl('Glass Orchard by Mika Orrel');
+  await pressControl('Send');
   await screen.findByText(/^Today/);
 
   const { device } = await renderApp({ user: recipient, url: '/inbox' });
-  await pressControl('button', 'Mika Orrel');
-  await pressControl('button', 'Play song');
+  await pressControl('Mika Orrel');
+  await pressControl('Play song');
 
   await waitFor(() => expect(device.audioPlayer.getPlayingUri()).toContain(`/tracks/${track.id}/audio`));
 });
@@ -66,10 +66,10 @@ test('check 9: every member of a new group receives messages live', async () => 
   const members = await Promise.all(names.map((name) => createConnectedUser(user, name)));
   const sockets = await Promise.all(members.map(recordFrames));
   const { device } = await renderApp({ user, url: '/inbox' });
-  await pressControl('button', 'New group');
+  await pressControl('New group');
   await userEvent.paste(await screen.findByLabelText('Group name'), 'Basement Sessions');
-  for (const name of names) await pressControl('checkbox', name);
-  await pressControl('button', 'Create group');
+  for (const name of names) await pressControl(name, 'checkbox');
+  await pressControl('Create group');
   await screen.findByText('Say hello, or open with a song.');
   device.network.interceptRequest = () => Promise.reject(new TypeError('Only the socket is available'));
 
@@ -84,6 +84,25 @@ test('check 9: every member of a new group receives messages live', async () => 
   }
 });
 
+test('creates one group when the response to its creation is lost', async () => {
+  const { user } = await createConnectedPair();
+  await createConnectedUser(user, 'Wren Talo');
+  const { device } = await renderApp({ user, url: '/conversations/new' });
+  await userEvent.paste(await screen.findByLabelText('Group name'), 'Basement Sessions');
+  for (const name of ['Bex Anoro', 'Wren Talo']) await pressControl(name, 'checkbox');
+  device.network.interceptRequest = (request, send) =>
+    send().then(() => Promise.reject(new TypeError('Response lost')));
+  await pressControl('Create group');
+  await screen.findAllByText('Check your connection and try again.');
+  device.network.interceptRequest = (request, send) => send();
+
+  await pressControl('Create group');
+
+  await screen.findByText('Say hello, or open with a song.');
+  const { items } = await user.client.listConversations();
+  expect(items.filter(({ kind }) => kind === 'group')).toHaveLength(1);
+});
+
 describe('connections', () => {
   test('sends a note and a song from an open call in three taps', async () => {
     const user = await createSignedInUser();
@@ -92,10 +111,10 @@ describe('connections', () => {
     const openCall = await createTrack({ artistId: artist.id, lookingFor: 'vocalist' });
     await renderApp({ user, url: `/tracks/${openCall.id}` });
 
-    await pressControl('button', 'Connect');
+    await pressControl('Connect');
     await userEvent.paste(await screen.findByLabelText('Note'), 'I sing alto');
-    await pressControl('checkbox', 'Glass Orchard');
-    await pressControl('button', 'Send request');
+    await pressControl('Glass Orchard', 'checkbox');
+    await pressControl('Send request');
 
     await screen.findByRole('button', { name: 'Requested' });
     expect((await artist.client.listConnectionRequests()).items).toMatchObject([
@@ -110,7 +129,7 @@ describe('connections', () => {
     await sendRequest();
     await renderApp({ user, url: '/connections' });
 
-    await pressControl('button', 'Decline Ilse Corvo');
+    await pressControl('Decline Ilse Corvo');
 
     await screen.findByText('No requests');
     await expect(sendRequest()).rejects.toMatchObject({ code: 'request_recently_declined' });
@@ -122,19 +141,19 @@ describe('connections', () => {
     await user.client.createConnectionRequest({ body: { toId: recipient.id } });
     await renderApp({ user, url: '/connections' });
 
-    await pressControl('tab', 'Sent');
-    await pressControl('button', 'Cancel request to Ilse Corvo');
+    await pressControl('Sent', 'tab');
+    await pressControl('Cancel request to Ilse Corvo');
 
     expect(await screen.findByText('No sent requests')).toBeOnTheScreen();
   });
 
   test('removes a connection', async () => {
-    const { user } = await createPair();
+    const { user } = await createConnectedPair();
     await renderApp({ user, url: '/inbox' });
 
-    await pressControl('button', 'Connections');
-    await pressControl('button', 'Remove Bex Anoro');
-    await pressControl('button', 'Remove connection');
+    await pressControl('Connections');
+    await pressControl('Remove Bex Anoro');
+    await pressControl('Remove connection');
 
     expect(await screen.findByText('No connections yet')).toBeOnTheScreen();
   });
@@ -142,26 +161,26 @@ describe('connections', () => {
 
 describe('messages', () => {
   test('counts requests and unread messages in the tab badge until the chat is read', async () => {
-    const { user, peer, conversationId } = await createPair();
+    const { user, peer, conversationId } = await createConnectedPair();
     const requester = await createSignedInUser();
     await renderApp({ user, url: '/inbox' });
 
     await requester.client.createConnectionRequest({ body: { toId: user.id } });
     await postMessage(peer, conversationId, { body: 'Hello' });
     await screen.findByRole('tab', { name: 'Inbox', value: { text: '2 new' } });
-    await pressControl('button', 'Bex Anoro');
+    await pressControl('Bex Anoro');
     await screen.findByLabelText('Bex Anoro: Hello');
-    await pressControl('button', 'Back');
+    await pressControl('Back');
 
     expect(await screen.findByRole('tab', { name: 'Inbox', value: { text: '1 new' } })).toBeOnTheScreen();
   });
 
   test('sends a message that was typed offline once, after a restart', async () => {
-    const { user, peer, conversationId, url } = await createPair();
+    const { user, peer, conversationId, url } = await createConnectedPair();
     const { device } = await renderApp({ user, url: '/inbox' });
     await screen.findByText('Bex Anoro');
     await setDeviceStatus(device, { isOnline: false });
-    await pressControl('button', 'Bex Anoro');
+    await pressControl('Bex Anoro');
     await sendText('From the tunnel');
 
     await renderApp({ device, url });
@@ -174,7 +193,7 @@ describe('messages', () => {
   });
 
   test('keeps a draft after a restart', async () => {
-    const { user, url } = await createPair();
+    const { user, url } = await createConnectedPair();
     const { device } = await renderApp({ user, url });
     await userEvent.paste(await screen.findByPlaceholderText('Message'), 'Half a thought');
 
@@ -184,7 +203,7 @@ describe('messages', () => {
   });
 
   test('keeps a refused message for a retry', async () => {
-    const { user, peer, conversationId, url } = await createPair();
+    const { user, peer, conversationId, url } = await createConnectedPair();
     const { device } = await renderApp({ user, url });
     await screen.findByText('No messages yet');
     await setDeviceStatus(device, { isOnline: false });
@@ -195,25 +214,42 @@ describe('messages', () => {
 
     await user.client.createConnectionRequest({ body: { toId: peer.id } });
     await peer.client.createConnectionRequest({ body: { toId: user.id } });
-    await pressControl('button', 'Retry');
+    await pressControl('Retry');
 
     await screen.findByText(/^Today/);
     expect(await listMessages(peer, conversationId)).toMatchObject([{ body: 'Still there?' }]);
   });
 
-  test('asks for the notification permission at the first message', async () => {
-    const { user, url } = await createPair();
-    const { device } = await renderApp({ user, url });
-    await screen.findByText('No messages yet');
-    expect(device.pushNotifications.promptCount).toBe(0);
+  test('shows a queued message in the Inbox', async () => {
+    const { user } = await createConnectedPair();
+    const { device } = await renderApp({ user, url: '/inbox' });
+    await pressControl('Bex Anoro');
+    await setDeviceStatus(device, { isOnline: false });
+    await sendText('From the tunnel');
 
-    await sendText('Hello');
+    await pressControl('Back');
 
-    await waitFor(() => expect(device.pushNotifications.promptCount).toBe(1));
+    expect(await screen.findByText('Sending: From the tunnel')).toBeOnTheScreen();
+  });
+
+  test('leads from a toast to a refused message whose chat has become unavailable', async () => {
+    const { user, peer } = await createConnectedPair();
+    const { device } = await renderApp({ user, url: '/inbox' });
+    await pressControl('Bex Anoro');
+    await setDeviceStatus(device, { isOnline: false });
+    await sendText('Still there?');
+    await pressControl('Back');
+    await peer.client.blockUser({ params: { userId: user.id } });
+    await setDeviceStatus(device, { isOnline: true });
+
+    await pressControl('Open chat');
+
+    await screen.findByText('Chat unavailable');
+    expect(screen.getByLabelText('You: Still there?')).toBeOnTheScreen();
   });
 
   test('loads earlier messages at the end of the history', async () => {
-    const { user, peer, conversationId, url } = await createPair();
+    const { user, peer, conversationId, url } = await createConnectedPair();
     for (let number = 1; number <= 51; number++)
       await postMessage(peer, conversationId, { body: `${number}` });
     await renderApp({ user, url });
@@ -226,7 +262,7 @@ describe('messages', () => {
   });
 
   test('shows "Song unavailable" for a removed track', async () => {
-    const { user, peer, conversationId, url } = await createPair();
+    const { user, peer, conversationId, url } = await createConnectedPair();
     const { id: trackId } = await createTrack({ artistId: peer.id });
     await postMessage(peer, conversationId, { trackId });
     await peer.client.deleteTrack({ params: { trackId } });
@@ -237,24 +273,24 @@ describe('messages', () => {
   });
 
   test('sends a song from the Song screen', async () => {
-    const { user, peer, conversationId } = await createPair();
+    const { user, peer, conversationId } = await createConnectedPair();
     const { id: trackId } = await createTrack();
     await renderApp({ user, url: `/tracks/${trackId}` });
 
-    await pressControl('button', /^Send/);
-    await pressControl('button', 'Send to Bex Anoro');
+    await pressControl(/^Send/);
+    await pressControl('Send to Bex Anoro');
 
     await screen.findByText('Sent');
     expect(await listMessages(peer, conversationId)).toMatchObject([{ trackId }]);
   });
 
   test('reports a message from its long-press menu', async () => {
-    const { user, peer, conversationId, url } = await createPair();
+    const { user, peer, conversationId, url } = await createConnectedPair();
     await postMessage(peer, conversationId, { body: 'Buy followers' });
     await renderApp({ user, url });
 
     await fireEvent(await screen.findByLabelText('Bex Anoro: Buy followers'), 'longPress');
-    await pressControl('button', 'Report message');
+    await pressControl('Report message');
 
     expect(await screen.findByRole('heading', { name: 'Report this message' })).toBeOnTheScreen();
   });
@@ -265,9 +301,9 @@ describe('group settings', () => {
     const { user, url } = await createGroup();
     await renderApp({ user, url: `${url}/settings` });
 
-    await pressControl('button', 'Rename group');
+    await pressControl('Rename group');
     await userEvent.paste(await screen.findByLabelText('Group name'), 'Sunday Finds');
-    await pressControl('button', 'Save');
+    await pressControl('Save');
 
     expect(await screen.findByText('Sunday Finds')).toBeOnTheScreen();
   });
@@ -277,9 +313,9 @@ describe('group settings', () => {
     await createConnectedUser(user, 'Dov Lumen');
     await renderApp({ user, url: `${url}/settings` });
 
-    await pressControl('button', 'Add people');
-    await pressControl('checkbox', 'Dov Lumen');
-    await pressControl('button', 'Add to group');
+    await pressControl('Add people');
+    await pressControl('Dov Lumen', 'checkbox');
+    await pressControl('Add to group');
 
     expect(await screen.findByText('4 members')).toBeOnTheScreen();
   });
@@ -288,8 +324,8 @@ describe('group settings', () => {
     const { user, url } = await createGroup();
     await renderApp({ user, url: `${url}/settings` });
 
-    await pressControl('button', 'Remove Bex Anoro');
-    await pressControl('button', 'Remove from group');
+    await pressControl('Remove Bex Anoro');
+    await pressControl('Remove from group');
 
     expect(await screen.findByText('2 members')).toBeOnTheScreen();
   });
@@ -298,7 +334,7 @@ describe('group settings', () => {
     const { user, params, url } = await createGroup();
     await renderApp({ user, url: `${url}/settings` });
 
-    await pressControl('switch', 'Mute');
+    await pressControl('Mute', 'switch');
 
     await screen.findByRole('switch', { name: 'Mute', checked: true, disabled: false });
     expect(await user.client.getConversation({ params })).toMatchObject({ isMuted: true });
@@ -309,7 +345,7 @@ describe('group settings', () => {
     await renderApp({ user, url: '/inbox' });
 
     for (const name of ['Basement Sessions', 'Chat settings', 'Leave group', 'Leave'])
-      await pressControl('button', name);
+      await pressControl(name);
 
     await screen.findByRole('heading', { name: 'Inbox' });
     await waitFor(() => expect(screen.queryByText('Basement Sessions')).not.toBeOnTheScreen());

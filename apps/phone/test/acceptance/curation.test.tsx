@@ -98,6 +98,23 @@ test('removes a reported song', async () => {
   await expect(getTrack()).rejects.toMatchObject({ code: 'not_found' });
 });
 
+test("does not undo another curator's removal with a late Dismiss", async () => {
+  const { getTrack, report } = await createReportedTrack();
+  const otherCurator = await createSignedInUser({ isCurator: true });
+  const { device } = await renderApp({
+    user: await createSignedInUser({ isCurator: true }),
+    url: '/curation',
+  });
+  await screen.findByRole('button', { name: 'Dismiss' });
+  await device.network.waitForResponses();
+  await otherCurator.client.resolveReport({ params: { reportId: report.id }, body: { state: 'upheld' } });
+
+  await pressControl('Dismiss');
+
+  await screen.findByText('No open reports');
+  await expect(getTrack()).rejects.toMatchObject({ code: 'not_found' });
+});
+
 test('undoes a removal', async () => {
   const { getTrack, report } = await createReportedTrack();
   const curator = await createSignedInUser({ isCurator: true });

@@ -174,6 +174,21 @@ describe('Upload', () => {
     expect(screen.getByRole('adjustable', { name: 'Burst start' })).toBeOnTheScreen();
   });
 
+  test('records upload_published', async () => {
+    const { user, device } = await openUpload();
+    await goToBurstStep();
+
+    await pressControl('Publish');
+
+    const [track] = await waitForPublishedTracks(user);
+    await waitFor(() =>
+      expect(device.analytics.recordEvent).toHaveBeenCalledWith('upload_published', {
+        trackId: track.id,
+        genre: 'pop',
+      }),
+    );
+  });
+
   test('publishes one track, with later edits, after a lost response', async () => {
     const { user, device } = await openUpload();
     await goToBurstStep();

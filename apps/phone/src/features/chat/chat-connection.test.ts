@@ -1,6 +1,9 @@
 import { endpoints } from '@music-discovery/contract';
 import { createStore } from 'zustand/vanilla';
+import { createInMemoryStorage } from '../../../test/in-memory-storage.ts';
+import { createQueryClient } from '../../api/query-client.ts';
 import { ChatConnection } from './chat-connection.ts';
+import { createChatServices } from './chat-services.ts';
 
 const message = { id: 'message-1', body: 'Hello' };
 
@@ -26,9 +29,10 @@ class FakeSocket {
   }
 }
 
-function startConnection() {
+function createOptions() {
   const sockets = [];
-  const options = {
+  return {
+    sockets,
     api: { callEndpoint: jest.fn().mockResolvedValue(message) },
     apiBaseUrl: 'https://music.test',
     createWebSocket: () => {
@@ -40,9 +44,13 @@ function startConnection() {
     onMessage: jest.fn(),
     onStale: jest.fn(),
   };
+}
+
+function startConnection() {
+  const options = createOptions();
   const connection = new ChatConnection(options);
   connection.start();
-  return { ...options, connection, sockets };
+  return { ...options, connection };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -143,4 +151,18 @@ test("rejects with the server's error for that message", async () => {
   });
 
   await expect(sending).rejects.toMatchObject({ status: 429, retryAfterSeconds: 7 });
+});
+
+test('retries a queued message without its backoff delay once the socket connects', async () => {
+  const options = { ...createOptions(), queryClient: createQueryClient(), storage: createInMemoryStorage() };
+  options.api.callEndpoint.mockRejectedValue(new TypeError('Network request failed'));
+  const { connection, outbox } = createChatServices(options, options);
+  await outbox.start();
+  connection.start();
+  outbox.queue.enqueueWrite({ ...message, conversationId: 'conversation-1' });
+  await jest.advanceTimersByTimeAsync(0);
+
+  options.sockets[0].completeHandshake();
+
+  expect(options.sockets[0].sentFrames.at(-1)).toMatchObject({ type: 'message.send', message });
 });

@@ -12,6 +12,7 @@ import {
 import { renderApp, setDeviceStatus } from '../../../test/render-app.tsx';
 import { createTestDevice } from '../../../test/test-device.ts';
 import { createSignedInUser, runServerCommand } from '../../../test/test-server.ts';
+import { pressControl } from '../../../test/user-actions.ts';
 import { VerticalPager } from './vertical-pager.tsx';
 
 async function openDiscover({ trackCount = 6, ...trackOverrides } = {}) {
@@ -27,10 +28,6 @@ async function openDiscover({ trackCount = 6, ...trackOverrides } = {}) {
   }
 
   return { device, services: session.store.getState().services, user, findShownTrack };
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 /** Returns a function that lists the native elements whose props React has replaced since this call. */
@@ -68,7 +65,7 @@ describe('states', () => {
     await screen.findByText("Can't load new songs");
 
     device.network.interceptRequest = (request, send) => send();
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await findCardTitle()).toBe('Song 1');
   });
@@ -146,8 +143,8 @@ describe('feedback', () => {
     const { findShownTrack } = await openDiscover();
     const track = await findShownTrack();
 
-    await pressButton('More');
-    await pressButton('Less like this');
+    await pressControl('More');
+    await pressControl('Less like this');
 
     await screen.findByText("You'll hear less like this");
     expect(await findShownTrack()).not.toBe(track);
@@ -158,16 +155,16 @@ describe('feedback', () => {
     const artist = await createSignedInUser();
     await openDiscover({ trackCount: 3, artistId: artist.id });
 
-    await pressButton('More');
-    await pressButton('Hide this artist');
+    await pressControl('More');
+    await pressControl('Hide this artist');
 
     expect(await screen.findByText('No new songs yet')).toBeOnTheScreen();
   });
 
   test('Undo unhides the artist', async () => {
     const { user } = await openDiscover();
-    await pressButton('More');
-    await pressButton('Hide this artist');
+    await pressControl('More');
+    await pressControl('Hide this artist');
 
     await userEvent.press(await screen.findByRole('button', { name: 'Undo' }));
 
@@ -243,7 +240,7 @@ describe('performance', () => {
     const { services } = await openDiscover();
     const listRenderedElements = watchRenders();
 
-    await pressButton('Like');
+    await pressControl('Like');
     await waitFor(() => expect(services.writeQueue.store.getState().writes).toEqual([]));
 
     const buttonElements = screen

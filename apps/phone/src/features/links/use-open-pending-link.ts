@@ -22,7 +22,7 @@ export function useOpenPendingLink(): void {
       if (router.canDismiss()) router.dismissAll();
       router.push(`/users/${profile.id}`);
     } catch (error) {
-      const retryAction = { label: 'Retry', onPress: () => setLink({ handle }) };
+      const retryAction = { label: 'Try again', onPress: () => setLink({ handle }) };
       showToast({
         message: `Can't open this profile. ${describeError(error)}`,
         action: error instanceof NetworkError ? retryAction : undefined,

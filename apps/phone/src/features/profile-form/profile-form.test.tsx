@@ -4,12 +4,9 @@ import path from 'node:path';
 import { Linking } from 'react-native';
 import { renderApp, setDeviceStatus } from '../../../test/render-app.tsx';
 import { createSignedInUser, runServerCommand } from '../../../test/test-server.ts';
+import { pressControl } from '../../../test/user-actions.ts';
 
 const photoBytes = readFileSync(path.join(__dirname, '../../../assets/icon.png'));
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function pressCheckboxes(...names) {
   for (const name of names) await userEvent.press(screen.getByRole('checkbox', { name }));
@@ -33,7 +30,7 @@ describe('Profile setup', () => {
   }
 
   async function finishSetup(user) {
-    await pressButton('Start listening');
+    await pressControl('Start listening');
     await screen.findByRole('tab', { name: 'Discover' });
     return getStoredProfile(user);
   }
@@ -41,7 +38,7 @@ describe('Profile setup', () => {
   test('saves the profile', async () => {
     const { user } = await openFilledSetup();
     await pressCheckboxes('Vocalist', 'Folk', 'Jazz');
-    await pressButton('Instagram');
+    await pressControl('Instagram');
     await fillField('Instagram link', '@mika.sings');
 
     expect(await finishSetup(user)).toMatchObject({
@@ -56,7 +53,7 @@ describe('Profile setup', () => {
   test('uploads the picked photo as the avatar', async () => {
     const { user, device } = await openFilledSetup();
     device.mediaPicker.setImage(photoBytes, 1024);
-    await pressButton('Add photo');
+    await pressControl('Add photo');
 
     const { avatarUrl } = await finishSetup(user);
 
@@ -67,8 +64,8 @@ describe('Profile setup', () => {
     const { device } = await openFilledSetup();
     device.mediaPicker.imageResult = { status: 'denied' };
 
-    await pressButton('Add photo');
-    await pressButton('Open Settings');
+    await pressControl('Add photo');
+    await pressControl('Open Settings');
 
     expect(Linking.openSettings).toHaveBeenCalled();
   });
@@ -101,7 +98,7 @@ describe('Profile setup', () => {
     await screen.findByText('Available');
     await runServerCommand('createUser', { handle: 'mika' });
 
-    await pressButton('Start listening');
+    await pressControl('Start listening');
 
     expect(await screen.findByRole('alert')).toHaveTextContent('That handle is taken.');
   });
@@ -120,10 +117,10 @@ describe('Profile setup', () => {
 
   test("rejects a link to another network's host", async () => {
     await openFilledSetup();
-    await pressButton('Spotify');
+    await pressControl('Spotify');
     await fillField('Spotify link', 'soundcloud.com/mika');
 
-    await pressButton('Start listening');
+    await pressControl('Start listening');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Enter a link like open.spotify.com/);
   });
@@ -140,7 +137,7 @@ describe('Profile setup', () => {
   test('keeps the input for a retry after a failed save', async () => {
     const { user, device } = await openFilledSetup();
     await setDeviceStatus(device, { isOnline: false });
-    await pressButton('Start listening');
+    await pressControl('Start listening');
     await screen.findByText(/Not saved/);
 
     await setDeviceStatus(device, { isOnline: true });
@@ -157,7 +154,7 @@ describe('Edit profile', () => {
   }
 
   async function saveProfile(user) {
-    await pressButton('Save');
+    await pressControl('Save');
     await screen.findByRole('tab', { name: 'Discover' });
     return getStoredProfile(user);
   }
@@ -165,7 +162,7 @@ describe('Edit profile', () => {
   async function openEditProfileWithAvatar() {
     const { user, device } = await openEditProfile();
     device.mediaPicker.setImage(photoBytes, 1024);
-    await pressButton('Add photo');
+    await pressControl('Add photo');
     await saveProfile(user);
     await renderApp({ device, url: '/edit-profile' });
     return user;
@@ -188,8 +185,8 @@ describe('Edit profile', () => {
   test('removes the avatar', async () => {
     const user = await openEditProfileWithAvatar();
 
-    await pressButton('Change photo');
-    await pressButton('Remove photo');
+    await pressControl('Change photo');
+    await pressControl('Remove photo');
 
     expect(await saveProfile(user)).toMatchObject({ avatarUrl: null });
   });
@@ -198,8 +195,8 @@ describe('Edit profile', () => {
     await openEditProfile();
     await fillField('Bio', 'Unsaved');
 
-    await pressButton('Back');
-    await pressButton('Keep editing');
+    await pressControl('Back');
+    await pressControl('Keep editing');
 
     expect(await screen.findByLabelText('Bio')).toHaveDisplayValue('Unsaved');
   });
@@ -208,8 +205,8 @@ describe('Edit profile', () => {
     await openEditProfile();
     await fillField('Bio', 'Unsaved');
 
-    await pressButton('Back');
-    await pressButton('Discard');
+    await pressControl('Back');
+    await pressControl('Discard');
 
     expect(await screen.findByRole('tab', { name: 'Discover' })).toBeOnTheScreen();
   });

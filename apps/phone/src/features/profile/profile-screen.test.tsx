@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { pressControl } from '../../../test/press-control.ts';
 import { renderApp, setDeviceStatus } from '../../../test/render-app.tsx';
 import { createTestDevice } from '../../../test/test-device.ts';
 import { createSignedInUser, createTrack } from '../../../test/test-server.ts';
+import { pressControl } from '../../../test/user-actions.ts';
 
 async function createViewerAndArtist() {
   const viewer = await createSignedInUser({ displayName: 'Mika' });
@@ -12,9 +12,9 @@ async function createViewerAndArtist() {
 }
 
 async function blockShownUser() {
-  await pressControl('button', 'More options');
-  await pressControl('button', 'Block');
-  await pressControl('button', 'Block @odile');
+  await pressControl('More options');
+  await pressControl('Block');
+  await pressControl('Block @odile');
 }
 
 test('passes a link to the system', async () => {
@@ -30,7 +30,7 @@ test('passes a link to the system', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderApp({ user: viewer, url });
 
-  await pressControl('link', 'Instagram');
+  await pressControl('Instagram', 'link');
 
   expect(openUrl).toHaveBeenCalledWith('https://instagram.com/odile');
 });
@@ -40,7 +40,7 @@ test('opens the followers from their count, in the same tab', async () => {
   await artist.client.followUser({ params: { userId: viewer.id } });
   await renderApp({ user: viewer, url: '/profile' });
 
-  await pressControl('button', '1 follower');
+  await pressControl('1 follower');
 
   expect(await screen.findByRole('link', { name: 'Odile' })).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Profile' })).toBeSelected();
@@ -52,7 +52,7 @@ test('counts an offline follow at once, and sends it after reconnecting', async 
   await screen.findByRole('button', { name: '0 followers' });
   await setDeviceStatus(device, { isOnline: false });
 
-  await pressControl('button', 'Follow Odile');
+  await pressControl('Follow Odile');
   expect(await screen.findByRole('button', { name: '1 follower' })).toBeOnTheScreen();
   await setDeviceStatus(device, { isOnline: true });
 
@@ -61,6 +61,37 @@ test('counts an offline follow at once, and sends it after reconnecting', async 
       isFollowed: true,
     }),
   );
+});
+
+test("adds an offline follow to the viewer's own Following", async () => {
+  const { viewer, url } = await createViewerAndArtist();
+  const { device } = await renderApp({ user: viewer, url });
+  await screen.findByRole('heading', { name: 'Odile' });
+  await setDeviceStatus(device, { isOnline: false });
+  await pressControl('Follow Odile');
+
+  await pressControl('Profile', 'tab');
+  await pressControl('1 following');
+
+  expect(await screen.findByRole('link', { name: 'Odile' })).toBeOnTheScreen();
+});
+
+test('recovers from a render error on Retry', async () => {
+  const { viewer, artist, url } = await createViewerAndArtist();
+  const profile = await viewer.client.getProfile({ params: { userId: artist.id } });
+  const malformedResponse = { ok: true, json: async () => ({ ...profile, genres: null }) };
+  const device = createTestDevice();
+  device.network.interceptRequest = (request, send) =>
+    request === `GET /v1${url}` ? malformedResponse : send();
+  const errorSpy = jest.spyOn(console, 'error').mockImplementation();
+  await renderApp({ user: viewer, device, url });
+  await screen.findByText('Your songs and drafts are safe.');
+  errorSpy.mockRestore();
+  device.network.interceptRequest = (request, send) => send();
+
+  await pressControl('Retry');
+
+  expect(await screen.findByRole('tab', { name: 'Discover' })).toBeOnTheScreen();
 });
 
 test("lists the user's likes and followees in their tabs", async () => {
@@ -72,7 +103,7 @@ test("lists the user's likes and followees in their tabs", async () => {
   await renderApp({ user: viewer, url });
   await screen.findByText('Own Song');
 
-  await pressControl('tab', 'Likes');
+  await pressControl('Likes', 'tab');
   expect(await screen.findByText('Liked Song')).toBeOnTheScreen();
   const [followeesTab] = screen.getAllByRole('tab', { name: 'Following' });
   await fireEvent.press(followeesTab);
@@ -86,7 +117,7 @@ test('Play all queues the Top 8 in order', async () => {
   await artist.client.setTop8({ body: { trackIds } });
   const { device } = await renderApp({ user: viewer, url });
 
-  await pressControl('button', 'Play all');
+  await pressControl('Play all');
 
   expect(device.audioPlayer.getPlaylist().uris).toEqual(
     trackIds.map((trackId) => expect.stringContaining(trackId)),
@@ -101,7 +132,7 @@ test('loads the profile on Retry after a failed request', async () => {
   await screen.findByText("Can't load this profile");
   device.network.interceptRequest = (request, send) => send();
 
-  await pressControl('button', 'Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByRole('heading', { name: 'Odile' })).toBeOnTheScreen();
 });
@@ -121,7 +152,7 @@ test('a block removes the Discover cards of that artist', async () => {
   const { viewer, artist } = await createViewerAndArtist();
   await createTrack({ artistId: artist.id, title: 'Blocked Song' });
   await renderApp({ user: viewer });
-  await pressControl('link', 'Odile');
+  await pressControl('Odile', 'link');
 
   await blockShownUser();
 

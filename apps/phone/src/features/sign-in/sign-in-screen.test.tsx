@@ -1,16 +1,14 @@
+import { appSignInUrl } from '@music-discovery/contract';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderApp, setDeviceStatus } from '../../../test/render-app.tsx';
 import { createSignedInUser, runServerCommand } from '../../../test/test-server.ts';
+import { pressControl } from '../../../test/user-actions.ts';
 
 const email = 'mika@example.com';
 
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
-
 async function submitEmail(text = email) {
   await userEvent.paste(await screen.findByLabelText('Email'), text);
-  await pressButton('Email me a code');
+  await pressControl('Email me a code');
 }
 
 async function requestCode(text = email) {
@@ -111,7 +109,7 @@ test('keeps the code for a retry after a network error', async () => {
   await screen.findByRole('alert');
 
   await setDeviceStatus(device, { isOnline: true });
-  await pressButton('Sign in');
+  await pressControl('Sign in');
 
   expect(await screen.findByRole('heading', { name: 'Make it yours' })).toBeOnTheScreen();
 });
@@ -121,7 +119,7 @@ test('signs in with a resent code after the first one expired', async () => {
   await requestCode();
   await runServerCommand('advanceTime', { minutes: 11 });
 
-  await pressButton('Send a new code');
+  await pressControl('Send a new code');
   await screen.findByText(/New code sent/);
   await pasteCode(await runServerCommand('getLatestCode', email));
 
@@ -134,7 +132,7 @@ test('accepts the last code when the address can get no more', async () => {
   await submitEmail();
   await screen.findByText(/reached the limit/);
 
-  await pressButton('I already have a code');
+  await pressControl('I already have a code');
   await screen.findByLabelText('Code');
   await pasteCode(await runServerCommand('getLatestCode', email));
 
@@ -145,7 +143,72 @@ test('keeps the address when the user goes back from the code', async () => {
   await renderApp();
   await requestCode();
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(email);
+});
+
+describe('social sign-in', () => {
+  function enableGoogle(overrides) {
+    return runServerCommand('setGoogleIdentity', {
+      subject: '1',
+      email,
+      isEmailAuthoritative: true,
+      ...overrides,
+    });
+  }
+
+  test('shows a button only for a configured provider', async () => {
+    await enableGoogle();
+
+    await renderApp();
+
+    await screen.findByRole('button', { name: 'Continue with Google' });
+    expect(screen.queryByRole('button', { name: 'Continue with Apple' })).toBeNull();
+  });
+
+  test("opens Profile setup with the provider's name for a new account", async () => {
+    await enableGoogle({ displayName: 'Ada Lovelace' });
+    await renderApp();
+
+    await pressControl('Continue with Google');
+
+    expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Ada Lovelace');
+  });
+
+  test('attaches the identity with an email code when the provider is not authoritative', async () => {
+    const user = await createSignedInUser({ email });
+    await enableGoogle({ isEmailAuthoritative: false });
+    await renderApp();
+
+    await pressControl('Continue with Google');
+    await userEvent.paste(
+      await screen.findByLabelText('Code'),
+      await runServerCommand('getLatestCode', email),
+    );
+
+    await screen.findByRole('tab', { name: 'Discover' });
+    expect(await runServerCommand('selectRows', 'identities')).toMatchObject([{ userId: user.id }]);
+  });
+
+  test('shows an error when the provider fails', async () => {
+    await enableGoogle();
+    const { device } = await renderApp();
+    device.authBrowser.openAuthSession = async () => `${appSignInUrl}?error=failed`;
+
+    await pressControl('Continue with Google');
+
+    expect(await screen.findByText("Can't sign in right now, retry")).toBeVisible();
+  });
+
+  test('shows no error when the user closes the browser', async () => {
+    await enableGoogle();
+    const { device } = await renderApp();
+    device.authBrowser.openAuthSession = async () => null;
+
+    await pressControl('Continue with Google');
+
+    await screen.findByRole('button', { name: 'Continue with Google', disabled: false });
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
 });

@@ -1,5 +1,5 @@
 import { limits } from '@music-discovery/contract';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns/subMinutes';
 import {
   findCardTitle,
@@ -9,10 +9,7 @@ import {
 } from '../../../test/discover-actions.ts';
 import { renderApp, setDeviceStatus } from '../../../test/render-app.tsx';
 import { createSignedInUser, createTrack, runServerCommand } from '../../../test/test-server.ts';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressControl } from '../../../test/user-actions.ts';
 
 async function openSong({ isOwner = false, ...trackOverrides } = {}) {
   const user = await createSignedInUser();
@@ -44,15 +41,15 @@ async function playArtistTracks(trackCount) {
     user: await createSignedInUser(),
     url: `/users/${artist.id}`,
   });
-  await pressButton('Song 1 by Odile');
+  await pressControl('Song 1 by Odile');
   return { device, session, trackIds: tracks.map((track) => track.id) };
 }
 
 test('keeps a full song playing in the mini player after returning to Discover', async () => {
   const { device, title } = await openDiscover();
-  await pressButton('Full song');
+  await pressControl('Full song');
 
-  await pressButton('Close');
+  await pressControl('Close');
 
   expect(await screen.findByRole('button', { name: `Now playing: ${title}` })).toBeOnTheScreen();
   expect(device.audioPlayer.getPlayingUri()).toContain('/audio.m4a');
@@ -64,7 +61,7 @@ test('opens one Song screen for a double tap', async () => {
   await fireEvent.press(fullSongButton);
   await fireEvent.press(fullSongButton);
 
-  await pressButton('Close');
+  await pressControl('Close');
 
   expect(await screen.findByRole('tab', { name: 'Discover' })).toBeOnTheScreen();
 });
@@ -82,10 +79,10 @@ test('keeps a like when an earlier request for the song is answered later', asyn
     }
     return response;
   };
-  await pressButton('Full song');
+  await pressControl('Full song');
   await staleResponse.promise;
 
-  await pressButton('Like');
+  await pressControl('Like');
   likeWrite.resolve(writeQueue.flushWrites());
 
   await likeWrite.promise;
@@ -95,8 +92,8 @@ test('keeps a like when an earlier request for the song is answered later', asyn
 
 test('replaces a full song with a Burst when Discover is swiped', async () => {
   const { device } = await openDiscover();
-  await pressButton('Full song');
-  await pressButton('Close');
+  await pressControl('Full song');
+  await pressControl('Close');
 
   await swipeDiscover();
 
@@ -108,7 +105,7 @@ test('plays the cached Burst instead of the full song while offline', async () =
   const { device } = await openDiscover();
   await setDeviceStatus(device, { isOnline: false });
 
-  await pressButton('Full song');
+  await pressControl('Full song');
   await playAudio(device, 2000);
 
   expect(screen.getByRole('adjustable', { name: 'Position' })).toHaveAccessibilityValue({
@@ -118,7 +115,7 @@ test('plays the cached Burst instead of the full song while offline', async () =
 
 test('stops the audio and deletes the cached Bursts at sign-out', async () => {
   const { device, session } = await openDiscover();
-  await pressButton('Full song');
+  await pressControl('Full song');
 
   await session.signOut();
 
@@ -139,17 +136,17 @@ test('queues the unloaded pages of a list after the pressed row', async () => {
 
 test('follows the queue to the next song', async () => {
   await playArtistTracks(2);
-  await pressButton('Now playing: Song 1');
+  await pressControl('Now playing: Song 1');
 
-  await pressButton('Next song');
+  await pressControl('Next song');
 
   expect(await screen.findByRole('heading', { name: 'Song 2' })).toBeOnTheScreen();
 });
 
 test('keeps an open sheet on its song when the queue advances', async () => {
   const { device } = await playArtistTracks(2);
-  await pressButton('Now playing: Song 1');
-  await pressButton('Report');
+  await pressControl('Now playing: Song 1');
+  await pressControl('Report');
 
   await playAudio(device, device.audioPlayer.fullTrackDurationMs);
 
@@ -158,7 +155,7 @@ test('keeps an open sheet on its song when the queue advances', async () => {
 
 test('seeks with the accessibility action', async () => {
   const { device } = await openSong();
-  await pressButton('Play song');
+  await pressControl('Play song');
   await playAudio(device, 5000);
 
   await fireEvent(screen.getByRole('adjustable', { name: 'Position' }), 'accessibilityAction', {
@@ -183,10 +180,10 @@ test("shows no Edit or Delete for another user's track", async () => {
 
 test('deletes the track once its owner confirms', async () => {
   const { user } = await openSong({ isOwner: true });
-  await pressButton('Delete');
+  await pressControl('Delete');
   expect((await user.client.listOwnTracks({ query: {} })).items).toHaveLength(1);
 
-  await pressButton('Delete track');
+  await pressControl('Delete track');
 
   expect(await screen.findByRole('tab', { name: 'Discover' })).toBeOnTheScreen();
   expect((await user.client.listOwnTracks({ query: {} })).items).toEqual([]);
@@ -196,7 +193,7 @@ test('processes a failed track again on Retry', async () => {
   await runServerCommand('setQueueFault', 'cut-burst', 'drop');
   await openSong({ isOwner: true, state: 'failed', publishedAt: null, servedBurstStartMs: null });
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByRole('progressbar', { name: 'Processing' })).toBeOnTheScreen();
   await waitFor(async () =>
