@@ -77,6 +77,7 @@ class FakePlaylist implements Playlist {
 
   /** What the system does after a call, or for the Play button of a headset. */
   resumeBySystem() {
+    this.hasFailed = false;
     this.play();
     this.emitStatus();
   }

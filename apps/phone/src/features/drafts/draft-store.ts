@@ -7,7 +7,7 @@ import type { TrackDetails } from '../track-form/track-details.ts';
 
 export const draftSteps = ['audio', 'cover', 'details', 'burst'] as const;
 
-export type DraftStep = (typeof draftSteps)[number];
+type DraftStep = (typeof draftSteps)[number];
 
 export type DraftFileKind = 'audio' | 'cover';
 

@@ -8,7 +8,7 @@ export type PlaylistEvent =
   | { type: 'status'; index: number; positionMs: number; state: PlayerState }
   /** The last source played to its end. */
   | { type: 'ended' }
-  /** The current source failed or stalled. The playlist cannot be used afterwards. */
+  /** The current source failed or did not start. `play` cannot restart it. */
   | { type: 'error' };
 
 export interface LockScreenMetadata {

@@ -157,7 +157,7 @@ export class PlaybackController {
       if (status === 'playing') this.store.setState({ status: 'buffering' });
       return;
     }
-    if (state === 'playing' && status === 'paused') this.#handleSystemResume();
+    if (state === 'playing' && !isActiveStatus(status)) this.#handleSystemResume();
     if (state === 'playing' && positionMs > previousPositionMs) this.#consecutiveErrorCount = 0;
     this.#playTracker?.recordPosition(positionMs);
     this.store.setState({ status: state, positionMs });
@@ -215,8 +215,7 @@ export class PlaybackController {
   /** Retries with new URLs after the first error, and moves on after the next ones. */
   async #recoverFromError(): Promise<void> {
     const { nowPlaying, status } = this.store.getState();
-    // The lock screen could otherwise restart the failed playlist, whose events are ignored.
-    if (!nowPlaying || !isActiveStatus(status)) return this.#player.release();
+    if (!nowPlaying || !isActiveStatus(status)) return;
     this.#consecutiveErrorCount += 1;
     this.store.setState({ status: 'buffering' });
     if (nowPlaying.kind === 'burst') this.#dependencies.burstCache.evict(nowPlaying.track);
@@ -225,9 +224,8 @@ export class PlaybackController {
       .refreshTrack(nowPlaying.track.id)
       .catch(() => 'unreachable' as const);
     const state = this.store.getState();
-    if (state.nowPlaying !== nowPlaying) return;
+    if (state.nowPlaying !== nowPlaying || state.status !== 'buffering') return;
 
-    if (!isActiveStatus(state.status)) return this.#player.release();
     if (track === 'unreachable') return this.#failCurrentItem();
     if (track === null) return this.removeTracks(({ id }) => id === nowPlaying.track.id);
     this.#queue?.replaceTrack(track);
@@ -239,7 +237,6 @@ export class PlaybackController {
 
   #failCurrentItem(): void {
     this.#endPlay('stopped');
-    this.#player.release();
     this.store.setState({ status: 'failed' });
   }
 

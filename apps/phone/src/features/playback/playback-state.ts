@@ -2,7 +2,7 @@ import { limits, type PlayKind, type Track } from '@music-discovery/contract';
 import type { PlayerState } from './audio-player.ts';
 import type { QueueItem, QueueSource } from './playback-queue.ts';
 
-export type PlaybackStatus = PlayerState | 'failed';
+type PlaybackStatus = PlayerState | 'failed';
 
 export interface NowPlaying extends QueueItem {
   source: QueueSource;

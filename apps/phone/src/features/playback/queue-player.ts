@@ -41,9 +41,10 @@ export class QueuePlayer {
    * service, which cannot be started again in the background.
    */
   #replacedPlaylist: Playlist | null = null;
-  /** The sources of `playlist`. Empty after an error, so that the next item gets a new playlist. */
   #sources: PlaylistSource[] = [];
   #index = 0;
+  /** A failed playlist stays on the lock screen, whose Play can restart it. `playItem` replaces it. */
+  #hasFailed = false;
 
   constructor(dependencies: QueuePlayerDependencies, listener: QueuePlayerListener) {
     this.#dependencies = dependencies;
@@ -52,12 +53,15 @@ export class QueuePlayer {
 
   /**
    * Plays `item` from `positionMs`, or resumes it if the playlist is already there.
-   * Returns false when its audio is neither cached nor reachable.
+   * Releases the playlist and returns false when the audio is neither cached nor reachable.
    */
   playItem({ key, track }: QueueItem, kind: PlayKind, positionMs: number): boolean {
-    if (this.#sources[this.#index]?.itemKey !== key) {
+    if (this.#hasFailed || this.#sources[this.#index]?.itemKey !== key) {
       const uri = this.#resolveUri(track, kind);
-      if (uri === null) return false;
+      if (uri === null) {
+        this.release();
+        return false;
+      }
       this.#moveToSource({ itemKey: key, uri });
       if (positionMs > 0) this.seekTo(positionMs);
     }
@@ -122,7 +126,7 @@ export class QueuePlayer {
 
   #moveToSource(source: PlaylistSource): void {
     const index = this.#findIndex(source);
-    if (index >= 0 && index <= maxPlaylistIndex) {
+    if (!this.#hasFailed && index >= 0 && index <= maxPlaylistIndex) {
       this.#index = index;
       this.#playlist?.skipTo(index);
     } else {
@@ -141,6 +145,7 @@ export class QueuePlayer {
     this.#playlist = playlist;
     this.#sources = [source];
     this.#index = 0;
+    this.#hasFailed = false;
   }
 
   #releaseReplacedPlaylist(): void {
@@ -160,6 +165,8 @@ export class QueuePlayer {
 
     switch (event.type) {
       case 'status':
+        if (this.#hasFailed && event.state !== 'playing') return;
+        this.#hasFailed = false;
         this.#index = event.index;
         if (event.state === 'playing' && event.positionMs > 0) this.#releaseReplacedPlaylist();
         return this.#listener.onStatus({
@@ -170,9 +177,9 @@ export class QueuePlayer {
       case 'ended':
         return this.#listener.onEnded();
       case 'error':
-        // Releasing the playlist here would end Android's foreground service during the recovery.
-        this.#sources = [];
         this.pause();
+        if (this.#hasFailed) return;
+        this.#hasFailed = true;
         return this.#listener.onError();
     }
   }
