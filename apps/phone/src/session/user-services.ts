@@ -11,7 +11,7 @@ import { createPlaybackServices, type PlaybackServices } from '../features/playb
 import { PushRegistration } from '../features/push/push-registration.ts';
 import { QueryCachePersister } from '../offline/query-cache-persister.ts';
 import { getWriteKey, sendWrite, type QueuedWrite } from '../offline/queued-writes.ts';
-import { createStoredValue, createUserStorage, type KeyValueStorage } from '../offline/stored-value.ts';
+import { createStoredValue, createUserStorage } from '../offline/stored-value.ts';
 import { WriteQueue } from '../offline/write-queue.ts';
 
 interface UserSession {
@@ -31,7 +31,6 @@ export interface UserServices {
   playback: PlaybackServices;
   pushRegistration: PushRegistration;
   queryClient: QueryClient;
-  storage: KeyValueStorage;
   writeQueue: WriteQueue<QueuedWrite>;
   recordEvent: (eventName: AnalyticsEventName, track: Pick<Track, 'id' | 'genre'>) => void;
   /** Whether a sign-out would discard something that the user did. */
@@ -76,12 +75,12 @@ export function createUserServices(
     recordEvent,
   });
 
+  const chat = createChatServices(dependencies, { api, getAccessToken, queryClient, storage });
+
   function hasUnsentChanges(): boolean {
     const hasUnsentWrites = writeQueue.store.getState().writes.some((write) => write.kind !== 'play');
     return hasUnsentWrites || chat.outbox.countUnsentMessages() > 0;
   }
-
-  const chat = createChatServices(dependencies, { api, getAccessToken, queryClient, storage });
 
   async function start(): Promise<void> {
     await queryCachePersister.start();
@@ -118,7 +117,6 @@ export function createUserServices(
     playback,
     pushRegistration,
     queryClient,
-    storage,
     writeQueue,
     recordEvent,
     hasUnsentChanges,

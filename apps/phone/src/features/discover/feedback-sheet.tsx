@@ -8,8 +8,8 @@ import { ActionSheet } from '../../ui/action-sheet.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
 
 interface Feedback {
-  send: () => Promise<void>;
-  undo: () => Promise<void>;
+  sendFeedback: () => Promise<void>;
+  undoFeedback: () => Promise<void>;
   appliesTo: (track: Track) => boolean;
   confirmation: string;
 }
@@ -27,14 +27,14 @@ export function FeedbackSheet({ track, isOpen, onClose }: FeedbackSheetProps): R
   const artistInput = { params: { userId: track.artist.id } };
 
   const dislike: Feedback = {
-    send: () => api.callEndpoint(endpoints.dislikeTrack, trackInput),
-    undo: () => api.callEndpoint(endpoints.undoTrackDislike, trackInput),
+    sendFeedback: () => api.callEndpoint(endpoints.dislikeTrack, trackInput),
+    undoFeedback: () => api.callEndpoint(endpoints.undoTrackDislike, trackInput),
     appliesTo: ({ id }) => id === track.id,
     confirmation: "You'll hear less like this",
   };
   const hiddenArtist: Feedback = {
-    send: () => api.callEndpoint(endpoints.hideArtist, artistInput),
-    undo: () => api.callEndpoint(endpoints.unhideArtist, artistInput),
+    sendFeedback: () => api.callEndpoint(endpoints.hideArtist, artistInput),
+    undoFeedback: () => api.callEndpoint(endpoints.unhideArtist, artistInput),
     appliesTo: ({ artist }) => artist.id === track.artist.id,
     confirmation: `${track.artist.displayName} is hidden from Discover`,
   };
@@ -43,12 +43,17 @@ export function FeedbackSheet({ track, isOpen, onClose }: FeedbackSheetProps): R
     showToast({ message: `That wasn't saved. ${describeError(error)}` });
   }
 
-  async function submitFeedback({ send, undo, appliesTo, confirmation }: Feedback): Promise<void> {
-    await send();
+  async function submitFeedback({
+    sendFeedback,
+    undoFeedback,
+    appliesTo,
+    confirmation,
+  }: Feedback): Promise<void> {
+    await sendFeedback();
     playback.discoverFeed.queue.removeTracks(appliesTo);
     showToast({
       message: confirmation,
-      action: { label: 'Undo', onPress: () => void undo().catch(showError) },
+      action: { label: 'Undo', onPress: () => void undoFeedback().catch(showError) },
     });
     await playback.discoverFeed.reloadUpcomingCards();
   }

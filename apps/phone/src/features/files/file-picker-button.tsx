@@ -27,7 +27,7 @@ export function FilePickerButton<File>({
   deniedMessage,
   ...buttonProps
 }: FilePickerButtonProps<File>): ReactNode {
-  const pick = useMutation({
+  const pickMutation = useMutation({
     mutationFn: async () => {
       const result = await pickFile();
       if (result.status === 'picked') await onPick(result.file);
@@ -37,11 +37,11 @@ export function FilePickerButton<File>({
 
   return (
     <>
-      {pick.error && <InlineError message={describeUploadError(pick.error)} />}
-      <Button {...buttonProps} isLoading={pick.isPending} onPress={() => pick.mutate()} />
+      {pickMutation.error && <InlineError message={describeUploadError(pickMutation.error)} />}
+      <Button {...buttonProps} isLoading={pickMutation.isPending} onPress={() => pickMutation.mutate()} />
       <PermissionDeniedSheet
-        isOpen={pick.data === 'denied'}
-        onClose={pick.reset}
+        isOpen={pickMutation.data === 'denied'}
+        onClose={pickMutation.reset}
         title={deniedTitle}
         message={deniedMessage}
       />

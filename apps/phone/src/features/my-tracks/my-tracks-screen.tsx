@@ -44,11 +44,11 @@ export function MyTracksScreen(): ReactNode {
   const ownTracks = useTrackList(queryKeys.ownTracks, (cursor) =>
     api.callEndpoint(endpoints.listOwnTracks, { query: { cursor } }),
   );
-  const totals = useQuery({
+  const totalsQuery = useQuery({
     queryKey: ['ownTrackTotals'],
     queryFn: () => api.callEndpoint(endpoints.getOwnTrackTotals, {}),
   });
-  useRefetchOnReturn(totals.refetch);
+  useRefetchOnReturn(totalsQuery.refetch);
 
   const trackIds = ownTracks.items ?? [];
   const trackStates = useTrackStates(trackIds);
@@ -67,7 +67,7 @@ export function MyTracksScreen(): ReactNode {
         <Text role="heading" variant="display">
           My Tracks
         </Text>
-        {totals.data && <StatsRow stats={listTrackStats(totals.data)} labelColor="textPrimary" />}
+        {totalsQuery.data && <StatsRow stats={listTrackStats(totalsQuery.data)} labelColor="textPrimary" />}
       </View>
       {hasUnpublishedRows && (
         <View style={styles.card}>
@@ -104,7 +104,7 @@ export function MyTracksScreen(): ReactNode {
         keyExtractor={(trackId) => trackId}
         renderItem={({ item: trackId }) => <PublishedTrackRow trackId={trackId} />}
         ListHeaderComponent={header}
-        refetchHeader={totals.refetch}
+        refetchHeader={totalsQuery.refetch}
         onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.y)}
         errorMessage="Can't load your tracks"
         emptyState={

@@ -51,7 +51,7 @@ export function useProfileForm(): ProfileForm {
     return uploadId;
   }
 
-  const save = useMutation({
+  const saveMutation = useMutation({
     mutationFn: async ({ avatar, ...fields }: ProfileFormValues) =>
       api.callEndpoint(endpoints.setProfile, {
         body: { ...fields, avatarUploadId: await uploadAvatar(avatar) },
@@ -69,12 +69,12 @@ export function useProfileForm(): ProfileForm {
   return {
     control,
     isDirty,
-    isSaving: save.isPending,
-    isSaved: save.isSuccess,
+    isSaving: saveMutation.isPending,
+    isSaved: saveMutation.isSuccess,
     saveErrorMessage:
-      save.isError && !hasErrorCode(save.error, 'handle_taken')
-        ? `Not saved. ${describeUploadError(save.error)}`
+      saveMutation.isError && !hasErrorCode(saveMutation.error, 'handle_taken')
+        ? `Not saved. ${describeUploadError(saveMutation.error)}`
         : undefined,
-    submitForm: () => void handleSubmit((values) => save.mutate(values))(),
+    submitForm: () => void handleSubmit((values) => saveMutation.mutate(values))(),
   };
 }

@@ -1,9 +1,10 @@
 import { endpoints, limits, type Session } from '@music-discovery/contract';
-import { type ReactNode, useEffect, useState } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import collage from '../../../assets/sign-in-collage.webp';
 import { hasErrorCode } from '../../api/describe-error.ts';
 import { describeSignInError } from '../../session/describe-sign-in-error.ts';
+import { useHardwareBack } from '../../navigation/use-hardware-back.ts';
 import { useSession } from '../../session/session-context.tsx';
 import { Button } from '../../ui/button.tsx';
 import { CoverBackdrop } from '../../ui/cover-backdrop.tsx';
@@ -30,13 +31,7 @@ export function CodeStep({ email, socialCredentials, onBack }: CodeStepProps): R
   const [wrongAttemptCount, setWrongAttemptCount] = useState(0);
   const isAttemptLimitReached = wrongAttemptCount >= limits.maxEmailCodeAttemptCount;
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useHardwareBack(onBack);
 
   async function createSession(emailCode: string): Promise<Session> {
     const { callEndpoint } = session.anonymousApi;

@@ -35,12 +35,12 @@ export function EditTrackForm({ track, header }: { track: Track; header: ReactNo
   const coverUrl = newCover?.uri ?? track.coverUrl;
   const params = { trackId: track.id };
 
-  const audio = useQuery({
+  const audioQuery = useQuery({
     queryKey: ['trackAudio', track.id],
     queryFn: () => api.callEndpoint(endpoints.getTrackAudio, { params }),
   });
 
-  const save = useMutation({
+  const saveMutation = useMutation({
     mutationFn: async () => {
       const coverUploadId = newCover
         ? await uploadFile({ api, fileStorage }, { kind: 'cover', file: newCover })
@@ -52,10 +52,10 @@ export function EditTrackForm({ track, header }: { track: Track; header: ReactNo
   });
 
   useEffect(() => {
-    if (!save.isSuccess) return;
+    if (!saveMutation.isSuccess) return;
     showToast({ message: 'Track saved' });
     router.back();
-  }, [router, save.isSuccess, showToast]);
+  }, [router, saveMutation.isSuccess, showToast]);
 
   function addChanges(newChanges: TrackChanges): void {
     setChanges((earlierChanges) => ({ ...earlierChanges, ...newChanges }));
@@ -71,13 +71,15 @@ export function EditTrackForm({ track, header }: { track: Track; header: ReactNo
       offlineMessage="Saving needs a connection."
       footer={
         <>
-          {save.error && <InlineError message={`Not saved. ${describeUploadError(save.error)}`} />}
+          {saveMutation.error && (
+            <InlineError message={`Not saved. ${describeUploadError(saveMutation.error)}`} />
+          )}
           <Button
             label="Save"
             size="large"
             disabled={!canSave}
-            isLoading={save.isPending || save.isSuccess}
-            onPress={() => save.mutate()}
+            isLoading={saveMutation.isPending || saveMutation.isSuccess}
+            onPress={() => saveMutation.mutate()}
           />
         </>
       }
@@ -96,24 +98,24 @@ export function EditTrackForm({ track, header }: { track: Track; header: ReactNo
       <Text role="heading" variant="heading">
         Burst
       </Text>
-      {audio.data && (
+      {audioQuery.data && (
         <BurstPicker
-          audio={audio.data}
+          audio={audioQuery.data}
           title={editedTrack.title}
           coverUrl={coverUrl}
           burstStartMs={editedTrack.burstStartMs}
           onChange={(burstStartMs) => addChanges({ burstStartMs })}
         />
       )}
-      {audio.isPending && <Skeleton height={200} />}
-      {audio.isLoadingError && (
+      {audioQuery.isPending && <Skeleton height={200} />}
+      {audioQuery.isLoadingError && (
         <ErrorState
           message="Can't load the waveform"
-          description={describeError(audio.error)}
-          onRetry={audio.refetch}
+          description={describeError(audioQuery.error)}
+          onRetry={audioQuery.refetch}
         />
       )}
-      <UnsavedChangesGuard hasUnsavedChanges={hasChanges && !save.isSuccess} />
+      <UnsavedChangesGuard hasUnsavedChanges={hasChanges && !saveMutation.isSuccess} />
     </TrackFormScreen>
   );
 }

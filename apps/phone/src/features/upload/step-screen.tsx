@@ -1,6 +1,7 @@
-import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useHardwareBack } from '../../navigation/use-hardware-back.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
@@ -35,24 +36,15 @@ export function StepScreen({
   const router = useRouter();
   const showToast = useShowToast();
   const { draftStore } = useUserServices();
-  const draftId = draft?.id;
   const stepIndex = draftSteps.indexOf(draft?.step ?? 'audio');
 
-  const goBack = useCallback(() => {
+  function goBack(): void {
     const previousStep = draftSteps[stepIndex - 1];
-    if (draftId && previousStep) void draftStore.updateDraft(draftId, { step: previousStep });
+    if (draft && previousStep) void draftStore.updateDraft(draft.id, { step: previousStep });
     else router.back();
-  }, [draftId, draftStore, router, stepIndex]);
+  }
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        goBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [goBack]),
-  );
+  useHardwareBack(goBack);
 
   function closeDraft(): void {
     showToast({ message: 'Draft saved in My Tracks' });

@@ -27,13 +27,13 @@ export function UploadScreen(): ReactNode {
   const { draftId } = useLocalSearchParams<{ draftId?: string }>();
   const draft = useDrafts().find(({ id }) => id === draftId);
   const coverUri = useDraftCoverUri(draft);
-  const publish = usePublishDraft();
+  const publishMutation = usePublishDraft();
   useAutomaticUpload(draft, 'audio');
   useAutomaticUpload(draft, 'cover');
 
   if (!draft) {
     // Publishing deletes the draft just before the Song screen replaces this one.
-    return publish.isIdle && <AudioStep onDraftCreated={(id) => router.setParams({ draftId: id })} />;
+    return publishMutation.isIdle && <AudioStep onDraftCreated={(id) => router.setParams({ draftId: id })} />;
   }
 
   switch (draft.step) {
@@ -48,9 +48,11 @@ export function UploadScreen(): ReactNode {
         <BurstStep
           draft={draft}
           coverUri={coverUri}
-          isPublishing={publish.isPending}
-          publishError={publish.error}
-          onPublish={() => publish.mutate(draft, { onSuccess: ({ id }) => router.replace(`/tracks/${id}`) })}
+          isPublishing={publishMutation.isPending}
+          publishError={publishMutation.error}
+          onPublish={() =>
+            publishMutation.mutate(draft, { onSuccess: ({ id }) => router.replace(`/tracks/${id}`) })
+          }
         />
       );
   }
