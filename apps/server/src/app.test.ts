@@ -24,6 +24,12 @@ test('describes every endpoint of the contract in the OpenAPI document', async (
   expect(operationIds).toEqual(expect.arrayContaining(Object.keys(endpoints)));
 });
 
+test('marks API responses as not storable', async ({ fetch }) => {
+  const response = await postJson(fetch, JSON.stringify({ email: 'mika@example.com' }));
+
+  expect(response.headers.get('cache-control')).toBe('no-store');
+});
+
 test('returns not_found for an unknown route', async ({ fetch }) => {
   const response = await fetch('/v1/unknown');
 

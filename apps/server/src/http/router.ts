@@ -87,6 +87,8 @@ export function createRouter(app: FastifyInstance, findViewer: FindViewer): Rout
           body,
           ipAddress: ip,
         } as RouteRequest<E>);
+        // iOS would otherwise keep the response in its URL cache, also after a sign-out.
+        reply.header('cache-control', 'no-store');
         return endpoint.response ? reply.send(response) : reply.status(204).send();
       },
     });
