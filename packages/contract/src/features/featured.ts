@@ -65,7 +65,10 @@ export const featuredEndpoints = {
     path: '/featured-playlists',
     summary: 'Creates a featured playlist. An active one deactivates the others',
     access: 'curator',
-    body: featuredPlaylistInputSchema,
+    body: featuredPlaylistInputSchema.extend({
+      /** The idempotency key: a repeat updates the existing playlist. */
+      id: idSchema.optional(),
+    }),
     response: featuredPlaylistSchema,
   },
   updateFeaturedPlaylist: {

@@ -4,6 +4,7 @@ import Award from 'lucide-react-native/icons/award';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDependencies } from '../../dependencies.ts';
 import { PagedListView } from '../../lists/paged-list-view.tsx';
 import { usePagedList } from '../../lists/use-paged-list.ts';
 import { useUserServices } from '../../session/session-context.tsx';
@@ -21,7 +22,10 @@ import { playlistsQueryKey } from './use-playlist-mutation.ts';
 export function PlaylistList(): ReactNode {
   const router = useRouter();
   const { api } = useUserServices();
+  const { createUuid } = useDependencies();
   const [isCreating, setIsCreating] = useState(false);
+  // A retry after a lost response sends the same id, so it creates no second playlist.
+  const [newPlaylistId, setNewPlaylistId] = useState(() => createUuid());
   const playlists = usePagedList([...playlistsQueryKey, 'list'], (cursor) =>
     api.callEndpoint(endpoints.listFeaturedPlaylists, { query: { cursor } }),
   );
@@ -31,9 +35,9 @@ export function PlaylistList(): ReactNode {
   }
 
   async function createPlaylist(title: string): Promise<void> {
-    openPlaylist(
-      await api.callEndpoint(endpoints.createFeaturedPlaylist, { body: { title, active: false } }),
-    );
+    const body = { id: newPlaylistId, title, active: false };
+    openPlaylist(await api.callEndpoint(endpoints.createFeaturedPlaylist, { body }));
+    setNewPlaylistId(createUuid());
   }
 
   return (

@@ -62,13 +62,14 @@ async function deactivatePlaylists(transaction: Database): Promise<void> {
 export function createFeaturedPlaylist(
   dependencies: EditDependencies,
   viewerId: string,
-  input: FeaturedPlaylistInput,
+  { id, ...input }: FeaturedPlaylistInput & { id?: string },
 ): Promise<string> {
   return editAndNotifyArtists(dependencies, viewerId, async (transaction) => {
     if (input.active) await deactivatePlaylists(transaction);
     const playlist = await transaction
       .insertInto('featuredPlaylists')
-      .values({ ...input, createdAt: dependencies.clock.getNow() })
+      .values({ id, ...input, createdAt: dependencies.clock.getNow() })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(input))
       .returning('id')
       .executeTakeFirstOrThrow();
     return playlist.id;

@@ -40,6 +40,15 @@ test('a removed entry is no longer featured', async ({ createPlaylist, curator, 
   expect(await isFeatured(listener, track)).toBe(false);
 });
 
+test('keeps one playlist, with the later title, when its creation is repeated', async ({ curator }) => {
+  const id = randomUUID();
+  await curator.createFeaturedPlaylist({ body: { id, title: 'Finalist', active: false } });
+
+  await curator.createFeaturedPlaylist({ body: { id, title: 'Finalists', active: false } });
+
+  expect((await curator.listFeaturedPlaylists()).items).toMatchObject([{ id, title: 'Finalists' }]);
+});
+
 test('returns null when no playlist is active', async ({ createPlaylist, listener }) => {
   await createPlaylist({ active: false });
 
