@@ -232,7 +232,7 @@ describe('messages', () => {
     expect(await screen.findByText('Sending: From the tunnel')).toBeOnTheScreen();
   });
 
-  test('leads from a toast to a refused message whose chat has become unavailable', async () => {
+  test('opens a refused message from its toast, although its chat has become unavailable', async () => {
     const { user, peer } = await createConnectedPair();
     const { device } = await renderApp({ user, url: '/inbox' });
     await pressControl('Bex Anoro');

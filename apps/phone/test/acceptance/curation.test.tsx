@@ -47,7 +47,7 @@ test('creates and activates a playlist', async () => {
   });
 });
 
-test('offers Curation to nobody but curators', async () => {
+test('hides Curation from a user who is not a curator', async () => {
   await renderApp({ user: await createSignedInUser(), url: '/settings' });
 
   await screen.findByRole('heading', { name: 'Settings' });

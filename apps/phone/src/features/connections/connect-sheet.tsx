@@ -21,7 +21,7 @@ export function ConnectSheet({ user, isOpen, onClose }: ConnectSheetProps): Reac
   const showToast = useShowToast();
   const [note, setNote] = useState('');
   const [trackId, setTrackId] = useState<string | null>(null);
-  const request = useChatMutation(
+  const requestMutation = useChatMutation(
     (api) => api.callEndpoint(endpoints.createConnectionRequest, { body: { toId: user.id, note, trackId } }),
     {
       onSuccess: ({ state }) => {
@@ -41,13 +41,13 @@ export function ConnectSheet({ user, isOpen, onClose }: ConnectSheetProps): Reac
       title={`Connect with ${formatShortName(user.displayName)}`}
       footer={
         <>
-          {request.error && <InlineError message={describeError(request.error)} />}
+          {requestMutation.error && <InlineError message={describeError(requestMutation.error)} />}
           <Button
             label="Send request"
             size="large"
             disabled={lengthError !== undefined}
-            isLoading={request.isPending}
-            onPress={() => request.mutate()}
+            isLoading={requestMutation.isPending}
+            onPress={() => requestMutation.mutate()}
           />
         </>
       }

@@ -13,7 +13,7 @@ export function ConnectionRow({ userId }: { userId: string }): ReactNode {
   const router = useRouter();
   const displayName = useUser(userId)?.displayName;
   const [isConfirming, setIsConfirming] = useState(false);
-  const opening = useChatMutation(
+  const openChatMutation = useChatMutation(
     (api) =>
       api.callEndpoint(endpoints.createConversation, { body: { kind: 'direct', memberIds: [userId] } }),
     {
@@ -21,7 +21,7 @@ export function ConnectionRow({ userId }: { userId: string }): ReactNode {
       failureMessage: "Can't open the chat.",
     },
   );
-  const removal = useChatMutation(
+  const removeMutation = useChatMutation(
     (api) => api.callEndpoint(endpoints.deleteConnection, { params: { userId } }),
     {
       failureMessage: "The connection wasn't removed.",
@@ -37,13 +37,13 @@ export function ConnectionRow({ userId }: { userId: string }): ReactNode {
             <IconButton
               icon={MessageCircle}
               accessibilityLabel={`Message ${displayName}`}
-              disabled={opening.isPending}
-              onPress={() => opening.mutate()}
+              disabled={openChatMutation.isPending}
+              onPress={() => openChatMutation.mutate()}
             />
             <IconButton
               icon={UserRoundMinus}
               accessibilityLabel={`Remove ${displayName}`}
-              disabled={removal.isPending}
+              disabled={removeMutation.isPending}
               onPress={() => setIsConfirming(true)}
             />
           </>
@@ -56,7 +56,7 @@ export function ConnectionRow({ userId }: { userId: string }): ReactNode {
         message="Your chat stays, but neither of you can send messages until you connect again."
         confirmLabel="Remove connection"
         isDestructive
-        onConfirm={removal.mutate}
+        onConfirm={removeMutation.mutate}
       />
     </>
   );

@@ -30,7 +30,7 @@ export function ChatSettingsScreen(): ReactNode {
 function ChatSettings({ conversation }: ConversationProps): ReactNode {
   const router = useRouter();
   const { id, isMuted, kind, memberIds, previewMembers } = conversation;
-  const muting = useChatMutation(
+  const muteMutation = useChatMutation(
     (api, shouldMute: boolean) =>
       api.callEndpoint(shouldMute ? endpoints.muteConversation : endpoints.unmuteConversation, {
         params: { conversationId: id },
@@ -53,9 +53,9 @@ function ChatSettings({ conversation }: ConversationProps): ReactNode {
             <SwitchRow
               label="Mute"
               description="No notifications or badge for this chat."
-              value={muting.isPending ? muting.variables : isMuted}
-              disabled={muting.isPending}
-              onValueChange={muting.mutate}
+              value={muteMutation.isPending ? muteMutation.variables : isMuted}
+              disabled={muteMutation.isPending}
+              onValueChange={muteMutation.mutate}
             />
           </RowGroup>
           {kind === 'group' && <GroupActions conversation={conversation} />}
@@ -74,7 +74,7 @@ function GroupActions({ conversation }: ConversationProps): ReactNode {
   const { viewerId } = useUserServices();
   const [openSheet, setOpenSheet] = useState<'rename' | 'leave'>();
   const closeSheet = (): void => setOpenSheet(undefined);
-  const leaving = useChatMutation(
+  const leaveMutation = useChatMutation(
     (api) =>
       api.callEndpoint(endpoints.removeGroupMember, {
         params: { conversationId: conversation.id, userId: viewerId },
@@ -98,7 +98,7 @@ function GroupActions({ conversation }: ConversationProps): ReactNode {
           icon={LogOut}
           isDestructive
           trailingIcon={null}
-          disabled={leaving.isPending}
+          disabled={leaveMutation.isPending}
           onPress={() => setOpenSheet('leave')}
         />
       </RowGroup>
@@ -110,7 +110,7 @@ function GroupActions({ conversation }: ConversationProps): ReactNode {
         message="You'll lose its messages, even if someone adds you again."
         confirmLabel="Leave"
         isDestructive
-        onConfirm={leaving.mutate}
+        onConfirm={leaveMutation.mutate}
       />
     </>
   );

@@ -29,7 +29,7 @@ export function MessageActions({ message, isOpen, onClose }: MessageActionsProps
   const actions: SheetAction[] = [];
   if (body !== null) actions.push({ label: 'Copy text', icon: Copy, onPress: () => copyMessage(body) });
   if (track)
-    actions.push({ label: 'Go to song', icon: Disc3, onPress: () => router.push(`/tracks/${track.id}`) });
+    actions.push({ label: 'Go to song', icon: Disc3, onPress: () => router.navigate(`/tracks/${track.id}`) });
   if (!isOwn) {
     actions.push(
       { label: 'View profile', icon: UserRound, onPress: () => openInTab(`/users/${senderId}`) },

@@ -17,7 +17,9 @@ const visibleContentPosition = { minIndexForVisible: 0, autoscrollToTopThreshold
 
 export function MessageList({ conversation }: SummaryProps): ReactNode {
   const listRef = useRef<FlatList<MessageRow>>(null);
-  const { messages, error, refetch, hasOlder, olderError, loadOlder } = useMessages(conversation.id);
+  const { messages, error, refetch, hasOlderPage, olderPageError, loadOlderPage } = useMessages(
+    conversation.id,
+  );
   const unsentMessages = useUnsentMessages(conversation.id);
   useMarkRead(conversation.id, messages);
 
@@ -35,9 +37,9 @@ export function MessageList({ conversation }: SummaryProps): ReactNode {
         <ErrorState message="Can't load messages" description={describeError(error)} onRetry={refetch} />
       );
     }
-    if (hasOlder && olderError)
-      return <ErrorState message="Can't load earlier messages" onRetry={loadOlder} />;
-    if (!messages || hasOlder) return <MessagePlaceholders />;
+    if (hasOlderPage && olderPageError)
+      return <ErrorState message="Can't load earlier messages" onRetry={loadOlderPage} />;
+    if (!messages || hasOlderPage) return <MessagePlaceholders />;
     if (rows.length > 0 || conversation.isReadOnly) return null;
     return <EmptyState title="No messages yet" message="Say hello, or open with a song." />;
   }
@@ -57,7 +59,7 @@ export function MessageList({ conversation }: SummaryProps): ReactNode {
         )
       }
       ListFooterComponent={<View>{renderStatus()}</View>}
-      onEndReached={loadOlder}
+      onEndReached={loadOlderPage}
       initialNumToRender={16}
       maintainVisibleContentPosition={visibleContentPosition}
       keyboardDismissMode="on-drag"

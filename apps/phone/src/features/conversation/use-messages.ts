@@ -16,9 +16,9 @@ interface Messages {
   messages: Message[] | undefined;
   error: Error | null;
   refetch: () => Promise<unknown>;
-  hasOlder: boolean;
-  olderError: Error | null;
-  loadOlder: () => void;
+  hasOlderPage: boolean;
+  olderPageError: Error | null;
+  loadOlderPage: () => void;
 }
 
 export function useMessages(conversationId: string): Messages {
@@ -27,7 +27,7 @@ export function useMessages(conversationId: string): Messages {
     queryKey: chatKeys.messages(conversationId),
     queryFn: () => loadHistory({ api, queryClient }, conversationId),
   });
-  const olderLoad = useMutation({
+  const olderPageMutation = useMutation({
     mutationFn: () => loadOlderMessages({ api, queryClient }, conversationId),
   });
   useEffect(() => () => trimHistory(queryClient, conversationId), [conversationId, queryClient]);
@@ -36,10 +36,10 @@ export function useMessages(conversationId: string): Messages {
     messages: data?.items,
     error,
     refetch,
-    hasOlder: Boolean(data?.nextCursor),
-    olderError: olderLoad.error,
-    loadOlder: () => {
-      if (!olderLoad.isPending) olderLoad.mutate();
+    hasOlderPage: Boolean(data?.nextCursor),
+    olderPageError: olderPageMutation.error,
+    loadOlderPage: () => {
+      if (!olderPageMutation.isPending) olderPageMutation.mutate();
     },
   };
 }

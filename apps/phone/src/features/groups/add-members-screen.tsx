@@ -17,7 +17,7 @@ export function AddMembersScreen(): ReactNode {
 function AddMembers({ conversation }: ConversationProps): ReactNode {
   const router = useRouter();
   const [memberIds, setMemberIds] = useState<string[]>([]);
-  const addition = useChatMutation((api) =>
+  const addMutation = useChatMutation((api) =>
     api.callEndpoint(endpoints.addGroupMembers, {
       params: { conversationId: conversation.id },
       body: { memberIds },
@@ -33,13 +33,13 @@ function AddMembers({ conversation }: ConversationProps): ReactNode {
         onSelectedIdsChange={setMemberIds}
         footer={
           <>
-            {addition.error && <InlineError message={describeError(addition.error)} />}
+            {addMutation.error && <InlineError message={describeError(addMutation.error)} />}
             <Button
               label="Add to group"
               size="large"
               disabled={memberIds.length === 0}
-              isLoading={addition.isPending}
-              onPress={() => addition.mutate(undefined, { onSuccess: () => router.back() })}
+              isLoading={addMutation.isPending}
+              onPress={() => addMutation.mutate(undefined, { onSuccess: () => router.back() })}
             />
           </>
         }

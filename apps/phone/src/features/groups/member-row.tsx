@@ -14,7 +14,7 @@ import { UserRow } from '../users/user-row.tsx';
 export function MemberRow({ conversation, userId }: ConversationProps & { userId: string }): ReactNode {
   const { viewerId } = useUserServices();
   const [isConfirming, setIsConfirming] = useState(false);
-  const removal = useChatMutation(
+  const removeMutation = useChatMutation(
     (api) =>
       api.callEndpoint(endpoints.removeGroupMember, { params: { conversationId: conversation.id, userId } }),
     { failureMessage: "They weren't removed." },
@@ -28,7 +28,7 @@ export function MemberRow({ conversation, userId }: ConversationProps & { userId
       label="Remove"
       accessibilityLabel={`Remove ${name}`}
       variant="secondary"
-      isLoading={removal.isPending}
+      isLoading={removeMutation.isPending}
       onPress={() => setIsConfirming(true)}
     />
   );
@@ -57,7 +57,7 @@ export function MemberRow({ conversation, userId }: ConversationProps & { userId
         message="They'll lose access to this group and its messages."
         confirmLabel="Remove from group"
         isDestructive
-        onConfirm={removal.mutate}
+        onConfirm={removeMutation.mutate}
       />
     </>
   );

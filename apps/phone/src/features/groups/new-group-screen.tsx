@@ -30,10 +30,10 @@ export function NewGroupScreen(): ReactNode {
   const { createUuid } = useDependencies();
   const [group, setGroup] = useState<NewGroup>(() => ({ id: createUuid(), name: '', memberIds: [] }));
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const creation = useChatMutation((api) =>
+  const createMutation = useChatMutation((api) =>
     api.callEndpoint(endpoints.createConversation, { body: { kind: 'group', ...group } }),
   );
-  if (creation.data) return <Redirect href={`/conversations/${creation.data.id}`} />;
+  if (createMutation.data) return <Redirect href={`/conversations/${createMutation.data.id}`} />;
 
   const { name, memberIds } = group;
   const hasEnoughMembers = memberIds.length >= minSelectedCount;
@@ -45,7 +45,7 @@ export function NewGroupScreen(): ReactNode {
 
   function submitGroup(): void {
     setIsSubmitted(true);
-    if (hasEnoughMembers && isGroupNameValid(name)) creation.mutate();
+    if (hasEnoughMembers && isGroupNameValid(name)) createMutation.mutate();
   }
 
   return (
@@ -72,8 +72,13 @@ export function NewGroupScreen(): ReactNode {
             {isSubmitted && !hasEnoughMembers && (
               <InlineError message={`Pick at least ${minSelectedCount} people.`} />
             )}
-            {creation.error && <InlineError message={describeError(creation.error)} />}
-            <Button label="Create group" size="large" isLoading={creation.isPending} onPress={submitGroup} />
+            {createMutation.error && <InlineError message={describeError(createMutation.error)} />}
+            <Button
+              label="Create group"
+              size="large"
+              isLoading={createMutation.isPending}
+              onPress={submitGroup}
+            />
           </>
         }
       />

@@ -16,7 +16,7 @@ interface RenameGroupSheetProps extends ConversationProps {
 export function RenameGroupSheet({ conversation, isOpen, onClose }: RenameGroupSheetProps): ReactNode {
   const [name, setName] = useState(conversation.name ?? '');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const renaming = useChatMutation(
+  const renameMutation = useChatMutation(
     (api) =>
       api.callEndpoint(endpoints.renameGroup, {
         params: { conversationId: conversation.id },
@@ -27,7 +27,7 @@ export function RenameGroupSheet({ conversation, isOpen, onClose }: RenameGroupS
 
   function submitName(): void {
     setIsSubmitted(true);
-    if (isGroupNameValid(name)) renaming.mutate();
+    if (isGroupNameValid(name)) renameMutation.mutate();
   }
 
   return (
@@ -37,8 +37,8 @@ export function RenameGroupSheet({ conversation, isOpen, onClose }: RenameGroupS
       title="Rename group"
       footer={
         <>
-          {renaming.error && <InlineError message={describeError(renaming.error)} />}
-          <Button label="Save" size="large" isLoading={renaming.isPending} onPress={submitName} />
+          {renameMutation.error && <InlineError message={describeError(renameMutation.error)} />}
+          <Button label="Save" size="large" isLoading={renameMutation.isPending} onPress={submitName} />
         </>
       }
     >

@@ -51,7 +51,9 @@ export function ConversationRow({ conversation }: { conversation: ConversationSu
           </Text>
         </View>
         <View style={styles.line}>
-          {lastMessage?.track && <CoverArt url={lastMessage.track.thumbnailUrl} size={20} />}
+          {unsentMessages.length === 0 && lastMessage?.track && (
+            <CoverArt url={lastMessage.track.thumbnailUrl} size={20} />
+          )}
           <Text
             variant={isUnread ? 'label' : 'caption'}
             color={unsentMessages.some(isFailedMessage) ? 'danger' : previewColor}

@@ -45,7 +45,7 @@ export function InboxScreen(): ReactNode {
           <EmptyState
             title="No chats yet"
             message="Connect with someone to swap songs and ideas."
-            action={{ label: 'Find people', onPress: () => router.push('/explore') }}
+            action={{ label: 'Find people', onPress: () => router.navigate('/explore') }}
           />
         }
       />

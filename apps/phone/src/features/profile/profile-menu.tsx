@@ -19,7 +19,7 @@ export function ProfileMenu({ profile }: { profile: Profile }): ReactNode {
   }
 
   function leaveProfile(): void {
-    // The user can have left already, while the request was on its way.
+    // The user can have left already, while the request was pending.
     if (navigation.isFocused()) navigation.goBack();
   }
 

@@ -177,7 +177,7 @@ test('a block removes the artist from a cached list, even if the connection drop
   expect(screen.queryByText('Blocked Song')).toBeNull();
 });
 
-test('says that a block failed offline', async () => {
+test('shows an error for a block made offline', async () => {
   const { viewer, url } = await createViewerAndArtist();
   const { device } = await renderApp({ user: viewer, url });
   await screen.findByRole('heading', { name: 'Odile' });

@@ -1,6 +1,6 @@
 import type { PushToken } from '@music-discovery/contract';
 
-export interface PushPermission {
+interface PushPermission {
   isGranted: boolean;
   /** False once only the system's settings can grant it. */
   canAskAgain: boolean;

@@ -27,7 +27,7 @@ export function BlockedUsersScreen(): ReactNode {
       <StackHeader title="Blocked users" offlineMessage="Unblocking needs a connection." />
       <UserActionList
         list={blockedUsers}
-        action={{ label: 'Unblock', run: unblockUser }}
+        action={{ label: 'Unblock', applyToUser: unblockUser }}
         errorMessage="Can't load blocked users"
         emptyState={
           <EmptyState

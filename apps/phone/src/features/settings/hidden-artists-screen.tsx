@@ -26,7 +26,7 @@ export function HiddenArtistsScreen(): ReactNode {
       <StackHeader title="Hidden artists" offlineMessage="Unhiding needs a connection." />
       <UserActionList
         list={hiddenArtists}
-        action={{ label: 'Unhide', run: unhideArtist }}
+        action={{ label: 'Unhide', applyToUser: unhideArtist }}
         errorMessage="Can't load hidden artists"
         emptyState={
           <EmptyState

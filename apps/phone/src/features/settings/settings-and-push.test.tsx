@@ -41,7 +41,7 @@ test('keeps a notification toggle that is made before the previous one is saved'
   await waitForSavedSettings(user, { disabledPushEvents: ['follow.new', 'message.new'] });
 });
 
-test('reverts a switch that cannot be saved, and says so', async () => {
+test('reverts a switch that cannot be saved', async () => {
   const { device } = await renderApp({ user: await createSignedInUser(), url: '/settings' });
   await setDeviceStatus(device, { isOnline: false });
 
@@ -51,7 +51,7 @@ test('reverts a switch that cannot be saved, and says so', async () => {
   await waitFor(() => expect(screen.getByRole('switch', { name: 'Messages' })).toBeChecked());
 });
 
-test("offers the system's settings once the notification permission is denied for good", async () => {
+test("offers the system's settings once the notification permission is permanently denied", async () => {
   const device = createTestDevice();
   device.pushNotifications.permission = { isGranted: false, canAskAgain: false };
   await renderApp({ user: await createSignedInUser(), url: '/settings', device });

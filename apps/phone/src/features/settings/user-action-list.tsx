@@ -11,7 +11,7 @@ import { UserIdentity } from '../users/user-identity.tsx';
 
 interface UserAction {
   label: string;
-  run: (user: UserSummary) => Promise<void>;
+  applyToUser: (user: UserSummary) => Promise<void>;
 }
 
 interface UserActionListProps extends Pick<
@@ -37,7 +37,7 @@ export function UserActionList({ action, ...listViewProps }: UserActionListProps
 function UserActionRow({ user, action }: { user: UserSummary; action: UserAction }): ReactNode {
   const showToast = useShowToast();
   const { mutate: runAction, isPending } = useMutation({
-    mutationFn: action.run,
+    mutationFn: action.applyToUser,
     onError: (error) => showToast({ message: `That wasn't saved. ${describeError(error)}` }),
   });
 

@@ -17,7 +17,7 @@ const providerButtons = {
 };
 
 interface SocialSignInButtonsProps {
-  /** Called once a code is sent to an address that the provider cannot vouch for. */
+  /** Called once a code is sent to an address for which the provider is not authoritative. */
   onEmailCodeSent: (email: string, credentials: SocialCredentials) => void;
 }
 
