@@ -32,7 +32,7 @@ export default defineConfig({
         test: {
           name: 'browser',
           include: ['test/browser/**/*.test.ts'],
-          globalSetup: 'test/browser/global-setup.ts',
+          globalSetup: ['apps/server/test/global-setup.ts', 'test/browser/global-setup.ts'],
           // One worker, so that all files share one Chromium.
           fileParallelism: false,
           isolate: false,
