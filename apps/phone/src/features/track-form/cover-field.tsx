@@ -1,27 +1,30 @@
+import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CoverArt } from '../../ui/cover-art.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import type { PickerButtonProps } from '../files/file-picker-button.tsx';
-import { CoverPickerButton } from './cover-picker-button.tsx';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
+import { FilePickerButton } from '../files/file-picker-button.tsx';
+import type { PickHandler } from '../files/use-file-picker.ts';
+import { useCoverPicker } from './use-cover-picker.ts';
 
-const narrowWindowWidth = 360;
-
-interface CoverFieldProps extends Pick<PickerButtonProps, 'onPick'> {
+interface CoverFieldProps {
   coverUrl: string | undefined;
+  onPick: PickHandler;
   /** Shown above the button. */
   children?: ReactNode;
 }
 
 export function CoverField({ coverUrl, onPick, children }: CoverFieldProps): ReactNode {
-  const coverSize = useWindowDimensions().width < narrowWindowWidth ? 90 : 120;
+  const picker = useCoverPicker(onPick);
+  const coverSize = useIsNarrowWindow() ? 90 : 120;
 
   return (
     <View style={styles.row}>
       <CoverArt url={coverUrl} size={coverSize} disc={{ overhang: coverSize / 3, isPlaying: false }} />
       <View style={styles.controls}>
         {children}
-        <CoverPickerButton label="Change cover" variant="secondary" onPick={onPick} />
+        <FilePickerButton picker={picker} label="Change cover" variant="secondary" icon={ImageIcon} />
       </View>
     </View>
   );

@@ -6,6 +6,7 @@ import { Button } from '../../ui/button.tsx';
 import { formatFileSize } from '../../ui/format.ts';
 import { FilePickerButton } from '../files/file-picker-button.tsx';
 import type { LocalFile } from '../files/media-picker.ts';
+import { useFilePicker } from '../files/use-file-picker.ts';
 import { checkAudioFile } from './check-audio-file.ts';
 import { FileCard } from './file-card.tsx';
 import { OwnershipNote } from './ownership-note.tsx';
@@ -30,6 +31,14 @@ export function AudioStep({ draft, coverUri, onDraftCreated }: AudioStepProps): 
     }
   }
 
+  const picker = useFilePicker({
+    pickFile: mediaPicker.pickAudio,
+    onPick: acceptAudio,
+    deniedTitle: 'Allow access to your files',
+    deniedMessage:
+      "The app wasn't allowed to read that file. Check its access in Settings, or save the file to your phone first.",
+  });
+
   return (
     <StepScreen
       draft={draft}
@@ -39,13 +48,10 @@ export function AudioStep({ draft, coverUri, onDraftCreated }: AudioStepProps): 
       footer={
         <>
           <FilePickerButton
+            picker={picker}
             label={draft ? 'Choose another file' : 'Choose audio file'}
             variant={draft ? 'secondary' : 'primary'}
             size="large"
-            pickFile={mediaPicker.pickAudio}
-            onPick={acceptAudio}
-            deniedTitle="Allow access to your files"
-            deniedMessage="The app wasn't allowed to read that file. Check its access in Settings, or save the file to your phone first."
           />
           {draft && (
             <Button
@@ -58,9 +64,10 @@ export function AudioStep({ draft, coverUri, onDraftCreated }: AudioStepProps): 
       }
     >
       <FileCard
+        picker={picker}
         icon={FileMusic}
         title={draft?.audio.fileName ?? 'MP3, M4A or WAV'}
-        description={draft ? formatFileSize(draft.audio.sizeBytes) : '30 seconds to 15 minutes, up to 50 MB'}
+        description={draft ? formatFileSize(draft.audio.sizeBytes) : '30 seconds to 15 minutes\nUp to 50 MB'}
       />
       <OwnershipNote />
     </StepScreen>

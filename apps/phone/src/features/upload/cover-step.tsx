@@ -5,8 +5,9 @@ import { useUserServices } from '../../session/session-context.tsx';
 import { Button } from '../../ui/button.tsx';
 import { CoverArt } from '../../ui/cover-art.tsx';
 import { spacing } from '../../ui/tokens.ts';
+import { FilePickerButton } from '../files/file-picker-button.tsx';
 import type { LocalFile } from '../files/media-picker.ts';
-import { CoverPickerButton } from '../track-form/cover-picker-button.tsx';
+import { useCoverPicker } from '../track-form/use-cover-picker.ts';
 import { FileCard } from './file-card.tsx';
 import { StepScreen, type StepProps } from './step-screen.tsx';
 
@@ -23,6 +24,8 @@ export function CoverStep({ draft, coverUri }: StepProps): ReactNode {
     openDetailsStep();
   }
 
+  const picker = useCoverPicker(acceptCover);
+
   return (
     <StepScreen
       draft={draft}
@@ -31,11 +34,12 @@ export function CoverStep({ draft, coverUri }: StepProps): ReactNode {
       description="It fills the screen while your Burst plays."
       footer={
         <>
-          <CoverPickerButton
+          <FilePickerButton
+            picker={picker}
             label={draft.cover ? 'Change cover' : 'Choose from photos'}
             variant={draft.cover ? 'secondary' : 'primary'}
             size="large"
-            onPick={acceptCover}
+            icon={ImageIcon}
           />
           {draft.cover && <Button label="Next: name your track" size="large" onPress={openDetailsStep} />}
         </>
@@ -45,6 +49,7 @@ export function CoverStep({ draft, coverUri }: StepProps): ReactNode {
         <CoverArt url={coverUri} size={windowWidth - 2 * spacing.gutter} />
       ) : (
         <FileCard
+          picker={picker}
           icon={ImageIcon}
           title="Any photo or artwork"
           description="Cropped to a square, at least 500 px"

@@ -1,19 +1,28 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, radius, spacing } from '../../ui/tokens.ts';
+import type { FilePicker } from '../files/use-file-picker.ts';
 
 interface FileCardProps {
+  picker: FilePicker;
   icon: LucideIcon;
   title: string;
   description: string;
 }
 
-/** Describes the file that a step needs, or the one that was picked. */
-export function FileCard({ icon: Icon, title, description }: FileCardProps): ReactNode {
+/** Describes the file that a step needs, or the one that was picked. A tap opens `picker`. */
+export function FileCard({ picker, icon: Icon, title, description }: FileCardProps): ReactNode {
   return (
-    <View style={styles.card}>
+    <Pressable
+      accessibilityLabel={`${title}. ${description}`}
+      accessibilityHint="Chooses a file"
+      disabled={picker.isPending}
+      onPress={picker.open}
+      style={styles.card}
+    >
       <View style={styles.icon}>
         <Icon size={40} color={color.accent} />
       </View>
@@ -23,7 +32,7 @@ export function FileCard({ icon: Icon, title, description }: FileCardProps): Rea
       <Text color="textSecondary" align="center">
         {description}
       </Text>
-    </View>
+    </Pressable>
   );
 }
 
@@ -32,7 +41,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: '14%',
+    paddingVertical: '11%',
     borderRadius: radius.card,
     backgroundColor: color.surface,
   },
