@@ -15,6 +15,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from './icon-button.tsx';
 import { SheetOverlay } from './sheet-overlay.tsx';
 import { Text } from './text.tsx';
+import { ToastOutlet } from './toast.tsx';
 import { color, durationMs, radius, spacing } from './tokens.ts';
 
 const dismissDistance = 96;
@@ -51,6 +52,7 @@ export function BottomSheet(props: BottomSheetProps): ReactNode {
   return (
     <SheetOverlay onRequestClose={onClose}>
       <SheetPanel {...props} />
+      {isOpen && <ToastOutlet />}
     </SheetOverlay>
   );
 }

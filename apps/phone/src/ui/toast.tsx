@@ -1,4 +1,13 @@
-import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import {
+  createContext,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useEffect,
+  useId,
+  useState,
+} from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,7 +27,14 @@ interface Toast {
 
 type ShowToast = (toast: Toast) => void;
 
+interface OutletState {
+  card: ReactNode;
+  activeOutletId: string | undefined;
+  setOutletIds: Dispatch<SetStateAction<string[]>>;
+}
+
 const ShowToastContext = createContext<ShowToast | null>(null);
+const OutletContext = createContext<OutletState | null>(null);
 
 /** Returns a stable function. A new toast replaces the visible one. */
 export function useShowToast(): ShowToast {
@@ -29,6 +45,9 @@ export function useShowToast(): ShowToast {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [outletIds, setOutletIds] = useState<string[]>([]);
+  const activeOutletId = outletIds.at(-1);
+  const card = toast && <ToastCard {...toast} onDismiss={() => setToast(null)} />;
 
   useEffect(() => {
     if (!toast) return;
@@ -39,17 +58,28 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ShowToastContext value={setToast}>
-      {children}
-      {toast && (
-        <ToastOverlay>
-          <ToastCard {...toast} onDismiss={() => setToast(null)} />
-        </ToastOverlay>
-      )}
+      <OutletContext value={{ card, activeOutletId, setOutletIds }}>{children}</OutletContext>
+      {card && activeOutletId === undefined && <ToastOverlay>{card}</ToastOverlay>}
     </ShowToastContext>
   );
 }
 
-/** iOS draws modal screens and sheets above the root view, so a toast needs its own overlay there. */
+/** The outlet that mounted last draws the toast. A sheet needs one, because on Android it is a separate window. */
+export function ToastOutlet(): ReactNode {
+  const outletState = use(OutletContext);
+  if (!outletState) throw new Error('ToastOutlet must be rendered inside ToastProvider');
+  const { card, activeOutletId, setOutletIds } = outletState;
+  const outletId = useId();
+
+  useEffect(() => {
+    setOutletIds((ids) => [...ids, outletId]);
+    return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
+  }, [outletId, setOutletIds]);
+
+  return outletId === activeOutletId && card;
+}
+
+/** iOS draws modal screens above the root view, so a toast needs its own overlay there. */
 function ToastOverlay({ children }: { children: ReactNode }): ReactNode {
   if (Platform.OS !== 'ios') return children;
   return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
