@@ -5,6 +5,7 @@ import { LogBox, Platform } from 'react-native';
 import { createDeviceDependencies } from '../../apps/phone/src/adapters/device-dependencies.ts';
 import { registerApp } from '../../apps/phone/src/register-app.tsx';
 import { browserDependencies } from './browser-dependencies.ts';
+import { applyNativeTextLayout } from './browser-text-layout.ts';
 import { fakePushNotifications } from './fake-push-notifications.ts';
 
 const isBrowser = Platform.OS === 'web';
@@ -22,9 +23,7 @@ if (isRunningInExpoGo()) LogBox.ignoreLogs([/expo-audio playback service|lock sc
 // In a browser, a social sign-in returns to a pop-up window, which must hand its URL to the app's window.
 maybeCompleteAuthSession();
 
-// On a phone a multiline field grows with its text. A browser's has two rows unless it is told otherwise.
-if (isBrowser)
-  document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+if (isBrowser) applyNativeTextLayout();
 
 registerApp({
   ...createDeviceDependencies(`http://${apiHost}:${apiPort}`),

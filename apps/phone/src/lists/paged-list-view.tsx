@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 import { describeError } from '../api/describe-error.ts';
 import { useIsOnline } from '../offline/use-is-online.ts';
 import { ErrorState } from '../ui/error-state.tsx';
@@ -60,6 +60,9 @@ export function PagedListView<Item>({
     <FlashList
       data={list.items}
       ListFooterComponent={renderStatus()}
+      // Without rows, the empty or error state is centred in the free height.
+      ListFooterComponentStyle={!list.items?.length && styles.growing}
+      contentContainerStyle={styles.growing}
       onEndReached={list.loadNextPage}
       onEndReachedThreshold={1}
       // The default would leave a new first row above the visible area.
@@ -78,3 +81,7 @@ export function PagedListView<Item>({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
+});

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useChatConnection } from '../features/chat/use-chat-connection.ts';
 import { useFailedMessageToasts } from '../features/chat/use-outbox.ts';
 import { useOpenPendingLink } from '../features/links/use-open-pending-link.ts';
@@ -25,6 +26,7 @@ export function MainLayout(): ReactNode {
 
 /** The tabs, and above them the screens that cover the tab bar. */
 function MainStack(): ReactNode {
+  const isMotionReduced = useReducedMotion();
   useChatConnection();
   useFailedMessageToasts();
   useOpenPendingLink();
@@ -33,9 +35,18 @@ function MainStack(): ReactNode {
 
   return (
     // From iOS 26 a swipe anywhere goes back, which would take drags from the seek bar and the Burst window.
-    <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        fullScreenGestureEnabled: false,
+        animation: isMotionReduced ? 'fade' : 'default',
+      }}
+    >
       <Stack.Screen name="(tabs)" />
-      <Stack.Screen name="tracks/[trackId]/index" options={{ animation: 'slide_from_bottom' }} />
+      <Stack.Screen
+        name="tracks/[trackId]/index"
+        options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
+      />
     </Stack>
   );
 }

@@ -16,6 +16,9 @@ const contentColors: Record<ButtonVariant, ColorName> = {
   text: 'textPrimary',
 };
 
+/** A dimmed bright fill looks muddy, so these turn grey when they are disabled. */
+const filledVariants: ButtonVariant[] = ['primary', 'inverse', 'danger'];
+
 type ButtonProps = Omit<PressableProps, 'accessibilityLabel' | 'children'> & {
   label: string;
   /** Defaults to `label`. */
@@ -41,7 +44,10 @@ export function Button({
   ...pressableProps
 }: ButtonProps): ReactNode {
   const isLarge = buttonSize === 'large';
-  const contentColor = color[contentColors[variant]];
+  const isGreyed = disabled && filledVariants.includes(variant);
+  const contentColorName = isGreyed ? 'textSecondary' : contentColors[variant];
+  const contentColor = color[contentColorName];
+  const disabledStyle = isGreyed ? styles.secondary : styles.dimmed;
 
   return (
     <Pressable
@@ -49,7 +55,7 @@ export function Button({
       accessibilityLabel={accessibilityLabel ?? label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      style={[styles.button, isLarge && styles.large, styles[variant], disabled && styles.disabled, style]}
+      style={[styles.button, isLarge && styles.large, styles[variant], disabled && disabledStyle, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={contentColor} />}
       {Icon && !isLoading && (
@@ -57,7 +63,7 @@ export function Button({
       )}
       <Text
         variant={isLarge ? 'bodyStrong' : 'label'}
-        color={contentColors[variant]}
+        color={contentColorName}
         align="center"
         numberOfLines={2}
         style={styles.label}
@@ -87,6 +93,6 @@ const styles = StyleSheet.create({
   inverse: { backgroundColor: color.surfaceInverse },
   danger: { backgroundColor: color.danger },
   text: { paddingHorizontal: 0 },
-  disabled: { opacity: opacity.disabled },
+  dimmed: { opacity: opacity.disabled },
   label: { flexShrink: 1 },
 });

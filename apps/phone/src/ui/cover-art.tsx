@@ -7,7 +7,7 @@ import { color, opacity, radius, size } from './tokens.ts';
 import { VinylDisc } from './vinyl-disc.tsx';
 
 const discToCoverRatio = 0.94;
-const pausedOverhangRatio = 0.6;
+const pausedOverhangRatio = 0.85;
 const discSlideDurationMs = 450;
 
 interface CoverArtProps {

@@ -22,7 +22,8 @@ export function IconButton({
   style,
   ...pressableProps
 }: IconButtonProps): ReactNode {
-  const defaultIconColor = variant === 'primary' ? 'onAccent' : 'textPrimary';
+  const shownVariant = pressableProps.disabled && variant === 'primary' ? 'secondary' : variant;
+  const defaultIconColor = shownVariant === 'primary' ? 'onAccent' : 'textPrimary';
   const strokeColor = color[iconColor ?? defaultIconColor];
 
   return (
@@ -30,7 +31,7 @@ export function IconButton({
       {...pressableProps}
       style={[
         styles.button,
-        styles[variant],
+        styles[shownVariant],
         { width: diameter, height: diameter },
         pressableProps.disabled && styles.disabled,
         style,

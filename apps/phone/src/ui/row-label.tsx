@@ -7,17 +7,19 @@ interface RowLabelProps {
   label: string;
   description?: string;
   color?: ColorName;
+  /** Applies to `label` and to `description`. */
+  numberOfLines?: number;
 }
 
 /** The text of a `MenuRow` or a `SwitchRow`. */
-export function RowLabel({ label, description, color }: RowLabelProps): ReactNode {
+export function RowLabel({ label, description, color, numberOfLines }: RowLabelProps): ReactNode {
   return (
     <View style={styles.column}>
-      <Text variant="bodyStrong" color={color}>
+      <Text variant="bodyStrong" color={color} numberOfLines={numberOfLines}>
         {label}
       </Text>
       {description !== undefined && (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" numberOfLines={numberOfLines}>
           {description}
         </Text>
       )}

@@ -7,6 +7,9 @@ import { IconButton } from './icon-button.tsx';
 import { Text } from './text.tsx';
 import { size, spacing } from './tokens.ts';
 
+/** The title shares one line with the buttons. */
+const maxTitleFontScale = 1.15;
+
 const backButtons = {
   back: { icon: ChevronLeft, accessibilityLabel: 'Back' },
   collapse: { icon: ChevronDown, accessibilityLabel: 'Close' },
@@ -42,6 +45,7 @@ export function ScreenHeader({
           role="heading"
           variant={isCompact ? 'bodyStrong' : 'title'}
           numberOfLines={1}
+          maxFontSizeMultiplier={maxTitleFontScale}
           style={isCompact ? styles.compactTitle : styles.largeTitle}
         >
           {title}

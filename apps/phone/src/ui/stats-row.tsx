@@ -5,7 +5,7 @@ import { Pressable } from './pressable.tsx';
 import { Text } from './text.tsx';
 import { type ColorName, size, spacing, typography } from './tokens.ts';
 
-const verticalHitSlop = (size.touchTarget - typography.heading.lineHeight) / 2;
+const touchPadding = (size.touchTarget - typography.heading.lineHeight) / 2;
 
 interface Stat {
   count: number;
@@ -43,9 +43,8 @@ function StatItem({ count, label, onPress, labelColor }: Stat & { labelColor: Co
   return onPress ? (
     <Pressable
       accessibilityLabel={accessibilityLabel}
-      hitSlop={{ top: verticalHitSlop, bottom: verticalHitSlop }}
       onPress={() => onPress()}
-      style={styles.stat}
+      style={[styles.stat, styles.touchTarget]}
     >
       {content}
     </Pressable>
@@ -59,4 +58,5 @@ function StatItem({ count, label, onPress, labelColor }: Stat & { labelColor: Co
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   stat: { flexDirection: 'row', alignItems: 'baseline', gap: 5 },
+  touchTarget: { marginVertical: -touchPadding, paddingVertical: touchPadding },
 });

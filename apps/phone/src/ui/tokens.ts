@@ -50,15 +50,15 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** As in the system's own text styles, large type grows less than body text. */
+/** As in the system's own text styles, large type and the labels of controls grow less than body text. */
 export const maxFontScale: Record<TextVariant, number> = {
   display: 1.3,
   title: 1.4,
   heading: 1.7,
   body: 2,
   bodyStrong: 2,
-  label: 2,
-  caption: 2,
+  label: 1.6,
+  caption: 1.7,
   micro: 1.4,
 };
 

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   bubble: {
     maxWidth: '85%',
     paddingHorizontal: 14,
-    paddingVertical: 10,
+    paddingVertical: 11,
     borderRadius: bubbleRadius,
     backgroundColor: color.surfaceRaised,
   },

@@ -10,6 +10,7 @@ import { formatRelativeTime, formatShortRelativeTime } from '../../ui/format.ts'
 import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 import type { DiscoverItem } from '../playback/discover-feed.ts';
 import { usePlayTrack } from '../playback/use-play-track.ts';
 import { ShareTrackButton } from '../sharing/share-track-button.tsx';
@@ -21,9 +22,6 @@ import { FollowButton } from '../users/follow-button.tsx';
 import { BurstProgress } from './burst-progress.tsx';
 import { CardCover } from './card-cover.tsx';
 import { CardReason } from './card-reason.tsx';
-
-/** A narrower card has no room for a large button or a spelled-out age. */
-const minWideWindowWidth = 360;
 
 interface DiscoverCardProps {
   item: DiscoverItem;
@@ -37,7 +35,7 @@ export function DiscoverCard({ item, index, onOpenFeedback }: DiscoverCardProps)
   const { width } = useWindowDimensions();
   const { track, reason } = item;
   const { artist } = track;
-  const isNarrow = width < minWideWindowWidth;
+  const isNarrow = useIsNarrowWindow();
   const formatAge = isNarrow ? formatShortRelativeTime : formatRelativeTime;
 
   function openSong(): void {
@@ -56,8 +54,8 @@ export function DiscoverCard({ item, index, onOpenFeedback }: DiscoverCardProps)
           role="link"
           accessibilityLabel={track.title}
           aria-valuetext={track.explicit ? 'Explicit' : undefined}
-          hitSlop={{ top: 14 }}
           onPress={openSong}
+          style={styles.title}
         >
           <TrackTitle title={track.title} isExplicit={track.explicit} numberOfLines={2} />
         </Pressable>
@@ -111,6 +109,8 @@ const styles = StyleSheet.create({
   },
   cover: { flex: 1 },
   details: { gap: 6 },
+  // Extends the touch target over the reason.
+  title: { marginTop: -spacing.lg, paddingTop: spacing.lg },
   artistRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   flexible: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', marginLeft: -6 },

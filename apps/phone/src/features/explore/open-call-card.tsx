@@ -6,6 +6,7 @@ import { Avatar } from '../../ui/avatar.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, radius, size, spacing } from '../../ui/tokens.ts';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 import { ConnectButton } from '../connections/connect-button.tsx';
 import type { QueueList } from '../playback/use-play-track.ts';
 import { useTrackPlayback } from '../playback/use-playback.ts';
@@ -19,6 +20,7 @@ const avatarBorderWidth = 4;
 /** A track that is looking for a collaborator. The cover plays it, and the name opens its artist. */
 export function OpenCallCard({ trackId, list }: { trackId: string; list: QueueList }): ReactNode {
   const router = useRouter();
+  const isNarrow = useIsNarrowWindow();
   const track = useTrack(trackId, ({ title, artist, coverUrl, lookingFor }) => ({
     title,
     artist,
@@ -64,7 +66,7 @@ export function OpenCallCard({ trackId, list }: { trackId: string; list: QueueLi
           {description}
         </Text>
       </Pressable>
-      <ConnectButton user={artist} variant="primary" hasIcon style={styles.connectButton} />
+      <ConnectButton user={artist} variant="primary" hasIcon={!isNarrow} style={styles.connectButton} />
     </View>
   );
 }

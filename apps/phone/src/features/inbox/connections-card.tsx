@@ -10,6 +10,7 @@ import { Pressable } from '../../ui/pressable.tsx';
 import { RowGroup } from '../../ui/row-group.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, radius, size, spacing } from '../../ui/tokens.ts';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 import { formatNameList, formatShortName } from '../chat/chat-format.ts';
 import { useInboxCounts } from '../chat/use-inbox.ts';
 import { useConnectionRequests } from '../connections/use-connections.ts';
@@ -23,6 +24,7 @@ function formatSenders(displayNames: string[]): string {
 /** The Inbox's link to Connections. It takes the accent colour while requests are waiting. */
 export function ConnectionsCard(): ReactNode {
   const router = useRouter();
+  const isNarrow = useIsNarrowWindow();
   const { incomingRequestCount } = useInboxCounts();
   const senders = useConnectionRequests('incoming').items?.map((request) => request.user) ?? [];
 
@@ -48,7 +50,12 @@ export function ConnectionsCard(): ReactNode {
       onPress={() => router.navigate('/connections')}
       style={[styles.card, styles.margin]}
     >
-      <OverlappingAvatars users={senders} size={40} layout="row" ringColor="accent" />
+      <OverlappingAvatars
+        users={senders}
+        size={40}
+        layout={isNarrow ? 'diagonal' : 'row'}
+        ringColor="accent"
+      />
       <View style={styles.lines}>
         <Text variant="bodyStrong" color="onAccent">
           Connection requests

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { describeError } from '../../api/describe-error.ts';
 import { useRefetchOnReturn } from '../../api/use-refetch-on-return.ts';
 import { useIsOnline } from '../../offline/use-is-online.ts';
@@ -69,14 +69,24 @@ export function InsightsScreen(): ReactNode {
             <CoverArt url={track.thumbnailUrl} size={48} />
             <RowLabel
               label={track.title}
+              numberOfLines={2}
               description={`Published ${formatRelativeTime(track.publishedAt)}`}
             />
           </Pressable>
         )}
-        {isPending &&
-          placeholderHeights.map((height) => (
-            <Skeleton key={height} height={height} borderRadius={radius.card} />
-          ))}
+        {isPending && (
+          <View
+            accessible
+            role="progressbar"
+            accessibilityLabel="Loading"
+            aria-busy
+            style={styles.placeholders}
+          >
+            {placeholderHeights.map((height) => (
+              <Skeleton key={height} height={height} borderRadius={radius.card} />
+            ))}
+          </View>
+        )}
         {error && (isOnline || !insights) && (
           <ErrorState message="Can't load insights" description={describeError(error)} onRetry={refetch} />
         )}
@@ -93,6 +103,7 @@ export function InsightsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+  placeholders: { gap: spacing.md },
   track: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -1,12 +1,14 @@
 import { limits } from '@music-discovery/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
 import { formatCount } from '../../ui/format.ts';
 import { Text } from '../../ui/text.tsx';
-import { color, radius, spacing } from '../../ui/tokens.ts';
+import { color, spacing } from '../../ui/tokens.ts';
 
 const { targetListenerCount } = limits;
 const dotsPerRow = 25;
+const rowCount = targetListenerCount / dotsPerRow;
 
 export function ListenerProgress({ listenerCount }: { listenerCount: number }): ReactNode {
   return (
@@ -20,13 +22,7 @@ export function ListenerProgress({ listenerCount }: { listenerCount: number }): 
           ? ` of your first ${targetListenerCount} listeners`
           : ' listeners'}
       </Text>
-      <View aria-hidden style={styles.dots}>
-        {Array.from({ length: targetListenerCount }, (_, dotIndex) => (
-          <View key={dotIndex} style={styles.cell}>
-            <View style={[styles.dot, dotIndex < listenerCount && styles.filledDot]} />
-          </View>
-        ))}
-      </View>
+      <ListenerDots filledCount={listenerCount} />
       <Text variant="caption" color="textSecondary">
         New tracks get extra room in Discover for 72 hours.
       </Text>
@@ -34,11 +30,28 @@ export function ListenerProgress({ listenerCount }: { listenerCount: number }): 
   );
 }
 
+/** Each dot has one square unit of the view box. */
+function ListenerDots({ filledCount }: { filledCount: number }): ReactNode {
+  return (
+    <View aria-hidden style={styles.dots}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${dotsPerRow} ${rowCount}`}>
+        {Array.from({ length: targetListenerCount }, (_, dotIndex) => (
+          <Circle
+            key={dotIndex}
+            cx={(dotIndex % dotsPerRow) + 0.5}
+            cy={Math.floor(dotIndex / dotsPerRow) + 0.5}
+            r={0.35}
+            strokeWidth={0.1}
+            stroke={dotIndex < filledCount ? color.accent : color.outline}
+            fill={dotIndex < filledCount ? color.accent : 'none'}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, marginBottom: spacing.xs },
-  dots: { flexDirection: 'row', flexWrap: 'wrap' },
-  // Slightly under an equal share, so that rounding never wraps the last dot of a row.
-  cell: { width: `${99.9 / dotsPerRow}%`, aspectRatio: 1, padding: 1.25 },
-  dot: { flex: 1, borderWidth: 1.5, borderColor: color.outline, borderRadius: radius.full },
-  filledDot: { borderColor: color.accent, backgroundColor: color.accent },
+  dots: { width: '100%', aspectRatio: dotsPerRow / rowCount },
 });

@@ -17,9 +17,7 @@ export function ProfilePreview({ control }: ProfileFieldProps): ReactNode {
         <Text variant="title" numberOfLines={2}>
           {displayName.trim() || 'Your name'}
         </Text>
-        <Text color="textSecondary" numberOfLines={1}>
-          @{handle || 'handle'}
-        </Text>
+        <Text numberOfLines={1}>@{handle || 'handle'}</Text>
       </View>
     </View>
   );

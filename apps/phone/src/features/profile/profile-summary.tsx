@@ -1,26 +1,31 @@
 import { genreLabels, roleLabels, type Profile } from '@music-discovery/contract';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../ui/avatar.tsx';
 import { pluralizeNoun } from '../../ui/format.ts';
 import { StatsRow } from '../../ui/stats-row.tsx';
 import { Text } from '../../ui/text.tsx';
-import { spacing } from '../../ui/tokens.ts';
+import { spacing, type TextVariant } from '../../ui/tokens.ts';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 import { ProfileActions } from './profile-actions.tsx';
 import { ProfileLinks } from './profile-links.tsx';
 import { useFollowCounts } from './use-follow-counts.ts';
 
-const minRegularWindowWidth = 360;
-const maxLargeNameLength = 13;
+const maxDisplayVariantLength = 13;
+const maxTitleVariantLength = 26;
+
+function getNameVariant(nameLength: number, isNarrow: boolean): TextVariant {
+  if (nameLength > maxTitleVariantLength) return 'heading';
+  return isNarrow || nameLength > maxDisplayVariantLength ? 'title' : 'display';
+}
 
 /** Who the user is, and what the viewer can do about them. */
 export function ProfileSummary({ profile }: { profile: Profile }): ReactNode {
   const router = useRouter();
-  const isNarrow = useWindowDimensions().width < minRegularWindowWidth;
+  const isNarrow = useIsNarrowWindow();
   const { followerCount, followingCount } = useFollowCounts(profile);
 
-  const isNameLarge = !isNarrow && profile.displayName.length <= maxLargeNameLength;
   const tags = [
     profile.roles.map((role) => roleLabels[role]).join(', '),
     profile.genres.map((genre) => genreLabels[genre]).join(', '),
@@ -31,7 +36,7 @@ export function ProfileSummary({ profile }: { profile: Profile }): ReactNode {
       <View style={styles.identity}>
         <Avatar url={profile.avatarUrl} name={profile.displayName} size={isNarrow ? 68 : 84} />
         <View style={styles.lines}>
-          <Text role="heading" variant={isNameLarge ? 'display' : 'title'}>
+          <Text role="heading" variant={getNameVariant(profile.displayName.length, isNarrow)}>
             {profile.displayName}
           </Text>
           {tags.length > 0 && <Text variant="caption">{tags.join(' · ')}</Text>}

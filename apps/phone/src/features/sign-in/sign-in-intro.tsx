@@ -1,18 +1,16 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import collage from '../../../assets/sign-in-collage.webp';
 import { Logo } from '../../ui/logo.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, getTranslucentBackground, spacing } from '../../ui/tokens.ts';
-
-/** Below this window width, the headline in display type needs a third line. */
-const minDisplayTypeWidth = 360;
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 
 /** The collage takes whatever height the rest of the screen leaves. */
 export function SignInIntro(): ReactNode {
-  const headlineVariant = useWindowDimensions().width < minDisplayTypeWidth ? 'title' : 'display';
+  const headlineVariant = useIsNarrowWindow() ? 'title' : 'display';
 
   return (
     <>

@@ -35,5 +35,5 @@ export function SongCover({ trackId, coverUrl }: { trackId: string; coverUrl: st
 
 const styles = StyleSheet.create({
   area: { flexGrow: 1, minHeight: minCoverSize },
-  cover: { position: 'absolute' },
+  cover: { position: 'absolute', alignSelf: 'center' },
 });

@@ -50,7 +50,7 @@ export function BurstPicker({ audio, title, coverUrl, burstStartMs, onChange }: 
       <View style={styles.card}>
         <View style={styles.row}>
           <CoverArt url={coverUrl} size={size.thumbnail} />
-          <RowLabel label={title} description={profile?.displayName} />
+          <RowLabel label={title} description={profile?.displayName} numberOfLines={1} />
           <Button
             label={isPlaying ? 'Stop' : 'Preview'}
             variant="inverse"

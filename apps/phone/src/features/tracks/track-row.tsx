@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CoverArt } from '../../ui/cover-art.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
+import { SeparatedRow } from '../../ui/separated-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, size, spacing } from '../../ui/tokens.ts';
 import type { QueueList } from '../playback/use-play-track.ts';
@@ -72,20 +73,19 @@ export function TrackRow({ trackId, list, rank, subtitle, trailing, onPress }: T
             </Text>
             {track.explicit && <ExplicitBadge />}
           </View>
-          <View style={[styles.line, styles.wrapping]}>
+          <SeparatedRow>
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {subtitle ?? track.artistName}
-              {offlineNote && ' ·'}
             </Text>
             {offlineNote && (
               <View style={styles.line}>
                 <offlineNote.icon size={size.iconInline} color={color.textSecondary} />
-                <Text variant="caption" color="textSecondary">
+                <Text variant="caption" color="textSecondary" style={styles.shrinkable}>
                   {offlineNote.text}
                 </Text>
               </View>
             )}
-          </View>
+          </SeparatedRow>
         </View>
         {isPlaying && <AudioLines size={size.iconSmall} color={color.accent} />}
       </Pressable>
@@ -105,8 +105,7 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: size.row },
   rank: { minWidth: 22 },
-  lines: { flex: 1 },
+  lines: { flex: 1, paddingVertical: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.xs },
-  wrapping: { flexWrap: 'wrap' },
   shrinkable: { flexShrink: 1 },
 });

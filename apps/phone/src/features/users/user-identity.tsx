@@ -2,6 +2,7 @@ import { roleLabels, type Role, type UserSummary } from '@music-discovery/contra
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../ui/avatar.tsx';
+import { SeparatedRow } from '../../ui/separated-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { size, spacing } from '../../ui/tokens.ts';
 
@@ -18,7 +19,7 @@ export function formatSubtitleParts(
   { shownRole = user.roles[0], detail = `@${user.handle}` }: SubtitleOptions,
 ): string[] {
   const roleLabel = shownRole && roleLabels[shownRole];
-  return roleLabel && roleLabel !== detail ? [`${roleLabel} · `, detail] : [detail];
+  return roleLabel && roleLabel !== detail ? [roleLabel, detail] : [detail];
 }
 
 interface UserIdentityProps extends SubtitleOptions {
@@ -39,13 +40,13 @@ export function UserIdentity({
         <Text variant="bodyStrong" numberOfLines={maxNameLineCount}>
           {user.displayName}
         </Text>
-        <View style={styles.subtitle}>
+        <SeparatedRow>
           {formatSubtitleParts(user, subtitleOptions).map((part) => (
             <Text key={part} variant="caption" color="textSecondary" numberOfLines={1}>
               {part}
             </Text>
           ))}
-        </View>
+        </SeparatedRow>
       </View>
     </View>
   );
@@ -54,5 +55,4 @@ export function UserIdentity({
 const styles = StyleSheet.create({
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1 },
-  subtitle: { flexDirection: 'row', flexWrap: 'wrap' },
 });

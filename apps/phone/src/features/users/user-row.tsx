@@ -29,7 +29,7 @@ export function UserRow({ userId, trailing, ...subtitleOptions }: UserRowProps):
       <Pressable
         role="link"
         accessibilityLabel={user.displayName}
-        aria-valuetext={formatSubtitleParts(user, subtitleOptions).join('')}
+        aria-valuetext={formatSubtitleParts(user, subtitleOptions).join(' · ')}
         onPress={() => openInTab(`/users/${userId}`)}
         style={styles.content}
       >
@@ -42,7 +42,13 @@ export function UserRow({ userId, trailing, ...subtitleOptions }: UserRowProps):
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: size.row },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.row,
+    paddingVertical: spacing.xs,
+  },
   // Fits "Following", so that a press does not change the width.
   followButton: { minWidth: 92, paddingHorizontal: spacing.md },
 });
