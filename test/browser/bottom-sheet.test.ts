@@ -3,9 +3,9 @@ import { test } from './fixtures.ts';
 import { dragElement } from './touch.ts';
 
 test('closes a sheet that is dragged down', async ({ openApp }) => {
-  const page = await openApp({ path: '/edit-profile', userName: 'mika' });
-  await page.getByRole('button', { name: 'Change photo' }).tap();
-  const sheetTitle = page.getByRole('heading', { name: 'Profile photo' });
+  const page = await openApp('/settings');
+  await page.getByRole('button', { name: 'Delete account' }).tap();
+  const sheetTitle = page.getByRole('heading', { name: /^Delete/ });
 
   await dragElement(sheetTitle, { y: 150 });
 

@@ -5,7 +5,7 @@ import { dragElement } from './touch.ts';
 import { goToBurstStep } from './upload-steps.ts';
 
 test('stops a dragged Burst window at the end of the track', async ({ openApp }) => {
-  const page = await openApp({ userName: 'mika', path: '/upload' });
+  const page = await openApp('/upload');
   await goToBurstStep(page, { name: 'tone.m4a', mimeType: 'audio/mp4', buffer: await generateToneM4a(40.5) });
   const slider = page.getByRole('slider', { name: 'Burst start' });
 

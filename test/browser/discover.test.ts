@@ -1,15 +1,11 @@
-import { endpoints } from '@music-discovery/contract';
 import { expect } from 'vitest';
-import {
-  generateImage,
-  generateToneM4a,
-  getToneFrequencyHz,
-} from '../../apps/server/test/media-generators.ts';
+import { getToneFrequencyHz } from '../../apps/server/test/media-generators.ts';
 import { test } from './fixtures.ts';
+import { publishToneTrack } from './tone-track.ts';
 import { dragElement } from './touch.ts';
 
 const pollOptions = { timeout: 60_000 };
-const burstStartSecondsByTitle = { 'Early Burst': 10, 'Late Burst': 60 };
+const burstStartSecondsByTitle = { 'Early Burst': 3, 'Late Burst': 22 };
 
 /** Runs in the page. Routes every audio element through an analyser on its way to the speakers. */
 function installAudioProbe() {
@@ -45,44 +41,13 @@ async function listAudibleTitles(page) {
     .map(([title]) => title);
 }
 
-async function uploadFile({ callEndpoint }, kind, bytes) {
-  const { id, uploadUrl } = await callEndpoint(endpoints.createUpload, {
-    body: { kind, fileName: kind, sizeBytes: bytes.length },
-  });
-  await fetch(uploadUrl, { method: 'PUT', body: bytes });
-  await expect
-    .poll(() => callEndpoint(endpoints.getUpload, { params: { uploadId: id } }), pollOptions)
-    .toMatchObject({ state: 'ready' });
-  return id;
-}
-
-/** Replaces the demo catalogue with one tone track for each entry of `burstStartSecondsByTitle`. */
-async function publishToneTracks(server) {
-  await server.database.updateTable('tracks').set({ state: 'failed' }).execute();
-  const artist = await server.signIn('odile');
-  const audio = await generateToneM4a(76);
-
-  for (const [title, startSeconds] of Object.entries(burstStartSecondsByTitle)) {
-    const { id: trackId } = await artist.callEndpoint(endpoints.createTrack, {
-      body: {
-        audioUploadId: await uploadFile(artist, 'audio', audio),
-        coverUploadId: await uploadFile(artist, 'cover', await generateImage()),
-        title,
-        genre: 'pop',
-        explicit: false,
-        burstStartMs: startSeconds * 1000,
-      },
-    });
-    await artist.callEndpoint(endpoints.publishTrack, { params: { trackId } });
-    await expect
-      .poll(() => artist.callEndpoint(endpoints.getTrack, { params: { trackId } }), pollOptions)
-      .toMatchObject({ state: 'published' });
-  }
-}
-
 test("outputs the next card's Burst, and only that, after a swipe", async ({ openApp, server }) => {
-  await publishToneTracks(server);
-  const page = await openApp({ userName: 'mika', path: '/genres' });
+  await Promise.all(
+    Object.entries(burstStartSecondsByTitle).map(([title, burstStartSeconds]) =>
+      publishToneTrack(server, { title, burstStartSeconds }),
+    ),
+  );
+  const page = await openApp('/genres');
   await page.evaluate(installAudioProbe);
   await page.getByRole('tab', { name: 'Discover' }).tap();
   const cardTitle = page.getByRole('heading', { name: /Burst$/ });

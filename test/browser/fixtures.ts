@@ -1,6 +1,7 @@
 import { test as baseTest, expect, inject } from 'vitest';
-import { startDemoServer } from './demo-server.ts';
+import { createUser } from '../../apps/server/test/factories.ts';
 import { launchPhoneBrowser } from './phone-browser.ts';
+import { startTestServer } from './test-server.ts';
 
 export const test = baseTest.extend({
   phoneBrowser: [
@@ -12,23 +13,30 @@ export const test = baseTest.extend({
   ],
 
   server: async ({ phoneBrowser }, use) => {
-    await using server = await startDemoServer(inject('demoTemplate'), phoneBrowser.apiPort);
+    await using server = await startTestServer(
+      { databaseName: inject('templateDatabaseName') },
+      phoneBrowser.apiPort,
+    );
     await use(server);
   },
 
-  /** `openApp({userName, path, phoneSize})` returns a Playwright page. An uncaught error in it fails the test. */
-  openApp: async ({ phoneBrowser, server }, use) => {
-    const pages = [];
+  /** The session of mika@example.com, the only account that exists when a test starts. */
+  session: async ({ server }, use) => {
+    await createUser(server.database, { email: 'mika@example.com' });
+    await use(await server.signIn('mika'));
+  },
+
+  /** Returns a Playwright page that shows `path`. An uncaught error in it fails the test. */
+  openApp: async ({ phoneBrowser, session }, use) => {
+    await using pages = new AsyncDisposableStack();
     const pageErrors = [];
-    await use(async ({ userName, path = '/', ...pageOptions } = {}) => {
-      const session = userName && (await server.signIn(userName));
-      const page = await phoneBrowser.createPage({ session, ...pageOptions });
+    await use(async (path, { isSignedIn = true } = {}) => {
+      const { page } = await phoneBrowser.createPhone({ session: isSignedIn ? session : null });
+      pages.use(page);
       page.on('pageerror', (error) => pageErrors.push(error));
-      pages.push(page);
       await page.goto(path);
       return page;
     });
-    await Promise.all(pages.map((page) => page.close()));
     expect(pageErrors).toEqual([]);
   },
 });

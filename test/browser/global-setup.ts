@@ -1,7 +1,1 @@
-import { prepareDemoTemplate } from './demo-template.ts';
-import { exportWebApp } from './web-export.ts';
-
-export async function setup(project) {
-  exportWebApp();
-  project.provide('demoTemplate', await prepareDemoTemplate());
-}
+export { exportWebApp as setup } from './web-export.ts';

@@ -16,7 +16,7 @@ function buildSessionStorage({ accessToken, user }) {
 }
 
 /** Serves the web export to Chromium. The app's requests go to `apiPort`, where the caller starts a server. */
-export async function launchPhoneBrowser() {
+export async function launchPhoneBrowser(launchOptions) {
   const webServer = createServer(sirv(webExportDirectory, { single: true })).listen(0, loopbackAddress);
   await once(webServer, 'listening');
   const origin = `http://localhost:${webServer.address().port}`;
@@ -33,17 +33,16 @@ export async function launchPhoneBrowser() {
       // Without a GPU, software compositing costs far less than an emulated one.
       '--disable-gpu',
     ],
+    ...launchOptions,
   });
 
   return {
     apiPort,
 
-    /** Returns a blank page on a new emulated phone. `page.goto(path)` opens the app, signed in if `session` is given. */
-    async createPage({ session, phoneSize = defaultPhoneSize, ...pageOptions } = {}) {
-      const { viewport, insets } = phoneSizes[phoneSize];
+    /** Emulates a new phone. `page.goto(path)` opens the app, signed in if `session` is given. */
+    async createPhone({ session, phoneSize = defaultPhoneSize, ...pageOptions }) {
       const page = await browser.newPage({
         baseURL: origin,
-        viewport,
         isMobile: true,
         hasTouch: true,
         storageState: {
@@ -53,8 +52,15 @@ export async function launchPhoneBrowser() {
         ...pageOptions,
       });
       const cdpSession = await page.context().newCDPSession(page);
-      await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
-      return page;
+
+      async function setPhoneSize(sizeName) {
+        const { viewport, insets } = phoneSizes[sizeName];
+        await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+        await page.setViewportSize(viewport);
+      }
+
+      await setPhoneSize(phoneSize);
+      return { page, setPhoneSize };
     },
 
     async [Symbol.asyncDispose]() {

@@ -1,29 +1,25 @@
 import { endpoints } from '@music-discovery/contract';
 import { expect } from 'vitest';
+import { createTrack } from '../../apps/server/test/factories.ts';
 import { test } from './fixtures.ts';
 import { dragElement, getPoint, startTouch } from './touch.ts';
 
-const titles = ['Cherry Soda', 'Low Tide Radio', 'Paper Moons', 'Fern Signal', 'Night Bus', 'Picnic!'];
 const dragHandleXFraction = 0.9;
 
-/** Gives Mika a Top 8 of `titles`. Returns a function that reads it as another user. */
-async function createTop8(server) {
-  const owner = await server.signIn('mika');
-  const otherUser = await server.signIn('pia');
-  const trackIds = await Promise.all(titles.map((title) => server.getTrackId(title)));
-  await owner.callEndpoint(endpoints.setTop8, { body: { trackIds } });
-
-  return async () => {
-    const { items } = await otherUser.callEndpoint(endpoints.listTop8Tracks, {
-      params: { userId: owner.user.id },
-    });
-    return items.map((track) => track.title);
-  };
+/** Gives the user of `session` a Top 8 of new tracks, one for each of `titles`. */
+async function createTop8({ database }, session, titles) {
+  const tracks = await Promise.all(titles.map((title) => createTrack(database, { title })));
+  await session.callEndpoint(endpoints.setTop8, { body: { trackIds: tracks.map((track) => track.id) } });
 }
 
-test('saves a drag of slot 5 to slot 1', async ({ openApp, server }) => {
-  const listSavedTitles = await createTop8(server);
-  const page = await openApp({ userName: 'mika', path: '/top8' });
+async function listTop8Titles({ callEndpoint, user }) {
+  const { items } = await callEndpoint(endpoints.listTop8Tracks, { params: { userId: user.id } });
+  return items.map((track) => track.title);
+}
+
+test('saves a drag of slot 5 to slot 1', async ({ openApp, server, session }) => {
+  await createTop8(server, session, ['A', 'B', 'C', 'D', 'E', 'F']);
+  const page = await openApp('/top8');
   const endPoint = await getPoint(page.getByLabel('Number 1,'), dragHandleXFraction);
   const startPoint = await getPoint(page.getByLabel('Number 5,'), dragHandleXFraction);
 
@@ -31,18 +27,14 @@ test('saves a drag of slot 5 to slot 1', async ({ openApp, server }) => {
   await touch.moveBy({ y: endPoint.y - startPoint.y });
   await touch.end();
 
-  await expect
-    .poll(listSavedTitles)
-    .toEqual(['Night Bus', 'Cherry Soda', 'Low Tide Radio', 'Paper Moons', 'Fern Signal', 'Picnic!']);
+  await expect.poll(() => listTop8Titles(session)).toEqual(['E', 'A', 'B', 'C', 'D', 'F']);
 });
 
-test('removes a row that is swiped left', async ({ openApp, server }) => {
-  const listSavedTitles = await createTop8(server);
-  const page = await openApp({ userName: 'mika', path: '/top8' });
+test('removes a row that is swiped left', async ({ openApp, server, session }) => {
+  await createTop8(server, session, ['A', 'B', 'C']);
+  const page = await openApp('/top8');
 
   await dragElement(page.getByLabel('Number 2,'), { x: -150 });
 
-  await expect
-    .poll(listSavedTitles)
-    .toEqual(['Cherry Soda', 'Paper Moons', 'Fern Signal', 'Night Bus', 'Picnic!']);
+  await expect.poll(() => listTop8Titles(session)).toEqual(['A', 'C']);
 });

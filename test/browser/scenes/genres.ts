@@ -1,6 +1,6 @@
 export const scenes = [
   {
-    name: 'genres',
+    name: 'genres-playing',
     async open({ page }) {
       await page.goto('/genres');
       await page.getByRole('button', { name: 'Paper Moons by Wren Talo' }).tap();

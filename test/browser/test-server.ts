@@ -7,11 +7,14 @@ import { createTestDatabase, dropTestDatabase } from '../../apps/server/test/tes
 import { loopbackAddress } from '../../dev/server/network.ts';
 import { startDevServer } from '../../dev/server/start-dev-server.ts';
 
-/** Starts the API and the worker on `port`, with a private copy of `demoTemplate`. */
-export async function startDemoServer(demoTemplate, port) {
-  const testDatabase = await createTestDatabase(demoTemplate.databaseName);
+/** Starts the API and the worker on `port`, with a copy of the template's database and optional `dataDirectory`. */
+export async function startTestServer(template, port) {
+  await using cleanup = new AsyncDisposableStack();
+  const testDatabase = await createTestDatabase(template.databaseName);
+  cleanup.defer(() => dropTestDatabase(testDatabase.name));
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'music-discovery-browser-'));
-  await cp(demoTemplate.dataDirectory, dataDirectory, { recursive: true });
+  cleanup.defer(() => rm(dataDirectory, { recursive: true }));
+  if (template.dataDirectory) await cp(template.dataDirectory, dataDirectory, { recursive: true });
 
   const mailer = new InMemoryMailer();
   const { baseUrl, dependencies, close } = await startDevServer({
@@ -21,6 +24,8 @@ export async function startDemoServer(demoTemplate, port) {
     port,
     adapterOverrides: { mailer },
   });
+  cleanup.defer(close);
+  const resources = cleanup.move();
   const { database } = dependencies;
 
   function createClient(accessToken) {
@@ -52,10 +57,6 @@ export async function startDemoServer(demoTemplate, port) {
       return (await query.executeTakeFirstOrThrow()).id;
     },
 
-    async [Symbol.asyncDispose]() {
-      await close();
-      await dropTestDatabase(testDatabase.name);
-      await rm(dataDirectory, { recursive: true });
-    },
+    [Symbol.asyncDispose]: () => resources.disposeAsync(),
   };
 }
