@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatUuid } from '../../database/format-uuid.ts';
 import { decodeCursor, encodeCursor } from '../../database/pagination.ts';
 
 const maxRecentTrackCount = 50;
@@ -20,9 +21,7 @@ function compressId(id: string): string {
 }
 
 function expandId(compressedId: string): string {
-  return Buffer.from(compressedId, 'base64url')
-    .toString('hex')
-    .replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+  return formatUuid(Buffer.from(compressedId, 'base64url').toString('hex'));
 }
 
 const compressedIdSchema = z.base64url().length(22).transform(expandId);

@@ -1,19 +1,12 @@
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import {
-  createTrackNotFoundError,
-  selectAvailableTracks,
-  type ViewerAndTrack,
-} from '../visibility/visibility.ts';
+import { requireAvailableTrack, type ViewerAndTrack } from '../visibility/visibility.ts';
 
 export async function dislikeTrack(
   { clock, database }: Pick<Dependencies, 'clock' | 'database'>,
   { viewerId, trackId }: ViewerAndTrack,
 ): Promise<void> {
-  await selectAvailableTracks(database, viewerId)
-    .select('tracks.id')
-    .where('tracks.id', '=', trackId)
-    .executeTakeFirstOrThrow(() => createTrackNotFoundError(trackId));
+  await requireAvailableTrack(database, { viewerId, trackId });
   await database
     .insertInto('dislikes')
     .values({ userId: viewerId, trackId, createdAt: clock.getNow() })

@@ -26,15 +26,20 @@ test('never serves a hidden artist, whether followed, new or heard', async ({
   expect(getTrackIds(await scrollFeed(viewer, { cardCount: 3 }))).toEqual(Array(3).fill(eligibleTrack.id));
 });
 
-test("leaves other listeners' feeds alone", async ({ database, createSignedInUser }) => {
-  const viewer = await createSignedInUser();
-  const track = await createTrack(database);
+test.for([
+  { endpoint: 'hideArtist', getParams: (track) => ({ userId: track.artistId }) },
+  { endpoint: 'dislikeTrack', getParams: (track) => ({ trackId: track.id }) },
+])(
+  "does not change another listener's feed after $endpoint",
+  async ({ endpoint, getParams }, { database, createSignedInUser }) => {
+    const viewer = await createSignedInUser();
+    const track = await createTrack(database);
 
-  await viewer.client.hideArtist({ params: { userId: track.artistId } });
-  await viewer.client.dislikeTrack({ params: { trackId: track.id } });
+    await viewer.client[endpoint]({ params: getParams(track) });
 
-  expect(await getFeedTrackIds(await createSignedInUser())).toEqual([track.id]);
-});
+    expect(await getFeedTrackIds(await createSignedInUser())).toEqual([track.id]);
+  },
+);
 
 test('serves an artist again after unhideArtist', async ({ database, createSignedInUser }) => {
   const viewer = await createSignedInUser();

@@ -1,3 +1,4 @@
+import { subHours } from 'date-fns/subHours';
 import { uniq, windowed } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 import { createBlock, createLike, createTrack, createUser } from '../../../test/factories.ts';
@@ -60,15 +61,14 @@ describe('exclusions', () => {
   });
 
   test.for([
-    { days: 29, expectedKind: 'heard_before' },
-    { days: 31, expectedKind: 'popular_in_genre' },
+    { days: 29, state: 'heard', expectedKind: 'heard_before' },
+    { days: 30, state: 'unheard', expectedKind: 'popular_in_genre' },
   ])(
-    'gives the reason $expectedKind $days days after a Burst',
+    'treats a track as $state $days days after its Burst',
     async ({ days, expectedKind }, { clock, database, createSignedInUser }) => {
-      const [track] = await createOldTracks(database, 1);
-      const lastBurstAt = clock.getNow();
-      clock.advanceTime({ days });
       const viewer = await createSignedInUser();
+      const [track] = await createOldTracks(database, 1);
+      const lastBurstAt = subHours(clock.getNow(), 24 * days);
       await database
         .insertInto('listeningHistory')
         .values({ userId: viewer.id, trackId: track.id, lastBurstAt })
@@ -116,6 +116,17 @@ describe('slots', () => {
     await createNewTracks(database, 150);
 
     expect(uniq(await getFeedTrackIds(await createSignedInUser(), { limit: 100 }))).toHaveLength(100);
+  });
+
+  test('keeps all 20 new-track slots of a page of 100 when all tracks are new', async ({
+    database,
+    createSignedInUser,
+  }) => {
+    await createNewTracks(database, 110);
+
+    const cards = await getFeedCards(await createSignedInUser(), { limit: 100 });
+
+    expect(cards.filter((card) => card.reason.kind === 'new_track')).toHaveLength(20);
   });
 
   test('alternates between artists, across pages too', async ({ database, createSignedInUser }) => {
@@ -195,6 +206,32 @@ describe('paging', () => {
     const cards = await scrollFeed(await createSignedInUser(), { cardCount: 3 });
 
     expect(getTrackIds(cards)).toEqual([track.id, track.id, track.id]);
+  });
+
+  test('does not repeat the previous card when the only other track was skipped', async ({
+    database,
+    createSignedInUser,
+  }) => {
+    const viewer = await createSignedInUser();
+    await createOldTracks(database, 2, { artistId: (await createUser(database)).id });
+    const { items: cards, nextCursor } = await viewer.client.getFeed({ query: {} });
+    await reportBursts(viewer, [cards[0].track], { skipped: true });
+
+    expect(await getFeedTrackIds(viewer, { cursor: nextCursor })).toEqual(getTrackIds(cards));
+  });
+
+  test('gives heard_before to a repeated card only if its Burst was reported', async ({
+    database,
+    createSignedInUser,
+  }) => {
+    const viewer = await createSignedInUser();
+    await createOldTracks(database, 2);
+    const { items: cards, nextCursor } = await viewer.client.getFeed({ query: {} });
+    await reportBursts(viewer, [cards[0].track]);
+
+    const repeatedCards = await getFeedCards(viewer, { cursor: nextCursor });
+
+    expect(repeatedCards.map((card) => card.reason.kind)).toEqual(['heard_before', 'popular_in_genre']);
   });
 
   test('keeps the cursor under 2,000 characters', async ({ database, createSignedInUser }) => {

@@ -8,7 +8,7 @@ import { listNewTracks } from './new-tracks/list-new-tracks.ts';
 import { loadCandidatePool } from './ranking/candidate-pool.ts';
 import { chooseReason } from './ranking/reasons.ts';
 import { rankCandidates, type ScoredCandidate } from './ranking/scoring.ts';
-import { listRecycledEntries, listRepeatedEntries } from './recycling.ts';
+import { listHeardEntries, listRepeatedEntries } from './recycling.ts';
 
 interface FeedRequest {
   viewerId: string;
@@ -31,28 +31,27 @@ export async function listFeedEntries(
 
   const [candidates, newTracks] = await Promise.all([
     loadCandidatePool(database, context, limit),
-    listNewTracks(database, context),
+    listNewTracks(database, context, limit),
   ]);
   // A new track can also win a ranked slot.
   const rankedTracks = rankCandidates(
     uniqBy([...candidates, ...newTracks], (track) => track.id),
     signals,
   );
-  const recycledEntries =
-    rankedTracks.length < limit ? await listRecycledEntries(database, context, limit) : [];
-
-  const hasOtherTracks = rankedTracks.length > 0 || recycledEntries.length > 0;
-  const heardEntries = hasOtherTracks ? recycledEntries : await listRepeatedEntries(database, context, limit);
+  const heardEntries = rankedTracks.length < limit ? await listHeardEntries(database, context, limit) : [];
+  const hasOtherTracks = rankedTracks.length > 0 || heardEntries.length > 0;
+  const recycledEntries = hasOtherTracks ? heardEntries : await listRepeatedEntries(database, context, limit);
   const newEntries = newTracks.map(({ id, artistId }): FeedEntry => ({
     id,
     artistId,
     reason: { kind: 'new_track' },
   }));
 
-  const pools = { rankedTracks, newTracks: newEntries, heardTracks: heardEntries };
+  const pools = { rankedTracks, newTracks: newEntries, recycledTracks: recycledEntries };
   return fillSlots<FeedEntry | ScoredCandidate>(pools, position, limit).map((track) => ({
     id: track.id,
     artistId: track.artistId,
+    // `chooseReason` visits each of the viewer's likes, so it runs only for the ranked tracks on the page.
     reason: 'reason' in track ? track.reason : chooseReason(track, signals),
   }));
 }

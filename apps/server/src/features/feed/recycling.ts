@@ -3,9 +3,12 @@ import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { matchAnyId, orderByIds } from '../../database/id-lists.ts';
 import type { Tables } from '../../database/tables.ts';
+import { loadCandidates, selectIds } from './candidates.ts';
 import { isNotExcluded, selectEligibleTracks } from './eligibility.ts';
 import type { FeedContext } from './feed-context.ts';
 import type { FeedEntry } from './feed-entry.ts';
+import { chooseReason } from './ranking/reasons.ts';
+import { rankCandidates } from './ranking/scoring.ts';
 
 /** Tracks beyond the page size, so that the page can alternate between artists. */
 const spareTrackCount = 20;
@@ -26,7 +29,7 @@ function buildEntries(tracks: HeardTrack[]): FeedEntry[] {
 }
 
 /** Heard and liked tracks, least recently heard first and skipped ones last. */
-export async function listRecycledEntries(
+export async function listHeardEntries(
   database: Database,
   context: FeedContext,
   pageSize: number,
@@ -69,9 +72,10 @@ export async function listRecycledEntries(
  */
 export async function listRepeatedEntries(
   database: Database,
-  { viewerId, excludedTrackIds }: FeedContext,
+  context: FeedContext,
   pageSize: number,
 ): Promise<FeedEntry[]> {
+  const { viewerId, excludedTrackIds, signals } = context;
   const tracks = await selectEligibleTracks(database, viewerId)
     .leftJoin('listeningHistory as history', (join) =>
       join.onRef('history.trackId', '=', 'tracks.id').on('history.userId', '=', viewerId),
@@ -79,5 +83,18 @@ export async function listRepeatedEntries(
     .select(['tracks.id', 'tracks.artistId', 'history.isLastBurstSkipped as isSkipped'])
     .where('tracks.id', '=', matchAnyId(excludedTrackIds))
     .execute();
-  return buildEntries(orderByIds(tracks, excludedTrackIds).slice(0, pageSize));
+  const entries = buildEntries(orderByIds(tracks, excludedTrackIds).slice(0, pageSize));
+
+  // A card that was served but never reported is still unheard, so `heard_before` would be false.
+  const source = selectIds(entries.map((entry) => entry.id));
+  const unheardTracks = await loadCandidates(
+    database,
+    { ...context, excludedTrackIds: [] },
+    source,
+    pageSize,
+  );
+  const reasonsById = new Map(
+    rankCandidates(unheardTracks, signals).map((track) => [track.id, chooseReason(track, signals)]),
+  );
+  return entries.map((entry) => ({ ...entry, reason: reasonsById.get(entry.id) ?? entry.reason }));
 }

@@ -8,13 +8,16 @@ import { decodeVector } from '../model/encoding.ts';
 import { isNewTrack, newTrackPeriodHours } from './new-track-period.ts';
 import { sortNewTracks, type NewTrack } from './priority.ts';
 
-/** A request examines `scanCount` recent tracks at most, and compares the first `sampleSize` new ones. */
+/** A request examines `scanCount` recent tracks at most, and compares `sampleSize` random new ones. */
 const scanCount = 2000;
 const sampleSize = 300;
-const shortlistSize = 40;
+const minShortlistSize = 40;
 const maxLikerCount = 3;
 
-/** Reads the new tracks in order of publication from a random time, wrapping around at the end. */
+/**
+ * The scan reads in order of publication from a random time, wrapping around at the end. The result is
+ * sorted, so that of two tracks with the same priority the older goes first.
+ */
 async function sampleNewTracks(database: Database, now: Date): Promise<NewTrack[]> {
   const periodStart = subHours(now, newTrackPeriodHours);
   const sampleStart = subHours(now, Math.random() * newTrackPeriodHours);
@@ -32,7 +35,7 @@ async function sampleNewTracks(database: Database, now: Date): Promise<NewTrack[
         UNION ALL ${recentTracks.where('publishedAt', '<', sampleStart)}
         LIMIT ${scanCount}
       ) AS tracks
-      WHERE ${isNewTrack(now)} LIMIT ${sampleSize}
+      WHERE ${isNewTrack(now)} ORDER BY random() LIMIT ${sampleSize}
     ), artists AS MATERIALIZED (
       SELECT artist_id, (
         SELECT sum(impression_count)::integer FROM tracks
@@ -43,24 +46,27 @@ async function sampleNewTracks(database: Database, now: Date): Promise<NewTrack[
     SELECT id, artist_id, genre, impression_count, artist_impression_count,
       date_part('epoch', ${now} - published_at) / 3600 AS age_hours
     FROM sample JOIN artists USING (artist_id)
+    ORDER BY published_at, id
   `.execute(database);
   return rows;
 }
 
-/** Returns the taste directions of each track's first likers, by track id. */
+/** Returns the taste directions of each track's first likers other than its artist, by track id. */
 async function loadLikerTastes(
   database: Database,
   { modelId }: FeedContext,
-  trackIds: string[],
+  tracks: Candidate[],
 ): Promise<Map<string, Float32Array[]>> {
+  const trackIds = tracks.map((track) => track.id);
+  const artistIds = tracks.map((track) => track.artistId);
   const { rows } = await sql<{ id: string; tasteDirection: Buffer }>`
-    SELECT id, taste_direction FROM unnest(${trackIds}::uuid[]) AS id,
+    SELECT id, taste_direction FROM unnest(${trackIds}::uuid[], ${artistIds}::uuid[]) AS track (id, artist_id),
       LATERAL (
         SELECT user_id FROM (
           SELECT track_id, user_id, created_at FROM likes
           UNION ALL SELECT track_id, user_id, created_at FROM top8_entries
         ) AS all_likes
-        WHERE track_id = id ORDER BY created_at LIMIT ${maxLikerCount}
+        WHERE track_id = track.id AND user_id <> track.artist_id ORDER BY created_at LIMIT ${maxLikerCount}
       ) AS liker,
       LATERAL (
         SELECT taste_direction FROM feed_model_users
@@ -73,16 +79,22 @@ async function loadLikerTastes(
 }
 
 /** Returns the candidates for the viewer's new-track slots, best first. */
-export async function listNewTracks(database: Database, context: FeedContext): Promise<Candidate[]> {
+export async function listNewTracks(
+  database: Database,
+  context: FeedContext,
+  pageSize: number,
+): Promise<Candidate[]> {
   const { now, signals } = context;
   const sample = await sampleNewTracks(database, now);
   if (sample.length === 0) return [];
   const sortedIds = sortNewTracks(sample, signals).map((track) => track.id);
+  // Ranked slots can take new tracks too, so a list shorter than the page could run out before its end.
+  const shortlistSize = Math.max(minShortlistSize, pageSize);
   const shortlist = await loadCandidates(database, context, selectIds(sortedIds), shortlistSize);
   if (!signals.tasteDirection) return shortlist;
 
   const shortlistIds = shortlist.map((candidate) => candidate.id);
-  const likerTastes = await loadLikerTastes(database, context, shortlistIds);
+  const likerTastes = await loadLikerTastes(database, context, shortlist);
   const shortlistTracks = orderByIds(sample, shortlistIds).map((track) => ({
     ...track,
     likerTastes: likerTastes.get(track.id),

@@ -22,7 +22,7 @@ async function listNewTrackIds(database, viewer) {
     now: initialTime,
     excludedTrackIds: [],
   });
-  return getIds(await listNewTracks(database, context));
+  return getIds(await listNewTracks(database, context, 20));
 }
 
 async function createNewTrack(database, overrides) {
@@ -80,18 +80,41 @@ test('puts a track with 50 impressions last', async ({ database }) => {
   expect(await listNewTrackIds(database, viewer)).toEqual([rockTrack.id, jazzTrack.id]);
 });
 
-test('prefers a track whose first liker has the taste of the viewer', async ({ database }) => {
-  const similarUsers = await createUsers(database, 10);
-  const otherUsers = await createUsers(database, 10);
-  await createLikes(database, similarUsers, await createOldTracks(database, 10));
-  await createLikes(database, otherUsers, await createOldTracks(database, 10));
+/** Builds a model of two groups of users. Each group likes its own tracks. */
+async function createTasteGroups(database) {
+  const groups = [await createUsers(database, 10), await createUsers(database, 10)];
+  for (const users of groups) await createLikes(database, users, await createOldTracks(database, 10));
   await buildFeedModel(database);
+  return groups;
+}
+
+test('prefers a track whose first liker has the taste of the viewer', async ({ database }) => {
+  const [similarUsers, otherUsers] = await createTasteGroups(database);
   const otherTrack = await createNewTrack(database, { impressionCount: 5 });
   const expectedTrack = await createNewTrack(database, { impressionCount: 10 });
   await createLikes(database, [otherUsers[0]], [otherTrack]);
   await createLikes(database, [similarUsers[0]], [expectedTrack]);
 
   expect(await listNewTrackIds(database, similarUsers[1])).toEqual([expectedTrack.id, otherTrack.id]);
+});
+
+test("ignores an artist's like of their own new track", async ({ database }) => {
+  const [[viewer], [artist]] = await createTasteGroups(database);
+  const selfLikedTrack = await createNewTrack(database, { artistId: artist.id, impressionCount: 5 });
+  const otherTrack = await createNewTrack(database, { impressionCount: 10 });
+  await createLikes(database, [artist], [selfLikedTrack]);
+
+  expect(await listNewTrackIds(database, viewer)).toEqual([selfLikedTrack.id, otherTrack.id]);
+});
+
+test('offers a track that was published a minute after 300 others', async ({ database }) => {
+  await createNewTracks(database, 300, { impressionCount: 1, publishedAt: subMinutes(initialTime, 1) });
+  // The probability that a random sample of 300 omits all 20 is under 1e-30.
+  const latestTracks = await createNewTracks(database, 20);
+
+  const [firstTrackId] = await listNewTrackIds(database, await createUser(database));
+
+  expect(getIds(latestTracks)).toContain(firstTrackId);
 });
 
 test('gives an artist with 30 uploads at most twice the slots of an artist with one', async ({

@@ -91,7 +91,7 @@ describe('without a model', () => {
     expect((await getFirstCard(viewer)).reason.kind).toBe('popular_in_genre');
   });
 
-  test("turns the next page to a liked track's genre", async ({ database, createSignedInUser }) => {
+  test("ranks a liked track's genre first on the next page", async ({ database, createSignedInUser }) => {
     const viewer = await createSignedInUser();
     await createOldTracks(database, 30, { genre: 'pop', score: 10 });
     const [jazzTrack] = await createOldTracks(database, 30, { genre: 'jazz' });

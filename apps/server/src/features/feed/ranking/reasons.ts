@@ -18,7 +18,7 @@ interface LikeAttribution {
   contribution: number;
 }
 
-/** Both models are linear in the viewer's likes, so each like has an exact part in what they contribute. */
+/** Both models are linear in the viewer's likes, so their contributions can be split between the likes. */
 function attributeToLikes(candidate: ScoredCandidate, signals: Signals): LikeAttribution[] {
   const { contributions, factors, modelIndex } = candidate;
   if (factors === null || modelIndex === null) return [];

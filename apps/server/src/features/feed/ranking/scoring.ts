@@ -1,3 +1,6 @@
+// score = (taste + similarity + followeeLikes + followedArtist + genre) × feedback factor
+// Start at `rankCandidates`. docs/feed.md has a worked example.
+
 import { zipWith } from 'es-toolkit';
 import type { Candidate } from '../candidates.ts';
 import { calculateDotProduct } from '../model/vectors.ts';
@@ -56,12 +59,8 @@ function calculateModelScales(candidateScores: ModelScores[]): ModelScores {
   const findBest = (getValue: (scores: ModelScores) => number): number =>
     Math.max(Number.EPSILON, ...candidateScores.map(getValue));
 
-  const taste =
-    tasteWeight /
-    Math.max(
-      minBestTastePrediction,
-      findBest((scores) => scores.taste),
-    );
+  const bestTaste = findBest((scores) => scores.taste);
+  const taste = tasteWeight / Math.max(minBestTastePrediction, bestTaste);
   const similarity = similarityWeight / findBest((scores) => scores.similarity);
   const followeeLikes = followeeLikeWeight / findBest((scores) => scores.followeeLikes);
   const bestSum = findBest(
