@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { connectUsers, postMessage, sendRequest } from './chat-fixtures.ts';
-import { listCounterMismatches } from './counters.ts';
+import { listCounterMismatches, listInsightMismatches } from './counters.ts';
 import { createTrack } from './factories.ts';
 import { test as baseTest } from './fixtures.ts';
 import { deleteAllRows } from './test-database.ts';
@@ -20,19 +20,22 @@ async function reportAndResolve({ actor, curator }, target, states) {
   }
 }
 
+/** Reports one play once for each value of `listenedMs`. */
+async function reportPlay({ actor, params: { trackId } }, kind, listenedTimesMs) {
+  const params = { playId: randomUUID() };
+  for (const listenedMs of listenedTimesMs) {
+    await actor.client.recordPlay({ params, body: { trackId, kind, listenedMs, skipped: false } });
+  }
+}
+
 /** Each operation's relative frequency, and its requests. */
 const operations = {
   likeTrack: [10, ({ actor, params }) => actor.client.likeTrack({ params })],
   unlikeTrack: [4, ({ actor, params }) => actor.client.unlikeTrack({ params })],
   setTop8: [8, ({ actor, top8TrackIds }) => actor.client.setTop8({ body: { trackIds: top8TrackIds } })],
-  recordPlay: [
-    4,
-    ({ actor, params }) =>
-      actor.client.recordPlay({
-        params: { playId: randomUUID() },
-        body: { trackId: params.trackId, kind: 'burst', listenedMs: 6000, skipped: false },
-      }),
-  ],
+  playBurst: [10, (step) => reportPlay(step, 'burst', [5000, 15_000])],
+  skipBurst: [4, (step) => reportPlay(step, 'burst', [2000])],
+  playFullTrack: [4, (step) => reportPlay(step, 'full', [2000, 60_000])],
   followUser: [10, ({ actor, params }) => actor.client.followUser({ params })],
   unfollowUser: [4, ({ actor, params }) => actor.client.unfollowUser({ params })],
   blockUser: [3, ({ actor, params }) => actor.client.blockUser({ params })],
@@ -140,6 +143,12 @@ test('keeps every counter equal to its row count after any sequence of writes', 
   checkInvariant,
 }) => {
   await checkInvariant(listCounterMismatches, { seed: 8 });
+});
+
+test('keeps Insights equal to the plays, likes and Top 8s after any sequence of writes', async ({
+  checkInvariant,
+}) => {
+  await checkInvariant(listInsightMismatches, { seed: 10 });
 });
 
 test('leaves no relation of a blocked pair or a deleted user after any sequence of writes', async ({

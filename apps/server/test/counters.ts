@@ -22,3 +22,35 @@ export async function listCounterMismatches(database) {
   `.execute(database);
   return rows;
 }
+
+/** Returns each stored row of Insights that differs from the one that the plays, likes and Top 8s give. */
+export async function listInsightMismatches(database) {
+  const { rows } = await sql`
+    WITH first_bursts AS (
+      SELECT DISTINCT ON (track_id, burst_start_ms, user_id) * FROM plays WHERE kind = 'burst'
+      ORDER BY track_id, burst_start_ms, user_id, sequence_number
+    ), expected (track_id, counts) AS (
+      SELECT track_id, ARRAY[
+        count(*), count(last_burst_at), count(last_burst_at) FILTER (WHERE has_full_play),
+        count(last_burst_at) FILTER (WHERE likes.user_id IS NOT NULL),
+        count(last_burst_at) FILTER (WHERE top8_entries.user_id IS NOT NULL)
+      ]
+      FROM listening_history
+      LEFT JOIN likes USING (user_id, track_id) LEFT JOIN top8_entries USING (user_id, track_id)
+      WHERE last_burst_at IS NOT NULL OR has_full_play GROUP BY track_id
+      UNION ALL
+      SELECT track_id, ARRAY[burst_start_ms, listened_ms / 1000, count(*)]
+      FROM first_bursts GROUP BY track_id, burst_start_ms, listened_ms / 1000
+    ), actual (track_id, counts) AS (
+      SELECT track_id, ARRAY[listener_count, burst_count, full_play_count, like_count, top8_count]::bigint[]
+      FROM track_funnels WHERE (listener_count, burst_count, full_play_count, like_count, top8_count) <> (0, 0, 0, 0, 0)
+      UNION ALL
+      SELECT track_id, ARRAY[burst_start_ms, listened_seconds, listener_count]::bigint[]
+      FROM first_burst_bins WHERE listener_count <> 0
+    )
+    SELECT track_id, actual.counts AS actual, expected.counts AS expected
+    FROM actual FULL JOIN expected USING (track_id, counts)
+    WHERE actual.counts IS NULL OR expected.counts IS NULL
+  `.execute(database);
+  return rows;
+}

@@ -14,7 +14,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz(3) NOT NULL,
       PRIMARY KEY (user_id, id)
     );
-    CREATE INDEX ON plays (track_id, burst_start_ms);
+    CREATE INDEX ON plays (track_id, user_id);
 
     CREATE TABLE listening_history (
       user_id uuid NOT NULL REFERENCES users,

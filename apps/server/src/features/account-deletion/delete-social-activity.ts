@@ -4,6 +4,7 @@ import type { Database } from '../../database/database.ts';
 import { matchAnyId } from '../../database/id-lists.ts';
 import { lockTracks, lockUsers } from '../../database/row-locks.ts';
 import { deleteFollows } from '../follows/delete-follows.ts';
+import { deletePlays } from '../plays/delete-plays.ts';
 
 /** The user, their followers and their followees. */
 async function listAffectedUserIds(transaction: Database, userId: string): Promise<string[]> {
@@ -35,6 +36,7 @@ async function lockAffectedTracks(transaction: Database, userId: string): Promis
     .where('artistId', '=', userId)
     .union(transaction.selectFrom('likes').select('trackId as id').where('userId', '=', userId))
     .union(transaction.selectFrom('top8Entries').select('trackId as id').where('userId', '=', userId))
+    .union(transaction.selectFrom('listeningHistory').select('trackId as id').where('userId', '=', userId))
     .execute();
   const trackIds = tracks.map((track) => track.id);
   await lockTracks(transaction, trackIds);
@@ -71,6 +73,5 @@ export async function deleteSocialActivity(transaction: Database, userId: string
     .deleteFrom('blocks')
     .where((eb) => eb.or({ blockerId: userId, blockedId: userId }))
     .execute();
-  await transaction.deleteFrom('plays').where('userId', '=', userId).execute();
-  await transaction.deleteFrom('listeningHistory').where('userId', '=', userId).execute();
+  await deletePlays(transaction, userId);
 }

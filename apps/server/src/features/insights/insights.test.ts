@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { createLike, createTrack, createUser } from '../../../test/factories.ts';
 import { test as baseTest } from '../../../test/fixtures.ts';
+import { deleteAccount } from '../account-deletion/delete-account.ts';
 import { recordPlay } from '../plays/record-play.ts';
 import { setTop8 } from '../top8/set-top8.ts';
 
@@ -103,6 +104,46 @@ test('starts a new curve and keeps the totals when the Burst moves', async ({
     retentionListenerCount: 10,
     burstRetention: Array(15).fill(1),
   });
+});
+
+test('counts a like and a Top 8 entry that precede the first Burst', async ({
+  dependencies,
+  getInsights,
+  track,
+}) => {
+  const [listener] = await addListeners(dependencies, track, 1, { isLiked: true, isInTop8: true });
+
+  await runScript(dependencies, { viewerId: listener.id, trackId: track.id }, { burstsMs: [1000, 15_000] });
+
+  expect(await getInsights()).toMatchObject({ funnel: { burstCount: 1, likeCount: 1, top8Count: 1 } });
+});
+
+test('excludes a deleted account', async ({ dependencies, getInsights, track }) => {
+  await addListeners(dependencies, track, 10, { burstsMs: [15_000], isLiked: true });
+  const expectedInsights = await getInsights();
+  const script = { burstsMs: [2000, 15_000], fullPlaysMs: [30_000], isLiked: true, isInTop8: true };
+  const [listener] = await addListeners(dependencies, track, 1, script);
+
+  await deleteAccount(dependencies, listener.id);
+
+  expect(await getInsights()).toEqual(expectedInsights);
+});
+
+test('resumes the earlier curve when the Burst moves back', async ({
+  database,
+  dependencies,
+  getInsights,
+  track,
+}) => {
+  const [listener] = await addListeners(dependencies, track, 10, { burstsMs: [2000] });
+  const expectedInsights = await getInsights();
+
+  for (const burstStartMs of [90_000, track.burstStartMs]) {
+    await database.updateTable('tracks').set({ burstStartMs, servedBurstStartMs: burstStartMs }).execute();
+    await runScript(dependencies, { viewerId: listener.id, trackId: track.id }, { burstsMs: [15_000] });
+  }
+
+  expect(await getInsights()).toEqual(expectedInsights);
 });
 
 test('refuses a user who is not the artist', async ({ createSignedInUser, track }) => {

@@ -2,6 +2,7 @@ import { limits, type TrackInsights } from '@music-discovery/contract';
 import { maxBy, range, sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import type { Tables } from '../../database/tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireOwnTrack } from '../tracks/own-track.ts';
 import type { ViewerAndTrack } from '../visibility/visibility.ts';
@@ -10,34 +11,19 @@ export type InsightDependencies = Pick<Dependencies, 'database'>;
 
 type Totals = Pick<TrackInsights, 'listenerCount' | 'funnel'>;
 
-/** `listenerCount` listeners heard `listenedSeconds` whole seconds of their first Burst. */
-interface HistogramBin {
-  listenedSeconds: number;
-  listenerCount: number;
-}
+type HistogramBin = Pick<Tables['firstBurstBins'], 'listenedSeconds' | 'listenerCount'>;
 
 const burstSeconds = range(1, limits.burstDurationMs / 1000 + 1);
 
+const emptyFunnel = { listenerCount: 0, burstCount: 0, fullPlayCount: 0, likeCount: 0, top8Count: 0 };
+
 async function getTotals(database: Database, trackId: string): Promise<Totals> {
-  const { listenerCount, ...funnel } = await database
-    .selectFrom('listeningHistory as history')
-    .leftJoin('likes', (join) =>
-      join.onRef('likes.userId', '=', 'history.userId').on('likes.trackId', '=', trackId),
-    )
-    .leftJoin('top8Entries as top8', (join) =>
-      join.onRef('top8.userId', '=', 'history.userId').on('top8.trackId', '=', trackId),
-    )
-    .select([
-      sql<number>`count(*) FILTER (WHERE last_burst_at IS NOT NULL OR has_full_play)::integer`.as(
-        'listenerCount',
-      ),
-      sql<number>`count(last_burst_at)::integer`.as('burstCount'),
-      sql<number>`count(last_burst_at) FILTER (WHERE has_full_play)::integer`.as('fullPlayCount'),
-      sql<number>`count(last_burst_at) FILTER (WHERE likes.user_id IS NOT NULL)::integer`.as('likeCount'),
-      sql<number>`count(last_burst_at) FILTER (WHERE top8.user_id IS NOT NULL)::integer`.as('top8Count'),
-    ])
-    .where('history.trackId', '=', trackId)
-    .executeTakeFirstOrThrow();
+  const row = await database
+    .selectFrom('trackFunnels')
+    .select(['listenerCount', 'burstCount', 'fullPlayCount', 'likeCount', 'top8Count'])
+    .where('trackId', '=', trackId)
+    .executeTakeFirst();
+  const { listenerCount, ...funnel } = row ?? emptyFunnel;
   return { listenerCount, funnel };
 }
 
@@ -46,18 +32,11 @@ function getFirstBurstHistogram(
   trackId: string,
   burstStartMs: number,
 ): Promise<HistogramBin[]> {
-  const firstBursts = database
-    .selectFrom('plays')
-    .distinctOn('userId')
-    .select(sql<number>`listened_ms / 1000`.as('listenedSeconds'))
+  return database
+    .selectFrom('firstBurstBins')
+    .select(['listenedSeconds', 'listenerCount'])
     .where('trackId', '=', trackId)
     .where('burstStartMs', '=', burstStartMs)
-    .orderBy('userId')
-    .orderBy('sequenceNumber');
-  return database
-    .selectFrom(firstBursts.as('firstBursts'))
-    .select(['listenedSeconds', sql<number>`count(*)::integer`.as('listenerCount')])
-    .groupBy('listenedSeconds')
     .execute();
 }
 
