@@ -18,7 +18,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       '\\s+', ' ', 'g'
     ));
 
-    -- With the "C" collation, one B-tree serves both LIKE 'prefix%' and ORDER BY.
+    -- With the "C" collation, one B-tree serves both a prefix search and ORDER BY.
     ALTER TABLE users
       ADD search_name text COLLATE "C" GENERATED ALWAYS AS (normalize_search_text(display_name)) STORED,
       ADD search_text text COLLATE "C"
@@ -32,6 +32,28 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE INDEX ON tracks (search_title, id) WHERE state = 'published';
     CREATE INDEX ON tracks USING gin (search_title gin_trgm_ops) WITH (fastupdate = off)
       WHERE state = 'published';
+
+    -- A copy of the artist's search_text, so that one index finds "artist title" however common each word is.
+    ALTER TABLE tracks ADD search_artist text COLLATE "C";
+    CREATE INDEX ON tracks USING gin ((search_title || ' ' || search_artist) gin_trgm_ops)
+      WITH (fastupdate = off) WHERE state = 'published';
+
+    CREATE FUNCTION set_search_artist() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      -- Without the lock, a concurrent change of the name would miss this track.
+      NEW.search_artist := (SELECT search_text FROM users WHERE id = NEW.artist_id FOR SHARE);
+      RETURN NEW;
+    END $$;
+    CREATE TRIGGER set_search_artist BEFORE INSERT ON tracks FOR EACH ROW EXECUTE FUNCTION set_search_artist();
+
+    CREATE FUNCTION update_search_artist() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      PERFORM FROM tracks WHERE artist_id = NEW.id ORDER BY id FOR NO KEY UPDATE;
+      UPDATE tracks SET search_artist = NEW.search_text WHERE artist_id = NEW.id;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER update_search_artist AFTER UPDATE OF handle, display_name ON users
+      FOR EACH ROW WHEN (OLD.search_text IS DISTINCT FROM NEW.search_text) EXECUTE FUNCTION update_search_artist();
 
     -- For suggested users and open calls.
     CREATE INDEX ON users (created_at, id);

@@ -1,4 +1,3 @@
-import { uniq } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 
@@ -10,23 +9,32 @@ export async function normalizeSearchQuery(database: Database, query: string): P
   return text.replace(/^@ ?/, '');
 }
 
-function escapeLikePattern(text: string): string {
-  return text.replace(/[\\%_]/g, '\\$&');
+/** The trigram index finds a word only by three consecutive letters or digits. */
+const trigramPattern = /[\p{L}\p{N}]{3}/u;
+const maxIndexedWordCount = 4;
+const lastCodePoint = '\u{10FFFF}';
+
+function buildSubstringPattern(text: string): string {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
+/** A range and not LIKE, because a generic plan cannot use a B-tree for a pattern that it does not know. */
 export function matchPrefix(column: RawBuilder<string>, text: string): RawBuilder<boolean> {
-  const pattern = `${escapeLikePattern(text)}%`;
-  return sql<boolean>`${column} LIKE ${pattern}`;
+  return sql<boolean>`${column} BETWEEN ${text} AND ${text + lastCodePoint}`;
 }
 
 function matchSubstring(column: RawBuilder<string>, text: string): RawBuilder<boolean> {
-  const pattern = `%${escapeLikePattern(text)}%`;
-  return sql<boolean>`${column} LIKE ${pattern}`;
+  return sql<boolean>`${column} LIKE ${buildSubstringPattern(text)}`;
 }
 
 /** True if `column` contains each of `words`, in any order. */
 export function matchWords(column: RawBuilder<string>, words: string[]): RawBuilder<boolean> {
-  const conditions = uniq(words).map((word) => matchSubstring(column, word));
+  // No index serves LIKE ALL, so some of the words are repeated as conditions of their own.
+  const indexedWords = words.filter((word) => trigramPattern.test(word)).slice(0, maxIndexedWordCount);
+  const conditions = [
+    ...indexedWords.map((word) => matchSubstring(column, word)),
+    sql`${column} LIKE ALL (${words.map(buildSubstringPattern)})`,
+  ];
   return sql<boolean>`(${sql.join(conditions, sql` AND `)})`;
 }
 

@@ -49,6 +49,16 @@ describe('searchTracks', () => {
     },
   );
 
+  test("finds a track only by its artist's current name", async ({ database, dependencies }) => {
+    const artist = await createUser(database, { displayName: 'Odile Varn' });
+    await createTrack(database, { artistId: artist.id, title: 'Low Tide Radio' });
+
+    await database.updateTable('users').set({ displayName: 'Wren Talo' }).execute();
+
+    expect(await searchTitles(dependencies, 'wren tide')).toEqual(['Low Tide Radio']);
+    expect(await searchTitles(dependencies, 'odile tide')).toEqual([]);
+  });
+
   test('ranks exact, prefix, word and substring matches in that order', async ({
     database,
     dependencies,

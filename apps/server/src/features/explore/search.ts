@@ -13,19 +13,21 @@ interface SearchRequest extends PageQuery {
   query: string;
 }
 
-/**
- * Each kind of match contributes at most this many rows to the ranking, so a common word costs no more
- * as the tables grow. Prefix matches are read in alphabetical order, which begins with the exact ones.
- */
+/** Prefix matches are read in alphabetical order, which begins with the exact ones. */
 const maxMatchCount = 100;
 
-// Generated columns that hold normalized text.
+// Columns that hold normalized text.
 const displayName = sql.ref<string>('searchName');
 const handleAndName = sql.ref<string>('searchText');
 const title = sql.ref<string>('searchTitle');
+const titleAndArtist = sql<string>`(search_title || ' ' || search_artist)`;
 
-function unionMatches<Row>(queries: Expression<Row>[]): RawBuilder<Row> {
-  return sql<Row>`(${sql.join(queries, sql` UNION `)})`;
+/**
+ * Runs `queries` in order until they have given `rowLimit` rows. The prefix matches of a common word reach that
+ * limit, so its long lists in the trigram index are not read.
+ */
+function unionMatches<Row>(queries: Expression<Row>[], rowLimit: number): RawBuilder<Row> {
+  return sql<Row>`(SELECT DISTINCT * FROM (${sql.join(queries, sql` UNION ALL `)} LIMIT ${rowLimit}) AS matches)`;
 }
 
 export async function searchUsers(
@@ -40,14 +42,18 @@ export async function searchUsers(
     .select(['id', 'handle', 'followerCount', displayName.as('searchName')])
     .where(matchRole(role))
     .limit(maxMatchCount);
+  const isHandlePrefix = matchPrefix(handleAndName, text);
+  const isNamePrefix = matchPrefix(displayName, text);
   const matches = [
-    users.where(matchPrefix(handleAndName, text)).orderBy(handleAndName).orderBy('id'),
-    users.where(matchPrefix(displayName, text)).orderBy(displayName).orderBy('id'),
-    users.where(matchWords(handleAndName, text.split(' '))).orderBy('id'),
+    users.where(isHandlePrefix).orderBy(handleAndName).orderBy('id'),
+    users.where(isNamePrefix).orderBy(displayName).orderBy('id'),
+    users
+      .where(matchWords(handleAndName, text.split(' ')))
+      .where((eb) => eb.not(eb.or([isHandlePrefix, isNamePrefix]))),
   ];
-
   const rows = await database
-    .selectFrom(unionMatches(matches).as('matches'))
+    // A user can match both prefixes.
+    .selectFrom(unionMatches(matches, 2 * maxMatchCount).as('matches'))
     .select('id')
     .orderBy(sql`handle = ${text}`, 'desc')
     .orderBy(sql`least(${rankMatch(sql.ref('handle'), text)}, ${rankMatch(displayName, text)})`)
@@ -70,25 +76,15 @@ export async function searchTracks(
   const tracks = selectVisibleTracks(database, viewerId)
     .select(['tracks.id', 'tracks.playCount', title.as('searchTitle')])
     .limit(maxMatchCount);
+  const isTitlePrefix = matchPrefix(title, text);
+  const isInTitle = matchWords(title, words);
   const matches = [
-    tracks.where(matchPrefix(title, text)).orderBy(title).orderBy('tracks.id'),
-    tracks.where(matchWords(title, words)).orderBy('tracks.id'),
-    tracks.where(matchWords(handleAndName, words)).orderBy('users.id').orderBy('tracks.id'),
+    tracks.where(isTitlePrefix).orderBy(title).orderBy('tracks.id'),
+    tracks.where(isInTitle).where((eb) => eb.not(isTitlePrefix)),
+    tracks.where(matchWords(titleAndArtist, words)).where((eb) => eb.not(isInTitle)),
   ];
-  if (words.length > 1) {
-    // "artist title" and "title artist". The conditions on the outer words let both indexes apply.
-    const [firstWord, lastWord] = [words.slice(0, 1), words.slice(-1)];
-    const mixedMatches = tracks
-      .where(matchWords(sql`${title} || ' ' || ${handleAndName}`, words))
-      .orderBy('tracks.id');
-    matches.push(
-      mixedMatches.where(matchWords(handleAndName, firstWord)).where(matchWords(title, lastWord)),
-      mixedMatches.where(matchWords(title, firstWord)).where(matchWords(handleAndName, lastWord)),
-    );
-  }
-
   const rows = await database
-    .selectFrom(unionMatches(matches).as('matches'))
+    .selectFrom(unionMatches(matches, maxMatchCount).as('matches'))
     .select('id')
     .orderBy(rankMatch(title, text))
     .orderBy('playCount', 'desc')

@@ -55,8 +55,8 @@ function countSharedTracks(
     )
     SELECT user_id, track_count
     FROM sampled_users, LATERAL (
-      SELECT count(*)::integer AS track_count FROM ${sql.table(table)}
-      WHERE user_id = sampled_users.user_id AND track_id = ANY(ARRAY(SELECT id FROM own_tracks))
+      SELECT count(*)::integer AS track_count FROM own_tracks
+      WHERE (SELECT true FROM ${sql.table(table)} WHERE user_id = sampled_users.user_id AND track_id = own_tracks.id)
     ) AS shared
   `;
 }
@@ -158,7 +158,7 @@ export function listCandidates(database: Database, request: CandidateRequest): P
   )`;
   return selectSuggestibleUsers(database, viewerId, role)
     .innerJoin(candidates.as('candidates'), 'candidates.userId', 'users.id')
-    .selectAll('candidates')
+    .select(['candidates.userId', 'candidates.weight', 'candidates.reason'])
     .orderBy('candidates.weight', 'desc')
     .orderBy('users.followerCount', 'desc')
     .orderBy('users.id')

@@ -16,7 +16,9 @@ export async function deleteFollows(
     GROUP BY user_id
   )`;
   await transaction
-    .with('deletedFollows', (query) => query.deleteFrom('follows').where(condition).returningAll())
+    .with('deletedFollows', (query) =>
+      query.deleteFrom('follows').where(condition).returning(['followerId', 'followeeId']),
+    )
     .updateTable('users')
     .from(decrements.as('decrements'))
     .set((eb) => ({

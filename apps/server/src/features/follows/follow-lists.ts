@@ -59,10 +59,18 @@ export async function listFollowingTracks(
     ),
     { timeColumn: 'tracks.publishedAt', idColumn: 'tracks.id', ...pageQuery },
   );
-  const tracks = database
+  // A page can only hold tracks of the followees who published last, so all others cost one lookup each.
+  const latestFollows = database
     .selectFrom('follows')
-    .crossJoinLateral(followeePage.as('followeePage'))
-    .where('follows.followerId', '=', viewerId);
+    .crossJoinLateral(followeePage.limit(1).as('latestTrack'))
+    .select('follows.followeeId')
+    .where('follows.followerId', '=', viewerId)
+    .orderBy('latestTrack.time', 'desc')
+    .orderBy('latestTrack.id', 'desc')
+    .limit(pageQuery.limit + 1);
+  const tracks = database
+    .selectFrom(latestFollows.as('follows'))
+    .crossJoinLateral(followeePage.as('followeePage'));
   const idPage = await selectIdPage(tracks, {
     timeColumn: 'followeePage.time',
     idColumn: 'followeePage.id',
