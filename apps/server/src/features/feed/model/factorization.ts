@@ -5,10 +5,16 @@
 // product is close to the cell. The vectors are too short to memorize the matrix, so a 0 with a high product
 // is a track that the user would probably like.
 
-import { at, range, sum, sumBy, zipWith } from 'es-toolkit';
+import { at, chunk, range, sum, sumBy, zipWith } from 'es-toolkit';
 import { CholeskyDecomposition, inverse, Matrix } from 'ml-matrix';
 import { createHash } from 'node:crypto';
-import { addScaledVector, calculateDotProduct } from './vectors.ts';
+import {
+  addScaledRows,
+  addScaledVector,
+  calculateDotProduct,
+  calculateDotProducts,
+  rowsPerBlock,
+} from './vectors.ts';
 
 const factorCount = 128;
 /** Pulls every vector towards zero, so that a few likes cannot produce a confident prediction. */
@@ -17,6 +23,9 @@ const iterationCount = 6;
 const solverStepCount = 3;
 /** How strongly popularity lowers a column's confidence. 0 would treat all columns alike. */
 const popularityExponent = 0.35;
+
+/** This many vectors fit in a CPU's first-level cache. */
+const cachedVectorCount = 32;
 
 export interface Column {
   factors: Float32Array;
@@ -39,18 +48,20 @@ export function calculateConfidences(counts: number[], typicalConfidence: number
  * whitened. It solves (I + Σ (confidence - 1) y yᵀ) x = Σ confidence × y by the conjugate gradient method.
  */
 export function solveVector(columns: Column[]): Float32Array {
+  const columnFactors = columns.map((column) => column.factors);
+  const confidences = columns.map((column) => column.confidence);
   const solution = new Float32Array(factorCount);
   const residual = new Float32Array(factorCount);
-  for (const { factors, confidence } of columns) addScaledVector(residual, factors, confidence);
+  addScaledRows(residual, columnFactors, confidences);
   const direction = residual.slice();
   const product = new Float32Array(factorCount);
   let squaredError = calculateDotProduct(residual, residual);
 
   for (let step = 0; step < solverStepCount && squaredError > Number.EPSILON; step++) {
     product.set(direction);
-    for (const { factors, confidence } of columns) {
-      addScaledVector(product, factors, (confidence - 1) * calculateDotProduct(factors, direction));
-    }
+    const projections = calculateDotProducts(columnFactors, direction);
+    const scales = projections.map((projection, index) => ((confidences[index] ?? 1) - 1) * projection);
+    addScaledRows(product, columnFactors, scales);
     const stepSize = squaredError / calculateDotProduct(direction, product);
     addScaledVector(solution, direction, stepSize);
     addScaledVector(residual, product, -stepSize);
@@ -83,8 +94,11 @@ export function calculateColumnContribution(
  */
 function calculateWhiteningMatrix(vectors: Float32Array[]): Float32Array[] {
   const sumRows = Array.from({ length: factorCount }, (_, rowIndex) => new Float32Array(rowIndex + 1));
-  for (const vector of vectors) {
-    sumRows.forEach((row, rowIndex) => addScaledVector(row, vector, vector[rowIndex] ?? 0));
+  for (const batch of chunk(vectors, cachedVectorCount)) {
+    sumRows.forEach((row, rowIndex) => {
+      const scales = batch.map((vector) => vector[rowIndex] ?? 0);
+      addScaledRows(row, batch, scales);
+    });
   }
   const gramMatrix = Matrix.zeros(factorCount, factorCount);
   sumRows.forEach((row, rowIndex) => {
@@ -95,13 +109,15 @@ function calculateWhiteningMatrix(vectors: Float32Array[]): Float32Array[] {
   gramMatrix.add(Matrix.eye(factorCount, factorCount, regularization));
   return inverse(new CholeskyDecomposition(gramMatrix).lowerTriangularMatrix)
     .to2DArray()
-    .map((row, rowIndex) => Float32Array.from(row.slice(0, rowIndex + 1)));
+    .map((row, rowIndex) =>
+      Float32Array.from(row.slice(0, rowsPerBlock * Math.ceil((rowIndex + 1) / rowsPerBlock))),
+    );
 }
 
 /** Whitens `vectors` in place, and returns the whitening matrix. */
 function whitenVectors(vectors: Float32Array[]): Float32Array[] {
   const whiteningMatrix = calculateWhiteningMatrix(vectors);
-  for (const vector of vectors) vector.set(whiteningMatrix.map((row) => calculateDotProduct(row, vector)));
+  for (const vector of vectors) vector.set(calculateDotProducts(whiteningMatrix, vector));
   return whiteningMatrix;
 }
 
@@ -115,7 +131,7 @@ function restoreCoordinates(
   whiteningMatrix: Float32Array[],
 ): void {
   target.fill(0);
-  whiteningMatrix.forEach((row, rowIndex) => addScaledVector(target, row, solution[rowIndex] ?? 0));
+  addScaledRows(target, whiteningMatrix, solution);
 }
 
 /** Zero vectors that share one buffer, which takes less memory than a buffer each. */
