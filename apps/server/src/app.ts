@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import { apiPathPrefix, limits } from '@music-discovery/contract';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from './dependencies.ts';
@@ -9,6 +9,7 @@ import { findViewer } from './features/auth/sessions.ts';
 import { handleError, handleUnknownRoute } from './http/errors.ts';
 import { registerJsonParser } from './http/json-parser.ts';
 import { recordRequest } from './http/record-request.ts';
+import { compileResponseSerializer } from './http/response-serializer.ts';
 import { createRouter } from './http/router.ts';
 import { registerRoutes } from './routes.ts';
 
@@ -33,7 +34,7 @@ export async function createApp(dependencies: Dependencies): Promise<FastifyInst
     frameworkErrors: handleError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileResponseSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
   app.addHook('onResponse', (request, reply, done) => {

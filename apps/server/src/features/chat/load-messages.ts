@@ -18,7 +18,17 @@ export interface MessageWithSender extends MessageRow {
   avatarUploadId: string | null;
 }
 
-export const senderColumns = ['users.displayName', 'users.avatarUploadId'] as const;
+export const messageWithSenderColumns = [
+  'messages.id',
+  'messages.conversationId',
+  'messages.sequenceNumber',
+  'messages.senderId',
+  'messages.body',
+  'messages.trackId',
+  'messages.sentAt',
+  'users.displayName',
+  'users.avatarUploadId',
+] as const;
 
 /** Loads the tracks that `rows` refer to and that `viewerId` can see, keyed by id. */
 export async function loadAttachedTracks(
@@ -74,8 +84,7 @@ export async function loadMessages(
   const rows = await dependencies.database
     .selectFrom('messages')
     .innerJoin('users', 'users.id', 'messages.senderId')
-    .selectAll('messages')
-    .select(senderColumns)
+    .select(messageWithSenderColumns)
     .where('messages.id', '=', matchAnyId(messageIds))
     .execute();
   return serializeMessages(dependencies, viewerId, rows);
@@ -93,8 +102,7 @@ export async function listMessages(
   const membership = await requireMembership(database, { viewerId, conversationId });
   let query = selectVisibleMessages(database, viewerId, membership)
     .innerJoin('users', 'users.id', 'messages.senderId')
-    .selectAll('messages')
-    .select(senderColumns)
+    .select(messageWithSenderColumns)
     .where('sequenceNumber', '>', afterSequenceNumber)
     .orderBy('sequenceNumber', 'desc')
     .limit(limit + 1);

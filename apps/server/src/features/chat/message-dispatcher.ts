@@ -8,7 +8,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { publishEvent, type MessageStoredEvent, type StoredMessage } from '../socket/events.ts';
 import type { SocketRegistry } from '../socket/socket-registry.ts';
 import { selectBlockedUserIds } from '../visibility/visibility.ts';
-import { senderColumns } from './load-messages.ts';
+import { messageWithSenderColumns } from './load-messages.ts';
 import { buildMessageFrames, type MessageDelivery } from './message-frames.ts';
 
 const maxTrackedConversationCount = 50_000;
@@ -115,8 +115,7 @@ export class MessageDispatcher {
     return database
       .selectFrom('messages')
       .innerJoin('users', 'users.id', 'messages.senderId')
-      .selectAll('messages')
-      .select([...senderColumns, recipientIds.as('recipientIds')])
+      .select([...messageWithSenderColumns, recipientIds.as('recipientIds')])
       .where('conversationId', '=', conversationId)
       .where('sequenceNumber', '>', Math.max(lastSequenceNumber ?? 0, sequenceNumber - maxBacklogCount))
       .where('sequenceNumber', '<=', sequenceNumber)

@@ -24,7 +24,7 @@ export async function listConnectionRequests(
     idColumn: 'connectionRequests.id',
   });
   const rows = await pendingRequests
-    .selectAll('connectionRequests')
+    .select(['connectionRequests.id', 'connectionRequests.createdAt', 'note', 'trackId'])
     .select([...userSummaryColumns, selectIsFollowed(viewerId)])
     .where('connectionRequests.id', '=', matchAnyId(page.items))
     .$narrowType<{ handle: NotNull }>()

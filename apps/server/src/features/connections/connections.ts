@@ -108,7 +108,7 @@ export async function getConnectionStatus(
   await requireVisibleUser(database, pair);
   const request = await selectPairRequests(database, pair)
     .select(['id', 'fromId'])
-    .where('state', '=', 'pending')
+    .where('state', '=', sql.lit('pending'))
     .executeTakeFirst();
   if (!request) return { state: 'none' };
   return { state: request.fromId === pair.viewerId ? 'outgoing' : 'incoming', requestId: request.id };

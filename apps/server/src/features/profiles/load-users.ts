@@ -29,10 +29,11 @@ export const userSummaryColumns = [
   'users.roles',
 ] as const;
 
+/** One index lookup per user. With EXISTS, the planner can read all of the viewer's follows instead. */
 export function selectIsFollowed(viewerId: ViewerId): AliasedRawBuilder<boolean, 'isFollowed'> {
-  return sql<boolean>`EXISTS (
-    SELECT FROM follows WHERE follower_id = ${viewerId} AND followee_id = users.id
-  )`.as('isFollowed');
+  return sql<boolean>`(
+    SELECT true FROM follows WHERE follower_id = ${viewerId} AND followee_id = users.id
+  ) IS NOT NULL`.as('isFollowed');
 }
 
 export function serializeUserSummary(dependencies: UserDependencies, row: UserSummaryRow): UserSummary {

@@ -1,5 +1,5 @@
 import type { Page, PageQuery, ProfileLink, Report, ReportState, Track } from '@music-discovery/contract';
-import type { NotNull } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import { matchAnyId, orderByIds } from '../../database/id-lists.ts';
 import { selectIdPage } from '../../database/pagination.ts';
 import { selectIsFollowed, serializeUserSummary, userSummaryColumns } from '../profiles/load-users.ts';
@@ -73,11 +73,14 @@ export async function listReports(
   curatorId: string,
   { state, ...pageQuery }: PageQuery & { state: ReportState },
 ): Promise<Page<Report>> {
-  const page = await selectIdPage(dependencies.database.selectFrom('reports').where('state', '=', state), {
-    ...pageQuery,
-    timeColumn: state === 'open' ? 'createdAt' : 'resolvedAt',
-    idColumn: 'id',
-    direction: state === 'open' ? 'asc' : 'desc',
-  });
+  const page = await selectIdPage(
+    dependencies.database.selectFrom('reports').where('state', '=', sql.lit(state)),
+    {
+      ...pageQuery,
+      timeColumn: state === 'open' ? 'createdAt' : 'resolvedAt',
+      idColumn: 'id',
+      direction: state === 'open' ? 'asc' : 'desc',
+    },
+  );
   return { ...page, items: await loadReports(dependencies, curatorId, page.items) };
 }

@@ -62,6 +62,6 @@ export function getOwnTrackTotals(database: Database, viewerId: string): Promise
       sql<number>`coalesce(sum(like_count), 0)::float8`.as('likeCount'),
       sql<number>`coalesce(sum(top8_count), 0)::float8`.as('top8Count'),
     ])
-    .where('state', '=', 'published')
+    .where('state', '=', sql.lit('published'))
     .executeTakeFirstOrThrow();
 }

@@ -12,6 +12,28 @@ import {
 
 export type TrackDependencies = Pick<Dependencies, 'clock' | 'config' | 'database' | 'signingKeys'>;
 
+const trackColumns = [
+  'tracks.id',
+  'tracks.title',
+  'tracks.genre',
+  'tracks.explicit',
+  'tracks.lookingFor',
+  'tracks.isShareVideoEnabled',
+  'tracks.coverUploadId',
+  'tracks.durationMs',
+  'tracks.burstStartMs',
+  'tracks.servedBurstStartMs',
+  'tracks.state',
+  'tracks.removalReason',
+  'tracks.playCount',
+  'tracks.likeCount',
+  'tracks.top8Count',
+  'tracks.score',
+  'tracks.publishedAt',
+  'tracks.waveformPeaks',
+  'tracks.burstPeaks',
+] as const;
+
 const isFeatured = sql<boolean>`EXISTS (
   SELECT FROM featured_entries
   WHERE track_id = tracks.id AND playlist_id = (SELECT id FROM featured_playlists WHERE active)
@@ -27,10 +49,10 @@ export async function loadTracks(
   trackIds: readonly string[],
 ): Promise<Track[]> {
   if (trackIds.length === 0) return [];
-  const isLiked = sql<boolean>`EXISTS (SELECT FROM likes WHERE user_id = ${viewerId} AND track_id = tracks.id)`;
+  const isLiked = sql<boolean>`(SELECT true FROM likes WHERE user_id = ${viewerId} AND track_id = tracks.id) IS NOT NULL`;
   const rows = await selectVisibleUsers(dependencies.database, viewerId)
     .innerJoin('tracks', 'tracks.artistId', 'users.id')
-    .selectAll('tracks')
+    .select(trackColumns)
     .select([...userSummaryColumns, selectIsFollowed(viewerId)])
     .select([isLiked.as('isLiked'), isFeatured.as('isFeatured')])
     .where('tracks.id', '=', matchAnyId(trackIds))
