@@ -16,7 +16,7 @@ export function measureDurationMs(samples) {
 }
 
 /** The strongest of the tone's frequencies in the `durationMs` that follow `startMs`. */
-export function measureFrequencyHz(samples, { startMs = 0, durationMs = 50 } = {}) {
+function measureFrequencyHz(samples, { startMs = 0, durationMs = 50 } = {}) {
   const windowSamples = samples.subarray(startMs * samplesPerMs, (startMs + durationMs) * samplesPerMs);
   return maxBy(range(190).map(getToneFrequencyHz), (frequencyHz) => {
     const step = (2 * Math.PI * frequencyHz) / sampleRate;

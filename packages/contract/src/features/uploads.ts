@@ -32,7 +32,7 @@ export const maxUploadBytes: Record<UploadKind, number> = {
   avatar: limits.maxImageBytes,
 };
 
-export const audioFileExtensions = ['mp3', 'm4a', 'wav'] as const;
+const audioFileExtensions = ['mp3', 'm4a', 'wav'] as const;
 
 /** The phone's check before an upload. The server goes by the content. */
 export function hasAudioFileExtension(fileName: string): boolean {

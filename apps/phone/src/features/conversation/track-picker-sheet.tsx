@@ -1,4 +1,3 @@
-import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SearchField, useSearchQuery } from '../../lists/search-field.tsx';
