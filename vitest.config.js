@@ -2,6 +2,9 @@ import { defaultExclude, defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // Tests mostly wait for PostgreSQL and ffmpeg, so this suits two cores too. More could exhaust
+    // the 100 connections that PostgreSQL allows by default.
+    maxWorkers: 4,
     projects: [
       { test: { name: 'contract', include: ['packages/contract/**/*.test.ts'] } },
       {

@@ -1,5 +1,6 @@
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
+import { availableParallelism } from 'node:os';
 
 function createProject(displayName, { watchPlugins, passWithNoTests, ...preset }) {
   const {
@@ -31,6 +32,8 @@ export default {
   projects: [createProject('ios', iosPreset), createProject('android', androidPreset)],
   globalSetup: '<rootDir>/test/global-setup.mjs',
   globalTeardown: '<rootDir>/test/global-teardown.mjs',
+  // Each worker has a server with its own database connections, of which PostgreSQL allows 100 by default.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // The first test of a run also waits for Babel to transform React Native.
   testTimeout: 240_000,
 };
