@@ -14,6 +14,8 @@ export interface PagedListViewProps<Item> extends Omit<FlashListProps<Item>, 'da
   /** What failed: "Can't load these songs". */
   errorMessage: string;
   placeholderThumbnail?: 'cover' | 'avatar';
+  /** Replaces the placeholder rows, in a list whose items are not rows. */
+  placeholder?: ReactElement;
   /** Refetches what the header shows when the user pulls to refresh. */
   refetchHeader?: () => Promise<unknown>;
 }
@@ -24,7 +26,9 @@ export function PagedListView<Item>({
   emptyState,
   errorMessage,
   placeholderThumbnail,
+  placeholder,
   refetchHeader,
+  contentContainerStyle,
   ...flashListProps
 }: PagedListViewProps<Item>): ReactNode {
   const isOnline = useIsOnline();
@@ -40,7 +44,7 @@ export function PagedListView<Item>({
     const { items, error, nextCursor } = list;
     if (!items && error)
       return <ErrorState message={errorMessage} description={describeError(error)} onRetry={list.refetch} />;
-    if (!items) return <RowPlaceholders thumbnail={placeholderThumbnail} />;
+    if (!items) return placeholder ?? <RowPlaceholders thumbnail={placeholderThumbnail} />;
     if (nextCursor !== null && error)
       return (
         <ErrorState
@@ -49,7 +53,8 @@ export function PagedListView<Item>({
           onRetry={list.loadNextPage}
         />
       );
-    if (nextCursor !== null) return <RowPlaceholders thumbnail={placeholderThumbnail} rowCount={1} />;
+    if (nextCursor !== null)
+      return placeholder ?? <RowPlaceholders thumbnail={placeholderThumbnail} rowCount={1} />;
     // Offline, the banner already says why the rows can be out of date.
     if (error && isOnline)
       return <ErrorState message="Can't refresh" description={describeError(error)} onRetry={list.refetch} />;
@@ -62,7 +67,7 @@ export function PagedListView<Item>({
       ListFooterComponent={renderStatus()}
       // Without rows, the empty or error state is centred in the free height.
       ListFooterComponentStyle={!list.items?.length && styles.growing}
-      contentContainerStyle={styles.growing}
+      contentContainerStyle={[styles.growing, contentContainerStyle]}
       onEndReached={list.loadNextPage}
       onEndReachedThreshold={1}
       // The default would leave a new first row above the visible area.

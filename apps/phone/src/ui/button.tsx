@@ -3,7 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Pressable, type PressableProps } from './pressable.tsx';
 import { Text } from './text.tsx';
-import { color, type ColorName, opacity, radius, size, spacing } from './tokens.ts';
+import { color, type ColorName, maxFontScale, opacity, radius, size, spacing } from './tokens.ts';
 
 type ButtonVariant = 'primary' | 'secondary' | 'outline' | 'inverse' | 'danger' | 'text';
 
@@ -18,6 +18,9 @@ const contentColors: Record<ButtonVariant, ColorName> = {
 
 /** A dimmed bright fill looks muddy, so these turn grey when they are disabled. */
 const filledVariants: ButtonVariant[] = ['primary', 'inverse', 'danger'];
+
+/** At the largest text size, a large button's label is then as big as a medium button's. */
+const maxLargeLabelFontScale = 1.4;
 
 type ButtonProps = Omit<PressableProps, 'accessibilityLabel' | 'children'> & {
   label: string;
@@ -66,6 +69,7 @@ export function Button({
         color={contentColorName}
         align="center"
         numberOfLines={2}
+        maxFontSizeMultiplier={isLarge ? maxLargeLabelFontScale : maxFontScale.label}
         style={styles.label}
       >
         {label}

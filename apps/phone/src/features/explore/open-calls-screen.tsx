@@ -5,12 +5,14 @@ import { PagedListView } from '../../lists/paged-list-view.tsx';
 import { StackHeader } from '../../navigation/stack-header.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { spacing } from '../../ui/tokens.ts';
+import { Skeleton } from '../../ui/skeleton.tsx';
+import { radius, spacing } from '../../ui/tokens.ts';
 import { useOpenCalls } from './explore-lists.ts';
 import { OpenCallCard } from './open-call-card.tsx';
 import { RoleFilter, useRoleFilter } from './role-filter.tsx';
 
 const cellPadding = spacing.md / 2;
+const placeholderHeight = 228;
 
 export function OpenCallsScreen(): ReactNode {
   const router = useRouter();
@@ -25,6 +27,7 @@ export function OpenCallsScreen(): ReactNode {
         key={role}
         list={list}
         numColumns={2}
+        placeholder={<CardPlaceholders />}
         errorMessage="Can't load open calls"
         emptyState={
           <EmptyState
@@ -45,7 +48,21 @@ export function OpenCallsScreen(): ReactNode {
   );
 }
 
+function CardPlaceholders(): ReactNode {
+  return (
+    <View accessible role="progressbar" accessibilityLabel="Loading" aria-busy style={styles.placeholders}>
+      {[0, 1].map((columnIndex) => (
+        <View key={columnIndex} style={styles.placeholderCell}>
+          <Skeleton height={placeholderHeight} borderRadius={radius.card} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   grid: { paddingHorizontal: spacing.gutter - cellPadding, paddingBottom: cellPadding },
   cell: { flexGrow: 1, padding: cellPadding },
+  placeholders: { flexDirection: 'row' },
+  placeholderCell: { flex: 1, padding: cellPadding },
 });

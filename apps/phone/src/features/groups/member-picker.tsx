@@ -46,6 +46,7 @@ export function MemberPicker({
     return (
       <MemberOption
         userId={userId}
+        detail={isMember ? 'In this group' : undefined}
         isChecked={isMember || isSelected}
         isDisabled={isMember || (isFull && !isSelected)}
         onPress={() => onSelectedIdsChange(toggledIds)}
@@ -85,12 +86,14 @@ export function MemberPicker({
 
 interface MemberOptionProps {
   userId: string;
+  /** Replaces the handle. */
+  detail: string | undefined;
   isChecked: boolean;
   isDisabled: boolean;
   onPress: () => void;
 }
 
-function MemberOption({ userId, isChecked, isDisabled, onPress }: MemberOptionProps): ReactNode {
+function MemberOption({ userId, detail, isChecked, isDisabled, onPress }: MemberOptionProps): ReactNode {
   const user = useUser(userId);
   if (!user) return null;
 
@@ -103,9 +106,13 @@ function MemberOption({ userId, isChecked, isDisabled, onPress }: MemberOptionPr
       onPress={onPress}
       style={[styles.row, isDisabled && styles.disabled]}
     >
-      <UserIdentity user={user} />
+      <UserIdentity user={user} detail={detail} />
       {isChecked ? (
-        <CircleCheck size={28} color={color.onAccent} fill={color.accent} />
+        <CircleCheck
+          size={28}
+          color={color.onAccent}
+          fill={isDisabled ? color.textSecondary : color.accent}
+        />
       ) : (
         <Circle size={28} color={color.outline} strokeWidth={1.5} />
       )}
@@ -121,6 +128,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: size.row,
     paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
   },
   disabled: { opacity: opacity.disabled },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },

@@ -9,7 +9,7 @@ import { OverlappingAvatars } from '../../ui/overlapping-avatars.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { RowGroup } from '../../ui/row-group.tsx';
 import { Text } from '../../ui/text.tsx';
-import { color, radius, size, spacing } from '../../ui/tokens.ts';
+import { color, maxFontScale, radius, size, spacing } from '../../ui/tokens.ts';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 import { formatNameList, formatShortName } from '../chat/chat-format.ts';
 import { useInboxCounts } from '../chat/use-inbox.ts';
@@ -57,7 +57,7 @@ export function ConnectionsCard(): ReactNode {
         ringColor="accent"
       />
       <View style={styles.lines}>
-        <Text variant="bodyStrong" color="onAccent">
+        <Text variant="bodyStrong" color="onAccent" maxFontSizeMultiplier={maxFontScale.label}>
           Connection requests
         </Text>
         <Text variant="caption" color="onAccent" numberOfLines={2}>

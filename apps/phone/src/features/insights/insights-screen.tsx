@@ -56,7 +56,11 @@ export function InsightsScreen(): ReactNode {
         title="Insights"
         variant="compact"
         onBack={router.back}
-        actions={<IconButton icon={Share} accessibilityLabel="Share" onPress={() => shareTrack(trackId)} />}
+        actions={
+          insights && (
+            <IconButton icon={Share} accessibilityLabel="Share" onPress={() => shareTrack(trackId)} />
+          )
+        }
       />
       {!isOnline && <OfflineBanner message="These figures may be out of date." />}
       <ScrollView contentContainerStyle={styles.content}>

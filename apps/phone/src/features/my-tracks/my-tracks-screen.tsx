@@ -83,7 +83,7 @@ export function MyTracksScreen(): ReactNode {
         <SectionHeader
           title="Published"
           trailing={
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" align="right" style={styles.hint}>
               Tap for insights
             </Text>
           }
@@ -122,6 +122,7 @@ export function MyTracksScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  hint: { maxWidth: '40%' },
   summary: { gap: spacing.xs, marginHorizontal: spacing.gutter, marginBottom: spacing.md },
   card: {
     marginHorizontal: spacing.gutter,

@@ -6,6 +6,7 @@ import { useIsOnline } from '../../offline/use-is-online.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { InlineError } from '../../ui/inline-error.tsx';
 import { size, spacing } from '../../ui/tokens.ts';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 import { PlayPauseButton } from '../playback/play-pause-button.tsx';
 import { usePlayTrack } from '../playback/use-play-track.ts';
 import { usePlayback, usePlaybackState, useTrackPlayback } from '../playback/use-playback.ts';
@@ -17,6 +18,7 @@ export function SongControls({ track }: { track: SongDetails }): ReactNode {
   const { controller } = usePlayback();
   const playTrack = usePlayTrack();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowWindow();
   const { isCurrent, isPlaying } = useTrackPlayback(track.id);
   const isFullTrackLoaded = usePlaybackState((state) => isCurrent && state.nowPlaying?.kind === 'full');
   const hasNext = usePlaybackState((state) => isCurrent && state.hasNext);
@@ -51,7 +53,7 @@ export function SongControls({ track }: { track: SongDetails }): ReactNode {
         />
         <PlayPauseButton
           variant="primary"
-          size={68}
+          size={isNarrow ? size.buttonLarge : 68}
           subject="song"
           isPlaying={isPlaying}
           onPress={handlePlayPause}

@@ -6,7 +6,7 @@ import { useTrackPlayback } from '../playback/use-playback.ts';
 
 /** The visible width of the disc, as a fraction of the cover's. */
 const discOverhangRatio = 0.42;
-const minCoverSize = 96;
+const minCoverSize = 80;
 
 /** Takes the height that the rest of the screen leaves, up to where cover and disc fill the width. */
 export function SongCover({ trackId, coverUrl }: { trackId: string; coverUrl: string }): ReactNode {
