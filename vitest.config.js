@@ -5,6 +5,8 @@ export default defineConfig({
     // Tests mostly wait for PostgreSQL and ffmpeg, so this suits two cores too. More could exhaust
     // the 100 connections that PostgreSQL allows by default.
     maxWorkers: 4,
+    // A worker drops its database when it exits, which waits for a checkpoint.
+    teardownTimeout: 60_000,
     projects: [
       { test: { name: 'contract', include: ['packages/contract/**/*.test.ts'] } },
       {
