@@ -26,10 +26,7 @@ export async function listCounterMismatches(database) {
 /** Returns each stored row of Insights that differs from the one that the plays, likes and Top 8s give. */
 export async function listInsightMismatches(database) {
   const { rows } = await sql`
-    WITH first_bursts AS (
-      SELECT DISTINCT ON (track_id, burst_start_ms, user_id) * FROM plays WHERE kind = 'burst'
-      ORDER BY track_id, burst_start_ms, user_id, sequence_number
-    ), expected (track_id, counts) AS (
+    WITH expected (track_id, counts) AS (
       SELECT track_id, ARRAY[
         count(*), count(last_burst_at), count(last_burst_at) FILTER (WHERE has_full_play),
         count(last_burst_at) FILTER (WHERE likes.user_id IS NOT NULL),
@@ -39,8 +36,8 @@ export async function listInsightMismatches(database) {
       LEFT JOIN likes USING (user_id, track_id) LEFT JOIN top8_entries USING (user_id, track_id)
       WHERE last_burst_at IS NOT NULL OR has_full_play GROUP BY track_id
       UNION ALL
-      SELECT track_id, ARRAY[burst_start_ms, listened_ms / 1000, count(*)]
-      FROM first_bursts GROUP BY track_id, burst_start_ms, listened_ms / 1000
+      SELECT track_id, ARRAY[first_burst_start_ms, listened_ms / 1000, count(DISTINCT user_id)]
+      FROM plays WHERE first_burst_start_ms IS NOT NULL GROUP BY track_id, first_burst_start_ms, listened_ms / 1000
     ), actual (track_id, counts) AS (
       SELECT track_id, ARRAY[listener_count, burst_count, full_play_count, like_count, top8_count]::bigint[]
       FROM track_funnels WHERE (listener_count, burst_count, full_play_count, like_count, top8_count) <> (0, 0, 0, 0, 0)

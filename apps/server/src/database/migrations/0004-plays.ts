@@ -5,10 +5,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE TABLE plays (
       user_id uuid NOT NULL REFERENCES users,
       id uuid NOT NULL,
-      sequence_number bigint GENERATED ALWAYS AS IDENTITY,
       track_id uuid NOT NULL REFERENCES tracks ON DELETE CASCADE,
       kind text NOT NULL CHECK (kind IN ('burst', 'full')),
-      burst_start_ms integer,
+      first_burst_start_ms integer,
       listened_ms integer NOT NULL,
       skipped boolean NOT NULL,
       created_at timestamptz(3) NOT NULL,
@@ -27,5 +26,22 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     CREATE INDEX ON listening_history (user_id, is_last_burst_skipped, last_burst_at);
     CREATE INDEX ON listening_history (track_id);
+
+    CREATE TABLE track_funnels (
+      track_id uuid PRIMARY KEY REFERENCES tracks ON DELETE CASCADE,
+      listener_count integer NOT NULL,
+      burst_count integer NOT NULL,
+      full_play_count integer NOT NULL,
+      like_count integer NOT NULL,
+      top8_count integer NOT NULL
+    );
+
+    CREATE TABLE first_burst_bins (
+      track_id uuid NOT NULL REFERENCES tracks ON DELETE CASCADE,
+      burst_start_ms integer NOT NULL,
+      listened_seconds integer NOT NULL,
+      listener_count integer NOT NULL,
+      PRIMARY KEY (track_id, burst_start_ms, listened_seconds)
+    );
   `.execute(database);
 }

@@ -1,8 +1,9 @@
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
-import { createLike, createTrack, createUser } from '../../../test/factories.ts';
+import { createTrack, createUser } from '../../../test/factories.ts';
 import { test as baseTest } from '../../../test/fixtures.ts';
 import { deleteAccount } from '../account-deletion/delete-account.ts';
+import { likeTrack } from '../likes/likes.ts';
 import { recordPlay } from '../plays/record-play.ts';
 import { setTop8 } from '../top8/set-top8.ts';
 
@@ -30,7 +31,7 @@ async function runScript(
     });
   for (const listenedMs of burstsMs) await reportPlay('burst', listenedMs);
   for (const listenedMs of fullPlaysMs) await reportPlay('full', listenedMs);
-  if (isLiked) await createLike(dependencies.database, { userId: viewerId, trackId });
+  if (isLiked) await likeTrack(dependencies, { viewerId, trackId });
   if (isInTop8) await setTop8(dependencies, { viewerId, trackIds: [trackId] });
 }
 

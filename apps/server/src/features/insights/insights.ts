@@ -1,6 +1,5 @@
 import { limits, type TrackInsights } from '@music-discovery/contract';
 import { maxBy, range, sumBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 import type { Dependencies } from '../../dependencies.ts';

@@ -1,6 +1,8 @@
 import type { Page, PageQuery, Track } from '@music-discovery/contract';
+import type { Database } from '../../database/database.ts';
 import { selectIdPage } from '../../database/pagination.ts';
 import { selectLockedUserId } from '../../database/row-locks.ts';
+import { countLike } from '../insights/funnel-counts.ts';
 import { loadTrackPage } from '../tracks/load-track-page.ts';
 import { loadTrack, type TrackDependencies } from '../tracks/load-tracks.ts';
 import {
@@ -21,29 +23,38 @@ async function loadPublishedTrack(
   return track;
 }
 
+async function updateLikeCounts(
+  transaction: Database,
+  like: { userId: string; trackId: string },
+  increment: 1 | -1,
+): Promise<void> {
+  await transaction
+    .updateTable('tracks')
+    .set('likeCount', (eb) => eb('likeCount', '+', increment))
+    .where('id', '=', like.trackId)
+    .execute();
+  await countLike(transaction, like, increment);
+}
+
 export async function likeTrack(
   dependencies: TrackDependencies,
   { viewerId, trackId }: ViewerAndTrack,
 ): Promise<Track> {
   const { clock, database } = dependencies;
-  const newLike = selectAvailableTracks(database, viewerId)
-    .select((eb) => [eb.val(viewerId).as('userId'), 'tracks.id', eb.val(clock.getNow()).as('createdAt')])
-    .where('tracks.id', '=', trackId)
-    .where((eb) => eb.exists(selectLockedUserId(database, viewerId)));
-  await database
-    .with('insertedLikes', (query) =>
-      query
-        .insertInto('likes')
-        .columns(['userId', 'trackId', 'createdAt'])
-        .expression(newLike)
-        .onConflict((conflict) => conflict.doNothing())
-        .returning('trackId'),
-    )
-    .updateTable('tracks')
-    .from('insertedLikes')
-    .set('likeCount', (eb) => eb('likeCount', '+', 1))
-    .whereRef('tracks.id', '=', 'insertedLikes.trackId')
-    .execute();
+  await database.transaction().execute(async (transaction) => {
+    const newLike = selectAvailableTracks(transaction, viewerId)
+      .select((eb) => [eb.val(viewerId).as('userId'), 'tracks.id', eb.val(clock.getNow()).as('createdAt')])
+      .where('tracks.id', '=', trackId)
+      .where((eb) => eb.exists(selectLockedUserId(transaction, viewerId)));
+    const insertedLike = await transaction
+      .insertInto('likes')
+      .columns(['userId', 'trackId', 'createdAt'])
+      .expression(newLike)
+      .onConflict((conflict) => conflict.doNothing())
+      .returning(['userId', 'trackId'])
+      .executeTakeFirst();
+    if (insertedLike) await updateLikeCounts(transaction, insertedLike, 1);
+  });
   return loadPublishedTrack(dependencies, { viewerId, trackId });
 }
 
@@ -51,20 +62,15 @@ export async function unlikeTrack(
   dependencies: TrackDependencies,
   { viewerId, trackId }: ViewerAndTrack,
 ): Promise<Track> {
-  const { database } = dependencies;
-  await database
-    .with('deletedLikes', (query) =>
-      query
-        .deleteFrom('likes')
-        .where('userId', '=', selectLockedUserId(database, viewerId))
-        .where('trackId', '=', trackId)
-        .returning('trackId'),
-    )
-    .updateTable('tracks')
-    .from('deletedLikes')
-    .set('likeCount', (eb) => eb('likeCount', '-', 1))
-    .whereRef('tracks.id', '=', 'deletedLikes.trackId')
-    .execute();
+  await dependencies.database.transaction().execute(async (transaction) => {
+    const deletedLike = await transaction
+      .deleteFrom('likes')
+      .where('userId', '=', selectLockedUserId(transaction, viewerId))
+      .where('trackId', '=', trackId)
+      .returning(['userId', 'trackId'])
+      .executeTakeFirst();
+    if (deletedLike) await updateLikeCounts(transaction, deletedLike, -1);
+  });
   return loadPublishedTrack(dependencies, { viewerId, trackId });
 }
 

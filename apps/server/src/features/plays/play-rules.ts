@@ -6,7 +6,7 @@ import type { Tables } from '../../database/tables.ts';
 /** One play is counted per user and track in this interval, whatever its kind. */
 const countIntervalMinutes = 10;
 
-export type Play = Omit<Selectable<Tables['plays']>, 'sequenceNumber'>;
+export type Play = Selectable<Tables['plays']>;
 
 export type History = Omit<Selectable<Tables['listeningHistory']>, 'userId' | 'trackId'>;
 
@@ -25,6 +25,8 @@ export interface PlayOutcome {
   isCounted: boolean;
   /** Raises the track's `impressionCount`. */
   isFirstBurst: boolean;
+  /** The user has reached another step of the track's funnel. */
+  isFunnelStep: boolean;
 }
 
 export function applyPlayReport(
@@ -43,6 +45,8 @@ export function applyPlayReport(
     history.lastCountedAt === null || history.lastCountedAt <= subMinutes(now, countIntervalMinutes);
   const isCounted = isThresholdCrossed && isIntervalOver;
   const isLatestBurst = isBurst && (history.lastBurstAt === null || history.lastBurstAt <= play.createdAt);
+  const isFirstBurst = isBurst && history.lastBurstAt === null;
+  const isFirstFullPlay = !isBurst && isThresholdCrossed && !history.hasFullPlay;
 
   return {
     play: { ...play, listenedMs, skipped },
@@ -50,9 +54,10 @@ export function applyPlayReport(
       lastCountedAt: isCounted ? now : history.lastCountedAt,
       lastBurstAt: isLatestBurst ? play.createdAt : history.lastBurstAt,
       isLastBurstSkipped: isLatestBurst ? skipped : history.isLastBurstSkipped,
-      hasFullPlay: history.hasFullPlay || (!isBurst && isThresholdCrossed),
+      hasFullPlay: history.hasFullPlay || isFirstFullPlay,
     },
     isCounted,
-    isFirstBurst: isBurst && history.lastBurstAt === null,
+    isFirstBurst,
+    isFunnelStep: isFirstBurst || isFirstFullPlay,
   };
 }

@@ -2,6 +2,8 @@ import type { PlayReport } from '@music-discovery/contract';
 import type { Database } from '../../database/database.ts';
 import { selectLockedUserId } from '../../database/row-locks.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { countListener } from '../insights/funnel-counts.ts';
+import { countFirstBurst } from '../insights/retention-counts.ts';
 import { createTrackNotFoundError, selectAvailableTracks } from '../visibility/visibility.ts';
 import { applyPlayReport, type History, type Play, type PlayOutcome } from './play-rules.ts';
 
@@ -17,26 +19,56 @@ const emptyHistory: History = {
 function findPlay(transaction: Database, userId: string, playId: string): Promise<Play | undefined> {
   return transaction
     .selectFrom('plays')
-    .select(['userId', 'id', 'trackId', 'kind', 'burstStartMs', 'listenedMs', 'skipped', 'createdAt'])
+    .select(['userId', 'id', 'trackId', 'kind', 'firstBurstStartMs', 'listenedMs', 'skipped', 'createdAt'])
     .where('userId', '=', userId)
     .where('id', '=', playId)
     .executeTakeFirst();
 }
 
-async function getHistory(transaction: Database, userId: string, trackId: string): Promise<History> {
-  const history = await transaction
+function findHistory(transaction: Database, userId: string, trackId: string): Promise<History | undefined> {
+  return transaction
     .selectFrom('listeningHistory')
     .select(['lastCountedAt', 'lastBurstAt', 'isLastBurstSkipped', 'hasFullPlay'])
     .where('userId', '=', userId)
     .where('trackId', '=', trackId)
     .executeTakeFirst();
-  return history ?? emptyHistory;
 }
 
-async function saveOutcome(
+/** Returns a play as it is before its first report. `burstStartMs` is the start of the served clip. */
+async function buildNewPlay(
   transaction: Database,
-  { play, history, isCounted, isFirstBurst }: PlayOutcome,
+  fields: Pick<Play, 'userId' | 'id' | 'trackId' | 'kind' | 'createdAt'>,
+  burstStartMs: number | null,
+): Promise<Play> {
+  const play = { ...fields, firstBurstStartMs: null, listenedMs: 0, skipped: false };
+  if (play.kind === 'full') return play;
+
+  const firstBurst = await transaction
+    .selectFrom('plays')
+    .select('id')
+    .where('trackId', '=', play.trackId)
+    .where('userId', '=', play.userId)
+    .where('firstBurstStartMs', '=', burstStartMs)
+    .executeTakeFirst();
+  return firstBurst ? play : { ...play, firstBurstStartMs: burstStartMs };
+}
+
+async function updateTrackCounts(
+  transaction: Database,
+  { play, isCounted, isFirstBurst }: PlayOutcome,
 ): Promise<void> {
+  if (!isCounted && !isFirstBurst) return;
+  await transaction
+    .updateTable('tracks')
+    .set((eb) => ({
+      playCount: eb('playCount', '+', isCounted ? 1 : 0),
+      impressionCount: eb('impressionCount', '+', isFirstBurst ? 1 : 0),
+    }))
+    .where('id', '=', play.trackId)
+    .execute();
+}
+
+async function savePlayAndHistory(transaction: Database, { play, history }: PlayOutcome): Promise<void> {
   const { userId, trackId, listenedMs, skipped } = play;
   await transaction
     .with('savedPlay', (query) =>
@@ -49,48 +81,39 @@ async function saveOutcome(
     .values({ userId, trackId, ...history })
     .onConflict((conflict) => conflict.columns(['userId', 'trackId']).doUpdateSet(history))
     .execute();
-  if (!isCounted && !isFirstBurst) return;
-
-  await transaction
-    .updateTable('tracks')
-    .set((eb) => ({
-      playCount: eb('playCount', '+', isCounted ? 1 : 0),
-      impressionCount: eb('impressionCount', '+', isFirstBurst ? 1 : 0),
-    }))
-    .where('id', '=', trackId)
-    .execute();
 }
 
 export async function recordPlay(
   { clock, database }: PlayDependencies,
-  { viewerId, playId, ...report }: { viewerId: string; playId: string } & PlayReport,
+  { viewerId: userId, playId, ...report }: { viewerId: string; playId: string } & PlayReport,
 ): Promise<void> {
   const { trackId, kind } = report;
   await database.transaction().execute(async (transaction) => {
     // The lock on the listener's row serializes their reports, so concurrent duplicates count once.
-    const track = await selectAvailableTracks(transaction, viewerId)
-      .select(['tracks.artistId', 'tracks.durationMs', 'tracks.servedBurstStartMs'])
+    const { artistId, durationMs, burstStartMs } = await selectAvailableTracks(transaction, userId)
+      .select(['tracks.artistId', 'tracks.durationMs', 'tracks.servedBurstStartMs as burstStartMs'])
       .where('tracks.id', '=', trackId)
-      .where((eb) => eb.exists(selectLockedUserId(transaction, viewerId)))
+      .where((eb) => eb.exists(selectLockedUserId(transaction, userId)))
       .executeTakeFirstOrThrow(() => createTrackNotFoundError(trackId));
-    if (track.artistId === viewerId) return;
+    if (artistId === userId) return;
+
+    const storedPlay = await findPlay(transaction, userId, playId);
+    // A repeat cannot move a play to another track or kind.
+    if (storedPlay && (storedPlay.trackId !== trackId || storedPlay.kind !== kind)) return;
 
     const now = clock.getNow();
-    const play = (await findPlay(transaction, viewerId, playId)) ?? {
-      userId: viewerId,
-      id: playId,
-      trackId,
-      kind,
-      burstStartMs: kind === 'burst' ? track.servedBurstStartMs : null,
-      listenedMs: 0,
-      skipped: false,
-      createdAt: now,
-    };
-    // A repeat cannot move a play to another track or kind.
-    if (play.trackId !== trackId || play.kind !== kind) return;
+    const play =
+      storedPlay ??
+      (await buildNewPlay(transaction, { userId, id: playId, trackId, kind, createdAt: now }, burstStartMs));
+    const storedHistory = await findHistory(transaction, userId, trackId);
+    const history = storedHistory ?? emptyHistory;
+    const outcome = applyPlayReport(report, { play, history, trackDurationMs: durationMs, now });
 
-    const history = await getHistory(transaction, viewerId, trackId);
-    const outcome = applyPlayReport(report, { play, history, trackDurationMs: track.durationMs, now });
-    await saveOutcome(transaction, outcome);
+    const listener = { userId, trackIds: [trackId] };
+    await updateTrackCounts(transaction, outcome);
+    if (outcome.isFunnelStep && storedHistory) await countListener(transaction, listener, -1);
+    await savePlayAndHistory(transaction, outcome);
+    if (outcome.isFunnelStep) await countListener(transaction, listener, 1);
+    await countFirstBurst(transaction, outcome.play, storedPlay?.listenedMs);
   });
 }

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { matchAnyId } from '../../database/id-lists.ts';
 import { lockTracks, selectLockedUserId } from '../../database/row-locks.ts';
+import { countListener } from '../insights/funnel-counts.ts';
 import { loadTracks, type TrackDependencies } from '../tracks/load-tracks.ts';
 import {
   createUserNotFoundError,
@@ -82,7 +83,10 @@ export async function setTop8(
     const hiddenIds = availableTracks.filter((track) => !track.isVisible).map((track) => track.id);
 
     const nextIds = insertHiddenEntries(intersection(trackIds, availableIds), previousIds, hiddenIds);
+    const listener = { userId: viewerId, trackIds: affectedIds };
+    await countListener(transaction, listener, -1);
     await saveTop8(transaction, { userId: viewerId, nextIds, now: clock.getNow() });
+    await countListener(transaction, listener, 1);
     return difference(nextIds, hiddenIds);
   });
   return { items: await loadTracks(dependencies, viewerId, visibleIds), nextCursor: null };

@@ -54,6 +54,11 @@ export async function removeTracks(
     .where('id', '=', matchAnyId(trackIds))
     .where('state', '!=', 'removed')
     .execute();
+  await transaction
+    .updateTable('trackFunnels')
+    .set({ top8Count: 0 })
+    .where('trackId', '=', matchAnyId(trackIds))
+    .execute();
 }
 
 /**
