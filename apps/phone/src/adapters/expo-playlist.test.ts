@@ -1,4 +1,5 @@
 import type { AudioPlaylistStatus } from 'expo-audio';
+import { Platform } from 'react-native';
 import type { PlaylistEvent } from '../features/playback/audio-player.ts';
 import { ExpoPlaylist } from './expo-playlist.ts';
 
@@ -21,6 +22,7 @@ const playingStatus: AudioPlaylistStatus = {
 const loadingFields = { currentTime: NaN, duration: 0, playing: false, isBuffering: true, isLoaded: false };
 
 jest.useFakeTimers();
+afterEach(() => jest.restoreAllMocks());
 
 function startPlaylist() {
   const nativePlaylist = {
@@ -68,7 +70,7 @@ test('reports the error field of an Android status', () => {
   expect(events).toEqual([{ type: 'error' }]);
 });
 
-test('reports an error when iOS passes over an item that never loaded', () => {
+test('reports an error when iOS skips an item that never loaded', () => {
   const { events, emitStatus } = startPlaylist();
 
   emitStatus({ ...loadingFields, currentIndex: 1 });
@@ -114,6 +116,26 @@ test('does not treat the empty iOS queue after the end as buffering', () => {
   jest.advanceTimersByTime(15_000);
 
   expect(events).toEqual([{ type: 'ended' }]);
+});
+
+test('reports an Android stall as buffering, without a timeout', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const { events, emitStatus } = startPlaylist();
+  emitStatus();
+
+  emitStatus({ playing: true, isBuffering: true, isLoaded: false });
+  jest.advanceTimersByTime(60_000);
+
+  expect(events.at(-1)).toMatchObject({ state: 'buffering' });
+});
+
+test('does not show a loading source as a live stream on the lock screen', () => {
+  const { playlist, nativePlaylist } = startPlaylist();
+
+  playlist.showOnLockScreen({ title: 'Title', artist: 'Artist', artworkUrl: 'https://music.example/cover' });
+
+  const [, , options] = nativePlaylist.setActiveForLockScreen.mock.lastCall;
+  expect(options).toMatchObject({ isLiveStream: false });
 });
 
 test('defers a seek until the item has loaded', () => {

@@ -67,7 +67,7 @@ export class ExpoPlaylist implements Playlist {
 
   skipTo(index: number): void {
     // On iOS `next` keeps the buffered item, while `skipTo` recreates every item. After the end of
-    // the playlist, an appended item is already current there, and `next` would pass it.
+    // the playlist, an appended item is already current there, and `next` would skip it.
     const canAdvance = index === this.#index + 1 && !this.#hasEnded;
     this.#enterSource(index);
     this.#isSkipPending = true;
@@ -93,6 +93,8 @@ export class ExpoPlaylist implements Playlist {
     }
     this.#isOnLockScreen = true;
     this.#nativePlaylist.setActiveForLockScreen(true, metadata, {
+      // iOS otherwise treats an item that is still loading as a live stream, which has no seek bar.
+      isLiveStream: false,
       showNextTrack: true,
       showPreviousTrack: true,
     });
@@ -113,7 +115,7 @@ export class ExpoPlaylist implements Playlist {
     if (status.currentIndex !== this.#index) {
       // Events are asynchronous, so this one was emitted before the skip.
       if (this.#isSkipPending) return;
-      // iOS emits no error: AVQueuePlayer passes over an item that fails to load.
+      // iOS emits no error: AVQueuePlayer skips an item that fails to load.
       if (!this.#hasSourceLoaded && status.currentIndex > this.#index)
         return this.#onEvent({ type: 'error' });
       this.#enterSource(status.currentIndex);
@@ -139,7 +141,7 @@ export class ExpoPlaylist implements Playlist {
     if (this.#pendingSeekMs !== null) this.seekTo(this.#pendingSeekMs);
 
     this.#isBuffering = state === 'buffering';
-    this.#hasStarted = status.isLoaded && (this.#hasStarted || status.playing);
+    this.#hasStarted = status.playing || (this.#hasStarted && status.isLoaded);
     this.#updateLoadTimeout();
     this.#onEvent({ type: 'status', index: this.#index, positionMs, state });
   }
@@ -154,10 +156,10 @@ export class ExpoPlaylist implements Playlist {
   }
 
   /**
-   * On iOS a failure of the last item looks like endless buffering, so only a timeout finds it.
+   * On iOS a failed last item reports `isBuffering` indefinitely, so only a timeout detects it.
    * Android stops timers in the background, but reports its errors itself.
    *
-   * A source that has started and runs out of data gets no timeout. iOS resumes it when data arrives,
+   * A source that has started and runs out of data gets no timeout. The system resumes it when data arrives,
    * unless the headphones were unplugged meanwhile. No status shows that, so a retry could use the speaker.
    */
   #updateLoadTimeout(): void {

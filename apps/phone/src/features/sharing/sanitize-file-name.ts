@@ -1,8 +1,8 @@
 /** At 4 bytes per code point, this leaves room for an extension within a file system's 255 bytes. */
 const maxBaseNameLength = 60;
 
-/** Those that file systems reserve, and `[`, `]` and `^`, which Android rejects in a file URI. */
-const unsafeCharacterPattern = /[\\/:*?"<>|[\]^\p{Cc}]|^\./gu;
+/** The characters that file systems reserve, and `[`, `]`, `^` and `#`, which Android parses as URI syntax. */
+const unsafeCharacterPattern = /[\\/:*?"<>|[\]^#\p{Cc}]|^\./gu;
 
 /** Converts a name that contains a user's text to one that is valid on every platform. */
 export function sanitizeFileName(fileName: string): string {
