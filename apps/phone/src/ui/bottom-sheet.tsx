@@ -99,6 +99,8 @@ function SheetPanel({ isOpen, onClose, title, footer, children }: BottomSheetPro
   return (
     <View
       aria-hidden={!isOpen}
+      // React Native would flatten this view, and VoiceOver's escape gesture needs a native one.
+      collapsable={false}
       onAccessibilityEscape={onClose}
       style={[styles.overlay, !isOpen && styles.closing]}
     >

@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Text } from './text.tsx';
 import { color, size } from './tokens.ts';
+import { useAnnouncement } from './use-announcement.ts';
 
 interface InlineErrorProps {
   message: string | undefined;
@@ -10,10 +11,7 @@ interface InlineErrorProps {
 
 /** Shows and announces `message`. Renders nothing while it is undefined. */
 export function InlineError({ message }: InlineErrorProps): ReactNode {
-  useEffect(() => {
-    if (message !== undefined) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   if (message === undefined) return null;
 
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pressable } from './pressable.tsx';
+import { TabList } from './tab-list.tsx';
 import { Text } from './text.tsx';
 import { color, size, spacing } from './tokens.ts';
 
@@ -16,7 +17,7 @@ export function SegmentedTabs<Value extends string>({
   onValueChange,
 }: SegmentedTabsProps<Value>): ReactNode {
   return (
-    <View role="tablist" style={styles.tabList}>
+    <TabList style={styles.tabList}>
       {tabs.map((tab) => {
         const isSelected = tab.value === value;
         return (
@@ -40,7 +41,7 @@ export function SegmentedTabs<Value extends string>({
           </Pressable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge } from './count-badge.tsx';
 import { Pressable } from './pressable.tsx';
+import { TabList } from './tab-list.tsx';
 import { Text } from './text.tsx';
 import { color, radius, size } from './tokens.ts';
 
 /** For the `tabBar` prop of `Tabs`. Reads each screen's `title`, `tabBarIcon` and numeric `tabBarBadge`. */
 export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: BottomTabBarProps): ReactNode {
   return (
-    <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
+    <TabList style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, routeIndex) => {
         const options = descriptors[route.key]?.options;
         const title = options?.title ?? route.name;
@@ -45,7 +46,7 @@ export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: B
           </Pressable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

@@ -12,6 +12,7 @@ import { InlineError } from '../../ui/inline-error.tsx';
 import { OverlappingAvatars } from '../../ui/overlapping-avatars.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, size, spacing } from '../../ui/tokens.ts';
+import { useAnnouncement } from '../../ui/use-announcement.ts';
 import { formatConversationTitle, formatSendFailure } from './chat-format.ts';
 import { isFailedMessage } from './outbox.ts';
 import { useConversations } from './use-inbox.ts';
@@ -99,14 +100,16 @@ function RecipientRow({
 
 function SendStatus({ isSent }: { isSent: boolean }): ReactNode {
   const pendingText = useIsOnline() ? 'Sending…' : 'Will send';
+  const statusText = isSent ? 'Sent' : pendingText;
   const Icon = isSent ? Check : Clock;
   const colorName = isSent ? 'accent' : 'textSecondary';
+  useAnnouncement(statusText);
 
   return (
-    <View aria-live="polite" style={styles.status}>
+    <View style={styles.status}>
       <Icon size={size.iconSmall} color={color[colorName]} />
       <Text variant="label" color={colorName}>
-        {isSent ? 'Sent' : pendingText}
+        {statusText}
       </Text>
     </View>
   );

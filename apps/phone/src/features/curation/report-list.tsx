@@ -1,12 +1,13 @@
 import { endpoints, type Page, type Report, type ReportState } from '@music-discovery/contract';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { cacheTracks } from '../../api/entity-cache.ts';
 import { PagedListView } from '../../lists/paged-list-view.tsx';
 import { usePagedList } from '../../lists/use-paged-list.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { TabList } from '../../ui/tab-list.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { ReportCard } from './report-card.tsx';
 
@@ -38,7 +39,7 @@ export function ReportList(): ReactNode {
 
   return (
     <>
-      <View role="tablist" style={styles.filters}>
+      <TabList style={styles.filters}>
         {filters.map((filter) => (
           <Chip
             key={filter.state}
@@ -48,7 +49,7 @@ export function ReportList(): ReactNode {
             onPress={() => setState(filter.state)}
           />
         ))}
-      </View>
+      </TabList>
       <PagedListView
         key={state}
         list={reports}

@@ -6,6 +6,7 @@ import { CoverArt } from '../../ui/cover-art.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, durationMs, radius, spacing } from '../../ui/tokens.ts';
+import { useAnnouncement } from '../../ui/use-announcement.ts';
 import type { DiscoverItem } from '../playback/discover-feed.ts';
 import type { PlaybackState } from '../playback/playback-state.ts';
 import { usePlaybackState } from '../playback/use-playback.ts';
@@ -41,17 +42,20 @@ export function CardCover({ item, index }: { item: DiscoverItem; index: number }
       <View style={styles.centered}>
         {coverSize !== null && <CoverArt url={item.track.coverUrl} size={coverSize} isDimmed={hasFailed} />}
       </View>
-      <View aria-live="polite" style={styles.centered}>
+      <View style={styles.centered}>
         <StatusLabel itemKey={item.key} />
       </View>
     </Pressable>
   );
 }
 
-function describeStatus({ status, isPausedForInactivity }: PlaybackState, isOnline: boolean): string | null {
+function describeStatus(
+  { status, isPausedForInactivity }: PlaybackState,
+  isOnline: boolean,
+): string | undefined {
   switch (status) {
     case 'playing':
-      return null;
+      return undefined;
     case 'buffering':
       return 'Loading…';
     case 'paused':
@@ -64,12 +68,13 @@ function describeStatus({ status, isPausedForInactivity }: PlaybackState, isOnli
 function StatusLabel({ itemKey }: { itemKey: string }): ReactNode {
   const isOnline = useIsOnline();
   const label = usePlaybackState((state) =>
-    state.nowPlaying?.key === itemKey ? describeStatus(state, isOnline) : null,
+    state.nowPlaying?.key === itemKey ? describeStatus(state, isOnline) : undefined,
   );
   const isBuffering = usePlaybackState(
     (state) => state.nowPlaying?.key === itemKey && state.status === 'buffering',
   );
-  if (label === null) return null;
+  useAnnouncement(isBuffering ? undefined : label);
+  if (label === undefined) return null;
 
   return (
     // Every Burst buffers for a moment, so only a longer wait is shown.

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../ui/chip.tsx';
+import { TabList } from '../../ui/tab-list.tsx';
 import { spacing } from '../../ui/tokens.ts';
 
 interface RoleFilterProps {
@@ -22,32 +23,32 @@ export function RoleFilter({ role: selectedRole, onRoleChange }: RoleFilterProps
   return (
     <ScrollView
       horizontal
-      role="tablist"
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.filter}
-      contentContainerStyle={styles.chips}
     >
-      <Chip
-        role="tab"
-        label="All"
-        isSelected={selectedRole === undefined}
-        onPress={() => onRoleChange(undefined)}
-      />
-      {roles.map((role) => (
+      <TabList style={styles.chips}>
         <Chip
-          key={role}
           role="tab"
-          label={`${roleLabels[role]}s`}
-          isSelected={role === selectedRole}
-          onPress={() => onRoleChange(role)}
+          label="All"
+          isSelected={selectedRole === undefined}
+          onPress={() => onRoleChange(undefined)}
         />
-      ))}
+        {roles.map((role) => (
+          <Chip
+            key={role}
+            role="tab"
+            label={`${roleLabels[role]}s`}
+            isSelected={role === selectedRole}
+            onPress={() => onRoleChange(role)}
+          />
+        ))}
+      </TabList>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   filter: { flexGrow: 0, flexShrink: 0, marginBottom: 2 },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  chips: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

@@ -3,6 +3,7 @@ import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/chip.tsx';
+import { TabList } from '../../ui/tab-list.tsx';
 import { color, spacing } from '../../ui/tokens.ts';
 import type { ChartName } from './use-chart.ts';
 
@@ -18,7 +19,7 @@ export function ChartTabs({ favouriteGenres, value, onValueChange }: ChartTabsPr
   const orderedGenres = [...new Set([...favouriteGenres, ...genres])];
 
   return (
-    <View role="tablist" style={styles.tabs}>
+    <TabList style={styles.tabs}>
       <Chip
         role="tab"
         label="Featured"
@@ -38,7 +39,7 @@ export function ChartTabs({ favouriteGenres, value, onValueChange }: ChartTabsPr
           />
         ))}
       </ScrollView>
-    </View>
+    </TabList>
   );
 }
 

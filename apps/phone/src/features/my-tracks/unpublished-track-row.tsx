@@ -3,11 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useUserServices } from '../../session/session-context.tsx';
-import { Button } from '../../ui/button.tsx';
-import { usePublishTrack } from '../tracks/use-publish-track.ts';
+import { PublishTrackButton } from '../tracks/publish-track-button.tsx';
 import { createTrackQueryOptions } from '../tracks/use-track.ts';
 import { StatusRow, type RowStatus } from './status-row.tsx';
 
@@ -30,10 +28,7 @@ export function UnpublishedTrackRow({ trackId }: { trackId: string }): ReactNode
   const router = useRouter();
   const { api } = useUserServices();
   const { data: track } = useQuery(createTrackQueryOptions(api, trackId));
-  const { publishTrack, isPublishing } = usePublishTrack(trackId);
   if (!track) return null;
-
-  const buttonProps = { variant: 'inverse', isLoading: isPublishing, onPress: publishTrack } as const;
 
   return (
     <StatusRow
@@ -41,12 +36,7 @@ export function UnpublishedTrackRow({ trackId }: { trackId: string }): ReactNode
       coverUrl={track.state === 'removed' ? undefined : track.thumbnailUrl}
       status={describeTrackState(track)}
       onPress={() => router.navigate(`/tracks/${trackId}`)}
-      button={
-        <>
-          {track.state === 'draft' && <Button label="Publish" {...buttonProps} />}
-          {track.state === 'failed' && <Button label="Retry" icon={RotateCw} {...buttonProps} />}
-        </>
-      }
+      button={<PublishTrackButton track={track} />}
     />
   );
 }

@@ -9,6 +9,7 @@ import { useUserServices } from '../../session/session-context.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, size, spacing } from '../../ui/tokens.ts';
+import { useAnnouncement } from '../../ui/use-announcement.ts';
 import type { ProfileFieldProps } from './profile-form-values.ts';
 
 const errorMessages: Record<string, string> = {
@@ -57,8 +58,10 @@ export function HandleField({ control }: ProfileFieldProps): ReactNode {
 }
 
 function AvailableLabel(): ReactNode {
+  useAnnouncement('That handle is available.');
+
   return (
-    <View aria-live="polite" style={styles.available}>
+    <View style={styles.available}>
       <Check size={size.iconInline} color={color.textPrimary} />
       <Text variant="label">Available</Text>
     </View>

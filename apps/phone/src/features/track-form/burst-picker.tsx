@@ -33,6 +33,7 @@ export function BurstPicker({ audio, title, coverUrl, burstStartMs, onChange }: 
   const [draggedStartMs, setDraggedStartMs] = useState<number | null>(null);
   const startMs = draggedStartMs ?? burstStartMs;
   const endMs = startMs + limits.burstDurationMs;
+  const startText = `Starts at ${formatDuration(startMs)}`;
 
   function moveBurst(requestedStartMs: number): void {
     const clampedStartMs = clampBurstStartMs(requestedStartMs, audio.durationMs);
@@ -87,12 +88,13 @@ export function BurstPicker({ audio, title, coverUrl, burstStartMs, onChange }: 
         <Button
           label="−1 s"
           accessibilityLabel="1 second earlier"
+          aria-valuetext={startText}
           variant="secondary"
           size="large"
           onPress={() => stepBurst(-1)}
         />
         <View style={styles.range}>
-          <Text variant="title" align="center" isTabular aria-live="polite">
+          <Text variant="title" align="center" isTabular>
             {`${formatDuration(startMs)} – ${formatDuration(endMs)}`}
           </Text>
           <Text variant="caption" color="textSecondary" align="center">
@@ -102,6 +104,7 @@ export function BurstPicker({ audio, title, coverUrl, burstStartMs, onChange }: 
         <Button
           label="+1 s"
           accessibilityLabel="1 second later"
+          aria-valuetext={startText}
           variant="secondary"
           size="large"
           onPress={() => stepBurst(1)}
@@ -110,6 +113,7 @@ export function BurstPicker({ audio, title, coverUrl, burstStartMs, onChange }: 
 
       <Button
         label="Use suggested part"
+        aria-valuetext={startText}
         variant="secondary"
         icon={Zap}
         isIconFilled

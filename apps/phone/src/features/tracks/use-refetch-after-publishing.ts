@@ -2,8 +2,10 @@ import type { Track } from '@music-discovery/contract';
 import { useMutationState, useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useUserServices } from '../../session/session-context.tsx';
-import { publishMutationKey } from './use-publish-track.ts';
 import { createTrackQueryOptions } from './use-track.ts';
+
+/** Marks a mutation that results in a `Track` whose processing has started. */
+export const publishMutationKey = ['publishTrack'];
 
 /** Polls the tracks that the user has published until they are processed, whichever screen is open. */
 export function useRefetchAfterPublishing(): void {

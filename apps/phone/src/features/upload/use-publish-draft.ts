@@ -7,7 +7,7 @@ import { useUserServices } from '../../session/session-context.tsx';
 import type { UserServices } from '../../session/user-services.ts';
 import type { Draft, DraftFile, DraftFileKind } from '../drafts/draft-store.ts';
 import { areDetailsComplete } from '../track-form/track-details.ts';
-import { publishMutationKey } from '../tracks/use-publish-track.ts';
+import { publishMutationKey } from '../tracks/use-refetch-after-publishing.ts';
 
 /** Safe to repeat: the server knows a track by its audio upload, so a lost response creates no duplicate. */
 async function publishDraft({ api, draftStore, draftUploader }: UserServices, draft: Draft): Promise<Track> {
