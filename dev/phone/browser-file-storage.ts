@@ -14,11 +14,9 @@ export const browserFileStorage: FileStorage = {
     return response ? URL.createObjectURL(await response.blob()) : null;
   },
 
-  async deleteDirectory(relativePath) {
+  async deleteFile(relativePath) {
     const cache = await caches.open(cacheName);
-    for (const request of await cache.keys()) {
-      if (new URL(request.url).pathname.startsWith(`/${relativePath}/`)) await cache.delete(request);
-    }
+    await cache.delete(`/${relativePath}`);
   },
 
   async sendFile(fileUri, url, { onProgress, signal }) {
@@ -28,10 +26,10 @@ export const browserFileStorage: FileStorage = {
       const request = new XMLHttpRequest();
       request.upload.onprogress = ({ loaded, total }) => onProgress?.(loaded / total);
       request.onloadend = () => {
-        if (request.status === 0) reject(new Error('The PUT request failed or was aborted'));
+        if (request.status === 0) reject(new Error(`The PUT of ${fileUri} failed or was aborted`));
         else resolve({ status: request.status, body: request.responseText });
       };
-      signal?.addEventListener('abort', () => request.abort());
+      signal.addEventListener('abort', () => request.abort());
       request.open('PUT', url);
       request.send(content);
     });

@@ -17,10 +17,8 @@ export class InMemoryFileStorage {
     return this.files.has(documentsUri + relativePath) ? documentsUri + relativePath : null;
   }
 
-  async deleteDirectory(relativePath) {
-    for (const uri of this.files.keys()) {
-      if (uri.startsWith(`${documentsUri}${relativePath}/`)) this.files.delete(uri);
-    }
+  async deleteFile(relativePath) {
+    this.files.delete(documentsUri + relativePath);
   }
 
   async sendFile(fileUri, url, { onProgress }) {

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import type { FileStorage } from '../features/files/file-storage.ts';
 
 export const deviceFileStorage: FileStorage = {
@@ -13,9 +13,9 @@ export const deviceFileStorage: FileStorage = {
     return Promise.resolve(file.exists ? file.uri : null);
   },
 
-  deleteDirectory(relativePath) {
-    const directory = new Directory(Paths.document, relativePath);
-    if (directory.exists) directory.delete();
+  deleteFile(relativePath) {
+    const file = new File(Paths.document, relativePath);
+    if (file.exists) file.delete();
     return Promise.resolve();
   },
 

@@ -6,3 +6,7 @@ export interface DeviceStatus {
 }
 
 export type DeviceStatusStore = StoreApi<DeviceStatus>;
+
+export function isOnlineInForeground({ isOnline, isForeground }: DeviceStatus): boolean {
+  return isOnline && isForeground;
+}

@@ -257,12 +257,13 @@ describe('drafts', () => {
     expect(await screen.findByText(/^0:40 ·/)).toBeOnTheScreen();
   });
 
-  test('uploads a draft made offline when the phone reconnects', async () => {
+  test.each(['isOnline', 'isForeground'])('starts a pending upload when %s becomes true', async (field) => {
     const { device } = await openUpload();
-    await setDeviceStatus(device, { isOnline: false });
+    await setDeviceStatus(device, { [field]: false });
     await goToDetailsStep();
+    expect(device.network.requests).not.toContain('POST /v1/uploads');
 
-    await setDeviceStatus(device, { isOnline: true });
+    await setDeviceStatus(device, { [field]: true });
 
     expect(await screen.findByText(/^0:40 ·/)).toBeOnTheScreen();
   });

@@ -10,6 +10,7 @@ import {
   type ServerFrame,
 } from '@music-discovery/contract';
 import type { Dependencies } from '../../dependencies.ts';
+import { isOnlineInForeground } from '../../offline/device-status.ts';
 
 const heartbeatIntervalMs = 25_000;
 const responseTimeoutMs = 8000;
@@ -85,8 +86,7 @@ export class ChatConnection {
 
   /** In the background the system freezes timers and sockets without notice, and push takes over. */
   #applyDeviceStatus(): void {
-    const { isOnline, isForeground } = this.#options.deviceStatus.getState();
-    if (!isOnline || !isForeground) this.#closeSocket('idle');
+    if (!isOnlineInForeground(this.#options.deviceStatus.getState())) this.#closeSocket('idle');
     else if (this.#state === 'idle') this.#openSocket();
   }
 

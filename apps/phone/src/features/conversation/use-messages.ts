@@ -2,9 +2,8 @@ import { endpoints, type Message } from '@music-discovery/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 import { NetworkError } from '../../api/api-client.ts';
-import { useDependencies } from '../../dependencies.ts';
+import { useIsOnlineInForeground } from '../../offline/use-is-online.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { chatKeys } from '../chat/chat-keys.ts';
 import { loadHistory, loadOlderMessages, trimHistory } from '../chat/message-history.ts';
@@ -48,10 +47,7 @@ export function useMessages(conversationId: string): Messages {
 export function useMarkRead(conversationId: string, messages: Message[] | undefined): void {
   const { api, chat, viewerId } = useUserServices();
   const isFocused = useIsFocused();
-  const canReport = useStore(
-    useDependencies().deviceStatus,
-    (status) => status.isOnline && status.isForeground,
-  );
+  const canReport = useIsOnlineInForeground();
   const lastSequenceNumber = messages?.find((message) => message.senderId !== viewerId)?.sequenceNumber;
   const { mutate: markRead } = useMutation({
     mutationFn: (sequenceNumber: number) =>

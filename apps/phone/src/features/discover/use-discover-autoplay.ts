@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useDependencies } from '../../dependencies.ts';
+import { isOnlineInForeground } from '../../offline/device-status.ts';
 import { isActiveStatus } from '../playback/playback-state.ts';
 import { usePlayback } from '../playback/use-playback.ts';
 
@@ -23,9 +24,9 @@ export function useDiscoverAutoplay(): void {
       if (isActiveStatus(controller.store.getState().status)) void queue.refill();
       else controller.playQueue(queue);
 
-      const unsubscribe = deviceStatus.subscribe(({ isOnline, isForeground }) => {
+      const unsubscribe = deviceStatus.subscribe((status) => {
         // In the background, the headphones can have been unplugged since the audio stopped.
-        if (!isOnline || !isForeground) return;
+        if (!isOnlineInForeground(status)) return;
         void queue.refill();
         if (controller.isCurrentQueue(queue) && controller.store.getState().status === 'failed')
           controller.resume();

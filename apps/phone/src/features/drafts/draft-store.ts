@@ -12,8 +12,7 @@ type DraftStep = (typeof draftSteps)[number];
 export type DraftFileKind = 'audio' | 'cover';
 
 export interface DraftFile {
-  /** Each file has a directory of its own, so a replaced file never shares a URI with its successor. */
-  directoryPath: string;
+  /** Unique for each picked file, because images are cached by URI. */
   relativePath: string;
   fileName: string;
   sizeBytes: number;
@@ -113,13 +112,12 @@ export class DraftStore {
   }
 
   async #saveFile({ uri, fileName, sizeBytes }: LocalFile): Promise<DraftFile> {
-    const directoryPath = `drafts/${this.#viewerId}/${this.#dependencies.createUuid()}`;
-    const relativePath = `${directoryPath}/content`;
+    const relativePath = `drafts/${this.#viewerId}/${this.#dependencies.createUuid()}`;
     await this.#dependencies.fileStorage.saveFile(uri, relativePath);
-    return { directoryPath, relativePath, fileName, sizeBytes, uploadId: null };
+    return { relativePath, fileName, sizeBytes, uploadId: null };
   }
 
   async #deleteFile(file: DraftFile | null | undefined): Promise<void> {
-    if (file) await this.#dependencies.fileStorage.deleteDirectory(file.directoryPath);
+    if (file) await this.#dependencies.fileStorage.deleteFile(file.relativePath);
   }
 }

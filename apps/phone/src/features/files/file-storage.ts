@@ -1,7 +1,7 @@
 export interface TransferOptions {
   /** `fraction` is from 0 to 1. */
   onProgress?: (fraction: number) => void;
-  signal?: AbortSignal;
+  signal: AbortSignal;
 }
 
 /** Files in the document directory. Store relative paths and not URIs: the iOS container moves on update. */
@@ -10,7 +10,7 @@ export interface FileStorage {
   saveFile: (sourceUri: string, relativePath: string) => Promise<void>;
   /** Null if the file does not exist. */
   getFileUri: (relativePath: string) => Promise<string | null>;
-  deleteDirectory: (relativePath: string) => Promise<void>;
+  deleteFile: (relativePath: string) => Promise<void>;
   /** Streams the file in a PUT request. Resolves for any status, and rejects if there is no response. */
   sendFile: (
     fileUri: string,

@@ -1,5 +1,6 @@
 import { limits } from '@music-discovery/contract';
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useDependencies } from '../../dependencies.ts';
 import type { PreviewEvent, PreviewPlayer } from './audio-player.ts';
@@ -52,12 +53,15 @@ export function useBurstPreview(previewUrl: string): BurstPreview {
     setStatus('playing');
   }
 
-  useEffect(
-    () => () => {
-      playerRef.current?.release();
-      playerRef.current = null;
-    },
-    [],
+  // A notification or a link can open a screen that plays audio above this one.
+  useFocusEffect(
+    useCallback(() => {
+      return () => {
+        playerRef.current?.release();
+        playerRef.current = null;
+        setStatus('stopped');
+      };
+    }, []),
   );
 
   return { status, progress, playPreview, stopPreview };

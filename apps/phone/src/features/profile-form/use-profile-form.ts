@@ -8,7 +8,7 @@ import { queryKeys } from '../../api/query-keys.ts';
 import { useDependencies } from '../../dependencies.ts';
 import { useCurrentUser, useSession, useUserServices } from '../../session/session-context.tsx';
 import { describeUploadError } from '../files/upload-errors.ts';
-import { uploadFile, waitForUpload } from '../files/upload-file.ts';
+import { uploadImage } from '../files/upload-file.ts';
 import {
   type AvatarValue,
   getInitialValues,
@@ -46,9 +46,7 @@ export function useProfileForm(): ProfileForm {
   async function uploadAvatar({ url, newFile }: AvatarValue): Promise<string | null | undefined> {
     if (url === null) return null;
     if (newFile === null) return undefined;
-    const uploadId = await uploadFile({ api, fileStorage }, { kind: 'avatar', file: newFile });
-    await waitForUpload(api, uploadId);
-    return uploadId;
+    return uploadImage({ api, fileStorage }, 'avatar', newFile);
   }
 
   const saveMutation = useMutation({

@@ -1,5 +1,6 @@
 import { endpoints, type ApiClient } from '@music-discovery/contract';
 import type { Dependencies } from '../../dependencies.ts';
+import { isOnlineInForeground } from '../../offline/device-status.ts';
 import { createStoredValue, type StoredValue } from '../../offline/stored-value.ts';
 
 type PushDependencies = Pick<Dependencies, 'deviceStatus' | 'pushNotifications' | 'storage'>;
@@ -24,8 +25,8 @@ export class PushRegistration {
 
   start(): void {
     // The token and the permission can change while the app is in the background.
-    this.#unsubscribe = this.#dependencies.deviceStatus.subscribe(({ isOnline, isForeground }) => {
-      if (isOnline && isForeground) void this.#registerToken();
+    this.#unsubscribe = this.#dependencies.deviceStatus.subscribe((status) => {
+      if (isOnlineInForeground(status)) void this.#registerToken();
     });
     void this.#registerToken();
   }

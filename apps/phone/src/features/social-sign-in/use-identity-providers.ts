@@ -1,16 +1,12 @@
 import { endpoints, type IdentityProviderName } from '@music-discovery/contract';
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
-import { useDependencies } from '../../dependencies.ts';
+import { useIsOnlineInForeground } from '../../offline/use-is-online.ts';
 import { useSession } from '../../session/session-context.tsx';
 
 /** The providers that the server offers. Without an answer there are none, and email sign-in reports the failure. */
 export function useIdentityProviders(): IdentityProviderName[] {
   const { anonymousApi } = useSession();
-  const canRequest = useStore(
-    useDependencies().deviceStatus,
-    (status) => status.isOnline && status.isForeground,
-  );
+  const canRequest = useIsOnlineInForeground();
   const [providers, setProviders] = useState<IdentityProviderName[]>([]);
 
   useEffect(() => {

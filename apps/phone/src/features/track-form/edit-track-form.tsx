@@ -17,7 +17,7 @@ import { useShowToast } from '../../ui/toast.tsx';
 import { UnsavedChangesGuard } from '../../ui/unsaved-changes-guard.tsx';
 import type { LocalFile } from '../files/media-picker.ts';
 import { describeUploadError } from '../files/upload-errors.ts';
-import { uploadFile, waitForUpload } from '../files/upload-file.ts';
+import { uploadImage } from '../files/upload-file.ts';
 import { BurstPicker } from './burst-picker.tsx';
 import { CoverField } from './cover-field.tsx';
 import { TrackDetailsFields } from './track-details-fields.tsx';
@@ -42,10 +42,7 @@ export function EditTrackForm({ track, header }: { track: Track; header: ReactNo
 
   const saveMutation = useMutation({
     mutationFn: async () => {
-      const coverUploadId = newCover
-        ? await uploadFile({ api, fileStorage }, { kind: 'cover', file: newCover })
-        : undefined;
-      if (coverUploadId) await waitForUpload(api, coverUploadId);
+      const coverUploadId = newCover ? await uploadImage({ api, fileStorage }, 'cover', newCover) : undefined;
       return api.callEndpoint(endpoints.updateTrack, { params, body: { ...changes, coverUploadId } });
     },
     onSuccess: (savedTrack) => cacheTracks(queryClient, [savedTrack]),

@@ -1,6 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { useIsOnline } from '../../offline/use-is-online.ts';
+import { useIsOnlineInForeground } from '../../offline/use-is-online.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import type { Draft, DraftFileKind } from '../drafts/draft-store.ts';
 import { useDraftCoverUri, useDrafts } from '../drafts/use-drafts.ts';
@@ -10,16 +10,16 @@ import { CoverStep } from './cover-step.tsx';
 import { DetailsStep } from './details-step.tsx';
 import { usePublishDraft } from './use-publish-draft.ts';
 
-/** Uploads a file as soon as it is picked, and again when the draft is reopened or the phone reconnects. */
+/** Uploads a file when it is picked, and retries when the draft is reopened, on reconnect and on foreground. */
 function useAutomaticUpload(draft: Draft | undefined, kind: DraftFileKind): void {
   const { draftUploader } = useUserServices();
-  const isOnline = useIsOnline();
+  const canUpload = useIsOnlineInForeground();
   const draftId = draft?.id;
   const file = draft?.[kind];
 
   useEffect(() => {
-    if (isOnline && draftId && file) void draftUploader.uploadDraftFile(draftId, kind, file);
-  }, [draftId, draftUploader, file, isOnline, kind]);
+    if (canUpload && draftId && file) void draftUploader.uploadDraftFile(draftId, kind, file);
+  }, [canUpload, draftId, draftUploader, file, kind]);
 }
 
 export function UploadScreen(): ReactNode {
