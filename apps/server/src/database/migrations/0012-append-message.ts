@@ -18,6 +18,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       sender record;
       new_sequence_number integer;
       blocked_ids uuid[];
+      member_ids uuid[];
+      recipient_ids uuid[];
+      unmuted_ids uuid[];
     BEGIN
       -- Waits for a running account deletion, which would otherwise miss this message.
       SELECT display_name, avatar_upload_id INTO sender
@@ -43,21 +46,22 @@ export async function up(database: Kysely<unknown>): Promise<void> {
         UNION ALL
         SELECT blocker_id FROM blocks WHERE blocked_id = new_sender_id
       );
-      RETURN (
-        SELECT json_build_object(
-          'sequenceNumber', new_sequence_number,
-          'displayName', sender.display_name,
-          'avatarUploadId', sender.avatar_upload_id,
-          'memberIds', array_agg(user_id::text),
-          'recipientIds', array_agg(user_id::text) FILTER (WHERE user_id <> ALL (blocked_ids)),
-          'pushRecipientIds', array_agg(user_id::text) FILTER (
-            WHERE NOT is_muted AND user_id <> new_sender_id AND (
-              SELECT true FROM sessions JOIN push_tokens ON session_id = sessions.id
-              WHERE sessions.user_id = members.user_id LIMIT 1
-            )
-          )
-        )
-        FROM members WHERE conversation_id = new_conversation_id
+      SELECT
+        array_agg(user_id),
+        array_agg(user_id) FILTER (WHERE user_id <> ALL (blocked_ids)),
+        array_agg(user_id) FILTER (WHERE user_id <> ALL (blocked_ids) AND user_id <> new_sender_id AND NOT is_muted)
+      INTO member_ids, recipient_ids, unmuted_ids
+      FROM members WHERE conversation_id = new_conversation_id;
+
+      PERFORM FROM sessions
+      WHERE user_id = ANY (unmuted_ids) AND (SELECT true FROM push_tokens WHERE session_id = sessions.id) LIMIT 1;
+      RETURN json_build_object(
+        'sequenceNumber', new_sequence_number,
+        'displayName', sender.display_name,
+        'avatarUploadId', sender.avatar_upload_id,
+        'memberIds', member_ids,
+        'recipientIds', recipient_ids,
+        'pushRecipientIds', CASE WHEN FOUND THEN unmuted_ids END
       );
     END
     $$;

@@ -7,7 +7,7 @@ type NewMessage = Omit<MessageRow, 'sequenceNumber'>;
 
 export interface AppendedMessage extends MessageDelivery {
   memberIds: string[];
-  /** The other members who have a push token and have not muted the conversation. Null if there is none. */
+  /** The other recipients who have not muted the conversation. Null if none of them has a push token. */
   pushRecipientIds: string[] | null;
 }
 

@@ -2,7 +2,7 @@ import { ApiError, type Message, type MessageInput } from '@music-discovery/cont
 import { pick } from 'es-toolkit';
 import type { Dependencies } from '../../dependencies.ts';
 import { createNotConnectedError } from '../connections/connections.ts';
-import { enqueuePush } from '../push/enqueue-push.ts';
+import { enqueuePushJob } from '../push/enqueue-push.ts';
 import { createTrackNotFoundError } from '../visibility/visibility.ts';
 import { appendMessage, type AppendedMessage } from './append-message.ts';
 import { requireMembership, type ViewerAndConversation } from './chat-visibility.ts';
@@ -29,7 +29,7 @@ async function enqueueMessagePush(
   { database, jobQueue, logger }: Dependencies,
   { id, conversationId, senderId, pushRecipientIds }: AppendedMessage,
 ): Promise<void> {
-  await enqueuePush(jobQueue, database, {
+  await enqueuePushJob(jobQueue, database, {
     type: 'message.new',
     actorId: senderId,
     recipientIds: pushRecipientIds ?? [],

@@ -5,27 +5,37 @@ import type { JobQueue } from '../../jobs/job-queue.ts';
 import type { PushEvent } from './push-event.ts';
 import { selectRecipientTokens } from './push-recipients.ts';
 
-interface RecipientSession {
+type PushRequest = PushEvent & { recipientIds: string[] };
+
+interface Recipient {
   recipientId: string;
-  sessionId: string;
 }
 
 /** An actor can repeat these without the recipient's consent, so only the first one notifies. */
 const oncePerActorTypes: PushEventType[] = ['follow.new', 'connect.request'];
 
-/** Records the event for each recipient, and returns the sessions of those who had no such record. */
-async function recordFirstNotification(
+/** Records the event for each of `recipients`, and returns those who had no such record. */
+function recordFirstNotification(
   transaction: Database,
   { type, actorId }: PushEvent,
-  sessions: RecipientSession[],
-): Promise<RecipientSession[]> {
-  const insertedRows = await transaction
+  recipients: Recipient[],
+): Promise<Recipient[]> {
+  return transaction
     .insertInto('pushHistory')
-    .values(sessions.map(({ recipientId }) => ({ recipientId, actorId, type })))
+    .values(recipients.map(({ recipientId }) => ({ recipientId, actorId, type })))
     .onConflict((conflict) => conflict.doNothing())
     .returning('recipientId')
     .execute();
-  return sessions.filter((session) => insertedRows.some((row) => row.recipientId === session.recipientId));
+}
+
+/** For a caller that already knows that a recipient has a device. The worker applies blocks and settings. */
+export async function enqueuePushJob(
+  jobQueue: JobQueue,
+  transaction: Database,
+  { recipientIds, ...event }: PushRequest,
+): Promise<void> {
+  if (recipientIds.length === 0) return;
+  await jobQueue.enqueueJob(transaction, 'send-push', { event, recipientIds, retryCount: 0 });
 }
 
 /**
@@ -35,19 +45,16 @@ async function recordFirstNotification(
 export async function enqueuePush(
   jobQueue: JobQueue,
   transaction: Database,
-  { recipientIds, ...event }: PushEvent & { recipientIds: readonly string[] },
+  request: PushRequest,
 ): Promise<void> {
-  if (recipientIds.length === 0) return;
-
-  let sessions = await selectRecipientTokens(transaction, event)
-    .select(['users.id as recipientId', 'pushTokens.sessionId'])
-    .where('users.id', '=', matchAnyId(recipientIds))
+  let recipients = await selectRecipientTokens(transaction, request)
+    .select('users.id as recipientId')
+    .distinct()
+    .where('users.id', '=', matchAnyId(request.recipientIds))
     .execute();
-  if (sessions.length > 0 && oncePerActorTypes.includes(event.type)) {
-    sessions = await recordFirstNotification(transaction, event, sessions);
+  if (recipients.length > 0 && oncePerActorTypes.includes(request.type)) {
+    recipients = await recordFirstNotification(transaction, request, recipients);
   }
-  if (sessions.length === 0) return;
-
-  const sessionIds = sessions.map((session) => session.sessionId);
-  await jobQueue.enqueueJob(transaction, 'send-push', { event, sessionIds, retryCount: 0 });
+  const recipientIds = recipients.map((recipient) => recipient.recipientId);
+  await enqueuePushJob(jobQueue, transaction, { ...request, recipientIds });
 }

@@ -11,7 +11,8 @@ export interface PushEvent {
 
 export interface PushJob {
   event: PushEvent;
-  /** The sessions whose devices have not received the notification yet. */
-  sessionIds: string[];
+  recipientIds: string[];
+  /** For a retry: the session whose device has not received the notification yet. */
+  sessionId?: string;
   retryCount: number;
 }

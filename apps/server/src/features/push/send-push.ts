@@ -27,7 +27,7 @@ async function sendToDevice(
 
 async function handlePushResult(
   { database, jobQueue, logger }: PushDependencies,
-  { event, retryCount }: PushJob,
+  { event, recipientIds, retryCount }: PushJob,
   { platform, token, sessionId }: PushToken & { sessionId: string },
   result: PushResult,
 ): Promise<void> {
@@ -44,7 +44,7 @@ async function handlePushResult(
     await jobQueue.enqueueJob(
       database,
       'send-push',
-      { event, sessionIds: [sessionId], retryCount: retryCount + 1 },
+      { event, recipientIds, sessionId, retryCount: retryCount + 1 },
       { startAfter: Math.max(retryDelaySeconds, result.retryAfterSeconds ?? 0) },
     );
   }
@@ -57,12 +57,13 @@ export async function sendPush(dependencies: PushDependencies, job: PushJob): Pr
   if (!notification) return;
 
   const devices = await selectRecipientTokens(database, job.event)
-    .selectAll('pushTokens')
-    .where('sessions.id', '=', matchAnyId(job.sessionIds))
+    .select(['platform', 'token', 'sessionId'])
+    .where('users.id', '=', matchAnyId(job.recipientIds))
     .where('sessions.expiresAt', '>', clock.getNow())
     .execute();
+  const pendingDevices = devices.filter(({ sessionId }) => !job.sessionId || sessionId === job.sessionId);
   await Promise.all(
-    devices.map(async (device) => {
+    pendingDevices.map(async (device) => {
       const result = await sendToDevice(pushSenders, device, notification);
       await handlePushResult(dependencies, job, device, result);
     }),
