@@ -9,10 +9,17 @@ export async function findOrCreateUserId(
   email: string,
   displayName = '',
 ): Promise<string> {
+  const existingUser = await database
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  if (existingUser) return existingUser.id;
+
   const user = await database
     .insertInto('users')
     .values({ email, displayName, createdAt: clock.getNow() })
-    // DO NOTHING would return no row for an existing user.
+    // DO NOTHING would return no row if a concurrent sign-in has created the user.
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
     .returning('id')
     .executeTakeFirstOrThrow();

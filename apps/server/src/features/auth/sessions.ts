@@ -14,6 +14,8 @@ interface SessionRow {
   expiresAt: Date;
 }
 
+const sessionColumns = ['id', 'userId', 'expiresAt'] as const;
+
 function calculateSessionExpiry({ clock }: SessionDependencies): Date {
   return addDays(clock.getNow(), limits.sessionLifetimeDays);
 }
@@ -56,7 +58,7 @@ export async function createSession(dependencies: SessionDependencies, userId: s
   const session = await database
     .insertInto('sessions')
     .values({ userId, expiresAt: calculateSessionExpiry(dependencies) })
-    .returningAll()
+    .returning(sessionColumns)
     .executeTakeFirstOrThrow();
   return signAccessToken(dependencies, session);
 }
@@ -67,7 +69,7 @@ export async function renewSession(dependencies: SessionDependencies, sessionId:
     .updateTable('sessions')
     .set({ expiresAt: calculateSessionExpiry(dependencies) })
     .where('id', '=', sessionId)
-    .returningAll()
+    .returning(sessionColumns)
     .executeTakeFirstOrThrow(() => new ApiError('unauthenticated', `Session ${sessionId} has ended`));
   return signAccessToken(dependencies, session);
 }

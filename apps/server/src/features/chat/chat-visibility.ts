@@ -1,5 +1,5 @@
 import { ApiError } from '@music-discovery/contract';
-import { sql, type Expression, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 import type { MessageRow } from '../../database/tables/chat.ts';
@@ -67,9 +67,9 @@ export function createConversationNotFoundError(conversationId: string): ApiErro
 export function requireMembership(
   database: Database,
   { viewerId, conversationId }: ViewerAndConversation,
-): Promise<Selectable<Tables['members']>> {
+): Promise<MembershipScope & { peerId: string | null }> {
   return selectMemberships(database, viewerId)
-    .selectAll()
+    .select(['conversationId', 'joinedSequenceNumber', 'peerId'])
     .where('members.conversationId', '=', conversationId)
     .executeTakeFirstOrThrow(() => createConversationNotFoundError(conversationId));
 }

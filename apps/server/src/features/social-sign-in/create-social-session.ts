@@ -14,9 +14,11 @@ async function signInUser(
   userId: string,
 ): Promise<SocialSignInResult> {
   const { provider, subject, refreshToken } = socialCode;
-  await consumeSocialCode(dependencies.database, socialCode);
-  const accessToken = await createSession(dependencies, userId);
-  await saveIdentity(dependencies.database, { provider, subject, refreshToken, userId });
+  const accessToken = await dependencies.database.transaction().execute(async (transaction) => {
+    await consumeSocialCode(transaction, socialCode);
+    await saveIdentity(transaction, { provider, subject, refreshToken, userId });
+    return createSession({ ...dependencies, database: transaction }, userId);
+  });
   return { state: 'signed_in', session: { accessToken, user: await getCurrentUser(dependencies, userId) } };
 }
 

@@ -19,28 +19,26 @@ export async function findIdentityUserId(
 }
 
 /** Attaches a new identity to its user, or stores the latest refresh token of a known one. */
-export async function saveIdentity(database: Database, identity: Identity): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    // Without the lock, a concurrent deletion could leave the identity attached to a deleted account.
-    await transaction
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', identity.userId)
-      .where('deletedAt', 'is', null)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(
-        () => new ApiError('social_sign_in_failed', `User ${identity.userId} is deleted`),
-      );
-    await transaction
-      .insertInto('identities')
-      .values(identity)
-      .onConflict((conflict) =>
-        conflict.columns(['provider', 'subject']).doUpdateSet((eb) => ({
-          refreshToken: eb.fn.coalesce('excluded.refreshToken', 'identities.refreshToken'),
-        })),
-      )
-      .execute();
-  });
+export async function saveIdentity(transaction: Database, identity: Identity): Promise<void> {
+  // Without the lock, a concurrent deletion could leave the identity attached to a deleted account.
+  await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', identity.userId)
+    .where('deletedAt', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(
+      () => new ApiError('social_sign_in_failed', `User ${identity.userId} is deleted`),
+    );
+  await transaction
+    .insertInto('identities')
+    .values(identity)
+    .onConflict((conflict) =>
+      conflict.columns(['provider', 'subject']).doUpdateSet((eb) => ({
+        refreshToken: eb.fn.coalesce('excluded.refreshToken', 'identities.refreshToken'),
+      })),
+    )
+    .execute();
 }
 
 /** Apple requires that its refresh token is revoked when the account is deleted. */
