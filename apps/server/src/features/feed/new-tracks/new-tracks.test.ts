@@ -61,6 +61,16 @@ test('prefers a followed artist to a track with fewer impressions', async ({ dat
   expect(await listNewTrackIds(database, viewer)).toEqual([followedTrack.id, otherTrack.id]);
 });
 
+test('prefers a track that a followee likes to one with fewer impressions', async ({ database }) => {
+  const [viewer, followee] = await createUsers(database, 2);
+  const otherTrack = await createNewTrack(database, { impressionCount: 5 });
+  const likedTrack = await createNewTrack(database, { impressionCount: 10 });
+  await createFollow(database, { followerId: viewer.id, followeeId: followee.id });
+  await createLikes(database, [followee], [likedTrack]);
+
+  expect(await listNewTrackIds(database, viewer)).toEqual([likedTrack.id, otherTrack.id]);
+});
+
 test("puts a track that is behind schedule before the viewer's genre", async ({ database }) => {
   const viewer = await createUser(database, { genres: ['jazz'] });
   const jazzTrack = await createNewTrack(database, { genre: 'jazz', impressionCount: 1 });

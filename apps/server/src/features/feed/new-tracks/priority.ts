@@ -13,6 +13,7 @@ const maxImpressionCount = 50;
 /** The number of impressions that halves an artist's priority. */
 const halvingImpressionCount = 5;
 const followedArtistLift = 10;
+const followeeLikeLift = 2;
 /** The lift for a viewer whose taste equals that of the track's first likers. */
 const maxLikerLift = 2;
 
@@ -52,6 +53,7 @@ function calculateLift(track: NewTrack, signals: Signals): number {
   return (
     signals.genrePreferences[track.genre].lift *
     (signals.followeeIds.has(track.artistId) ? followedArtistLift : 1) *
+    (signals.followeeLikeScores.has(track.id) ? followeeLikeLift : 1) *
     (signals.tasteDirection ? calculateLikerLift(track, signals.tasteDirection) : 1) *
     calculateFeedbackFactor({ artistId: track.artistId, genre: track.genre, modelIndex: null }, signals)
   );
