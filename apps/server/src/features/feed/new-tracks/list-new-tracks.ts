@@ -1,4 +1,5 @@
 import { subHours } from 'date-fns/subHours';
+import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/database.ts';
 import { orderByIds } from '../../../database/id-lists.ts';
@@ -14,6 +15,22 @@ const sampleSize = 300;
 const minShortlistSize = 40;
 const maxLikerCount = 3;
 
+/** Returns the impressions of each artist's tracks that were published after `periodStart`, by artist id. */
+async function countArtistImpressions(
+  database: Database,
+  artistIds: string[],
+  periodStart: Date,
+): Promise<Map<string, number>> {
+  const { rows } = await sql<{ id: string; impressionCount: number }>`
+    SELECT id, (
+      SELECT coalesce(sum(impression_count), 0)::integer FROM tracks
+      WHERE artist_id = artist.id AND state = 'published' AND published_at > ${periodStart}
+    ) AS impression_count
+    FROM unnest(${artistIds}::uuid[]) AS artist (id)
+  `.execute(database);
+  return new Map(rows.map((row) => [row.id, row.impressionCount]));
+}
+
 /**
  * The scan reads in order of publication from a random time, wrapping around at the end. The result is
  * sorted, so that of two tracks with the same priority the older goes first.
@@ -28,27 +45,24 @@ async function sampleNewTracks(database: Database, now: Date): Promise<NewTrack[
     .where('publishedAt', '>', periodStart)
     .orderBy('publishedAt')
     .limit(scanCount);
-  const { rows } = await sql<NewTrack>`
+  const { rows } = await sql<Omit<NewTrack, 'artistImpressionCount'>>`
     WITH sample AS (
-      SELECT * FROM (
+      SELECT id, artist_id, genre, impression_count, published_at FROM (
         ${recentTracks.where('publishedAt', '>=', sampleStart)}
         UNION ALL ${recentTracks.where('publishedAt', '<', sampleStart)}
         LIMIT ${scanCount}
       ) AS tracks
       WHERE ${isNewTrack(now)} ORDER BY random() LIMIT ${sampleSize}
-    ), artists AS MATERIALIZED (
-      SELECT artist_id, (
-        SELECT sum(impression_count)::integer FROM tracks
-        WHERE artist_id = sample.artist_id AND state = 'published' AND published_at > ${periodStart}
-      ) AS artist_impression_count
-      FROM sample GROUP BY artist_id
     )
-    SELECT id, artist_id, genre, impression_count, artist_impression_count,
-      date_part('epoch', ${now} - published_at) / 3600 AS age_hours
-    FROM sample JOIN artists USING (artist_id)
-    ORDER BY published_at, id
+    SELECT id, artist_id, genre, impression_count, date_part('epoch', ${now} - published_at) / 3600 AS age_hours
+    FROM sample ORDER BY published_at, id
   `.execute(database);
-  return rows;
+  if (rows.length === 0) return [];
+
+  // A separate query, because the planner underestimates the sample and would join it in quadratic time.
+  const artistIds = uniq(rows.map((row) => row.artistId));
+  const impressionCounts = await countArtistImpressions(database, artistIds, periodStart);
+  return rows.map((row) => ({ artistImpressionCount: impressionCounts.get(row.artistId) ?? 0, ...row }));
 }
 
 /** Returns the taste directions of each track's first likers other than its artist, by track id. */
