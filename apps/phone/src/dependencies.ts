@@ -6,8 +6,8 @@ import type { MediaPicker } from './features/files/media-picker.ts';
 import type { AudioPlayer } from './features/playback/audio-player.ts';
 import type { BurstDirectory } from './features/playback/burst-cache.ts';
 import type { PushNotifications } from './features/push/push-notifications.ts';
-import type { AuthBrowser } from './features/social-sign-in/auth-browser.ts';
 import type { Sharing } from './features/sharing/sharing.ts';
+import type { AuthBrowser } from './features/sign-in/auth-browser.ts';
 import type { DeviceStatusStore } from './offline/device-status.ts';
 import type { KeyValueStorage } from './offline/stored-value.ts';
 

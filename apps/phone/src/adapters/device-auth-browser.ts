@@ -1,7 +1,7 @@
 import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, getRandomValues } from 'expo-crypto';
 import { createURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import type { AuthBrowser } from '../features/social-sign-in/auth-browser.ts';
+import type { AuthBrowser } from '../features/sign-in/auth-browser.ts';
 
 function convertToBase64Url(base64: string): string {
   return base64.replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');

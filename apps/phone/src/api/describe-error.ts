@@ -39,3 +39,8 @@ export function describeError(error: unknown): string {
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+/** The resource is removed or hidden, or a malformed link gave an invalid id. Its cached copy must not be shown. */
+export function isUnavailableError(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_input');
+}

@@ -2,15 +2,13 @@ import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { useIsOnline } from '../offline/use-is-online.ts';
+import { OfflineBanner } from '../offline/offline-banner.tsx';
 import { IconButton } from '../ui/icon-button.tsx';
-import { OfflineBanner } from '../ui/offline-banner.tsx';
 import { ScreenHeader } from '../ui/screen-header.tsx';
 
 /** The header of Discover, Following and Genres, with the offline banner below it. */
 export function TabHeader({ title }: { title: string }): ReactNode {
   const router = useRouter();
-  const isOnline = useIsOnline();
 
   return (
     <>
@@ -27,7 +25,7 @@ export function TabHeader({ title }: { title: string }): ReactNode {
           </>
         }
       />
-      {!isOnline && <OfflineBanner />}
+      <OfflineBanner />
     </>
   );
 }

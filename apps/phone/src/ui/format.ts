@@ -30,6 +30,11 @@ export function formatCount(count: number): string {
   return `${unitCount < 100 ? unitCount : Math.floor(unitCount)}${unit.suffix}`;
 }
 
+/** "68%" for a `fraction` of 0.68. */
+export function formatPercentage(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}
+
 /** `singularNoun` for a `count` of 1, and its plural in -s otherwise. */
 export function pluralizeNoun(count: number, singularNoun: string): string {
   return count === 1 ? singularNoun : `${singularNoun}s`;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SkeletonGroup } from './skeleton-group.tsx';
 import { Skeleton } from './skeleton.tsx';
 import { radius, size, spacing } from './tokens.ts';
 
@@ -11,7 +12,7 @@ interface RowPlaceholdersProps {
 
 export function RowPlaceholders({ thumbnail = 'cover', rowCount = 6 }: RowPlaceholdersProps): ReactNode {
   return (
-    <View accessible role="progressbar" accessibilityLabel="Loading" aria-busy>
+    <SkeletonGroup>
       {Array.from({ length: rowCount }, (_, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           <Skeleton
@@ -25,7 +26,7 @@ export function RowPlaceholders({ thumbnail = 'cover', rowCount = 6 }: RowPlaceh
           </View>
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

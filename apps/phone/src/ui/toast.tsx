@@ -8,10 +8,9 @@ import {
   useId,
   useState,
 } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 import { Pressable } from './pressable.tsx';
 import { Text } from './text.tsx';
 import { color, durationMs, radius, size, spacing } from './tokens.ts';
@@ -59,12 +58,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ShowToastContext value={setToast}>
       <OutletContext value={{ card, activeOutletId, setOutletIds }}>{children}</OutletContext>
-      {card && activeOutletId === undefined && <ToastOverlay>{card}</ToastOverlay>}
+      {activeOutletId === undefined && card}
     </ShowToastContext>
   );
 }
 
-/** The outlet that mounted last draws the toast. A sheet needs one, because on Android it is a separate window. */
+/** The outlet that mounted last draws the toast. A sheet needs one, because it is drawn above the root view. */
 export function ToastOutlet(): ReactNode {
   const outletState = use(OutletContext);
   if (!outletState) throw new Error('ToastOutlet must be rendered inside ToastProvider');
@@ -77,12 +76,6 @@ export function ToastOutlet(): ReactNode {
   }, [outletId, setOutletIds]);
 
   return outletId === activeOutletId && card;
-}
-
-/** iOS draws modal screens above the root view, so a toast needs its own overlay there. */
-function ToastOverlay({ children }: { children: ReactNode }): ReactNode {
-  if (Platform.OS !== 'ios') return children;
-  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
 }
 
 /** Placed below the header, where it covers neither the keyboard nor a screen's main action. */

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { describeError, hasErrorCode } from '../../api/describe-error.ts';
+import { describeError, isUnavailableError } from '../../api/describe-error.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { ErrorState } from '../../ui/error-state.tsx';
 import { RowPlaceholders } from '../../ui/row-placeholders.tsx';
@@ -37,7 +37,7 @@ export function ConversationLoader({
   const { data: conversation, error, refetch } = useConversation(conversationId);
   const summary = findCachedSummary(useQueryClient(), conversationId);
 
-  if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_input')) {
+  if (isUnavailableError(error)) {
     return (
       <StatusScreen>
         <UnavailableConversation conversationId={conversationId} />

@@ -1,4 +1,3 @@
-import { limits } from '@music-discovery/contract';
 import { useRouter } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { Waveform } from '../../ui/waveform.tsx';
 import type { PlaybackState } from '../playback/playback-state.ts';
 import { usePlaybackProgress } from '../playback/use-playback-progress.ts';
 import { useTrackPlayback } from '../playback/use-playback.ts';
+import { calculateBurstRange } from '../tracks/burst-range.ts';
 import { ExplicitBadge } from '../tracks/explicit-badge.tsx';
 import { TrackPlayButton } from '../tracks/track-play-button.tsx';
 import { useTrack } from '../tracks/use-track.ts';
@@ -32,7 +32,7 @@ interface TrackCardProps {
 export function TrackCard({ trackId, onLongPress }: TrackCardProps): ReactNode {
   const router = useRouter();
   const { isCurrent } = useTrackPlayback(trackId);
-  const track = useTrack(trackId, (fields) => fields);
+  const track = useTrack(trackId);
   const selectPlayedFraction = useCallback(
     ({ nowPlaying, positionMs }: PlaybackState) =>
       nowPlaying?.track.id === trackId && nowPlaying.kind === 'full'
@@ -43,7 +43,7 @@ export function TrackCard({ trackId, onLongPress }: TrackCardProps): ReactNode {
   const progress = usePlaybackProgress(selectPlayedFraction);
   if (!track) return <UnavailableNotice text="Song unavailable" />;
 
-  const { artist, burstStartMs, durationMs, thumbnailUrl, title } = track;
+  const { artist, durationMs, thumbnailUrl, title } = track;
   return (
     <View style={styles.card}>
       <CoverBackdrop url={thumbnailUrl} height={backdropHeight} />
@@ -77,10 +77,7 @@ export function TrackCard({ trackId, onLongPress }: TrackCardProps): ReactNode {
             barColor={isCurrent ? 'waveformInactive' : 'textPrimary'}
             progress={progress}
             progressColor="textPrimary"
-            highlightedRange={{
-              start: burstStartMs / durationMs,
-              end: (burstStartMs + limits.burstDurationMs) / durationMs,
-            }}
+            highlightedRange={calculateBurstRange(track)}
           />
         </View>
         <Text variant="caption" isTabular>

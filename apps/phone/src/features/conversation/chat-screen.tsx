@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsOnline } from '../../offline/use-is-online.ts';
-import { OfflineBanner } from '../../ui/offline-banner.tsx';
+import { OfflineBanner } from '../../offline/offline-banner.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
@@ -19,17 +18,12 @@ export function ChatScreen(): ReactNode {
 
 function Chat({ conversation }: SummaryProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const isOnline = useIsOnline();
 
   return (
     <Screen>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top} style={styles.flexible}>
         <ChatHeader conversation={conversation} />
-        {!isOnline && (
-          <View style={styles.banner}>
-            <OfflineBanner message="Messages will be sent when you reconnect." />
-          </View>
-        )}
+        <OfflineBanner message="Messages will be sent when you reconnect." style={styles.banner} />
         <View style={styles.flexible}>
           <MessageList conversation={conversation} />
         </View>
@@ -58,7 +52,7 @@ function ReadOnlyNotice({ conversation }: SummaryProps): ReactNode {
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
-  banner: { paddingTop: spacing.sm },
+  banner: { marginTop: spacing.sm },
   notice: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { describeError } from '../../api/describe-error.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { ErrorState } from '../../ui/error-state.tsx';
+import { SkeletonGroup } from '../../ui/skeleton-group.tsx';
 import { Skeleton } from '../../ui/skeleton.tsx';
 import { radius, spacing } from '../../ui/tokens.ts';
 import type { SummaryProps } from '../chat/conversation-loader.tsx';
@@ -71,13 +72,13 @@ export function MessageList({ conversation }: SummaryProps): ReactNode {
 
 function MessagePlaceholders(): ReactNode {
   return (
-    <View accessible role="progressbar" accessibilityLabel="Loading" aria-busy style={styles.placeholders}>
+    <SkeletonGroup style={styles.placeholders}>
       <Skeleton width="58%" height={42} borderRadius={radius.sheet} />
       <View style={styles.ownPlaceholder}>
         <Skeleton width="44%" height={42} borderRadius={radius.sheet} />
       </View>
       <Skeleton width="70%" height={42} borderRadius={radius.sheet} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -2,12 +2,11 @@ import { endpoints, type Report, type Track } from '@music-discovery/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeError } from '../../api/describe-error.ts';
+import { useErrorToast } from '../../api/use-error-toast.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { Button } from '../../ui/button.tsx';
 import { ConfirmationSheet } from '../../ui/confirmation-sheet.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useShowToast } from '../../ui/toast.tsx';
 import { spacing } from '../../ui/tokens.ts';
 
 const actionTexts = {
@@ -38,7 +37,7 @@ function isRemovedByReport({ content, reportedUser }: Report, track: Track): boo
 
 export function ReportActions({ report }: { report: Report }): ReactNode {
   const { api, playback, queryClient } = useUserServices();
-  const showToast = useShowToast();
+  const showErrorToast = useErrorToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const { mutate: resolveReport, isPending } = useMutation({
     mutationFn: (state: 'upheld' | 'dismissed') =>
@@ -49,7 +48,7 @@ export function ReportActions({ report }: { report: Report }): ReactNode {
     onSuccess: ({ state }) => {
       if (state === 'upheld') playback.removeTracks((track) => isRemovedByReport(report, track));
     },
-    onError: (error) => showToast({ message: `That wasn't saved. ${describeError(error)}` }),
+    onError: showErrorToast,
     onSettled: () => queryClient.invalidateQueries({ queryKey: ['reports'], refetchType: 'all' }),
   });
   const texts = actionTexts[report.content.kind];

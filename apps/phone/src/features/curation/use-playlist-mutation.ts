@@ -1,6 +1,5 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { describeError } from '../../api/describe-error.ts';
-import { useShowToast } from '../../ui/toast.tsx';
+import { useErrorToast } from '../../api/use-error-toast.ts';
 
 /** The prefix of every query of the playlist editor. */
 export const playlistsQueryKey = ['curatedPlaylists'] as const;
@@ -10,10 +9,10 @@ export function usePlaylistMutation<Input = void, Result = void>(
   sendEdit: (input: Input) => Promise<Result>,
 ): UseMutationResult<Result, Error, Input> {
   const queryClient = useQueryClient();
-  const showToast = useShowToast();
+  const showErrorToast = useErrorToast();
   return useMutation({
     mutationFn: sendEdit,
     onSuccess: () => queryClient.invalidateQueries({ queryKey: playlistsQueryKey }),
-    onError: (error) => showToast({ message: `That wasn't saved. ${describeError(error)}` }),
+    onError: showErrorToast,
   });
 }

@@ -67,7 +67,7 @@ export function DiscoverScreen(): ReactNode {
 }
 
 function KeepAwake(): ReactNode {
-  // Deactivating rejects on Android once the activity is gone.
+  // Deactivating rejects on Android once the activity is destroyed.
   useKeepAwake('discover', { suppressDeactivateWarnings: true });
   return null;
 }

@@ -2,7 +2,7 @@ import { endpoints, type Track } from '@music-discovery/contract';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
 import type { ReactNode } from 'react';
-import { describeError } from '../../api/describe-error.ts';
+import { useErrorToast } from '../../api/use-error-toast.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { ActionSheet } from '../../ui/action-sheet.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
@@ -23,6 +23,7 @@ interface FeedbackSheetProps {
 export function FeedbackSheet({ track, isOpen, onClose }: FeedbackSheetProps): ReactNode {
   const { api, playback } = useUserServices();
   const showToast = useShowToast();
+  const showErrorToast = useErrorToast();
   const trackInput = { params: { trackId: track.id } };
   const artistInput = { params: { userId: track.artist.id } };
 
@@ -39,10 +40,6 @@ export function FeedbackSheet({ track, isOpen, onClose }: FeedbackSheetProps): R
     confirmation: `${track.artist.displayName} is hidden from Discover`,
   };
 
-  function showError(error: unknown): void {
-    showToast({ message: `That wasn't saved. ${describeError(error)}` });
-  }
-
   async function submitFeedback({
     sendFeedback,
     undoFeedback,
@@ -53,7 +50,7 @@ export function FeedbackSheet({ track, isOpen, onClose }: FeedbackSheetProps): R
     playback.discoverFeed.queue.removeTracks(appliesTo);
     showToast({
       message: confirmation,
-      action: { label: 'Undo', onPress: () => void undoFeedback().catch(showError) },
+      action: { label: 'Undo', onPress: () => void undoFeedback().catch(showErrorToast) },
     });
     await playback.discoverFeed.reloadUpcomingCards();
   }
@@ -68,13 +65,13 @@ export function FeedbackSheet({ track, isOpen, onClose }: FeedbackSheetProps): R
           label: 'Less like this',
           description: 'Skip it and hear fewer similar songs',
           icon: ThumbsDown,
-          onPress: () => void submitFeedback(dislike).catch(showError),
+          onPress: () => void submitFeedback(dislike).catch(showErrorToast),
         },
         {
           label: 'Hide this artist',
           description: `Keep ${track.artist.displayName} out of Discover. You can undo this in Settings.`,
           icon: EyeOff,
-          onPress: () => void submitFeedback(hiddenArtist).catch(showError),
+          onPress: () => void submitFeedback(hiddenArtist).catch(showErrorToast),
         },
       ]}
     />

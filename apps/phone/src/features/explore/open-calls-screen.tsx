@@ -5,6 +5,7 @@ import { PagedListView } from '../../lists/paged-list-view.tsx';
 import { StackHeader } from '../../navigation/stack-header.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { SkeletonGroup } from '../../ui/skeleton-group.tsx';
 import { Skeleton } from '../../ui/skeleton.tsx';
 import { radius, spacing } from '../../ui/tokens.ts';
 import { useOpenCalls } from './explore-lists.ts';
@@ -50,13 +51,13 @@ export function OpenCallsScreen(): ReactNode {
 
 function CardPlaceholders(): ReactNode {
   return (
-    <View accessible role="progressbar" accessibilityLabel="Loading" aria-busy style={styles.placeholders}>
+    <SkeletonGroup style={styles.placeholders}>
       {[0, 1].map((columnIndex) => (
         <View key={columnIndex} style={styles.placeholderCell}>
           <Skeleton height={placeholderHeight} borderRadius={radius.card} />
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -10,6 +10,8 @@ export type PickHandler<File = LocalFile> = (file: File) => Promise<void> | void
 interface FilePickerOptions<File> {
   pickFile: () => Promise<PickResult<File>>;
   onPick: PickHandler<File>;
+  /** For a picker without a `FilePickerButton`. */
+  onError?: () => void;
   deniedTitle: string;
   deniedMessage: string;
 }
@@ -25,6 +27,7 @@ export interface FilePicker {
 export function useFilePicker<File>({
   pickFile,
   onPick,
+  onError,
   deniedTitle,
   deniedMessage,
 }: FilePickerOptions<File>): FilePicker {
@@ -34,6 +37,7 @@ export function useFilePicker<File>({
       if (result.status === 'picked') await onPick(result.file);
       return result.status;
     },
+    onError,
   });
 
   return {

@@ -21,7 +21,7 @@ interface ReleaseCardProps {
 }
 
 export function ReleaseCard({ trackId, list, width }: ReleaseCardProps): ReactNode {
-  const track = useTrack(trackId, (fields) => fields);
+  const track = useTrack(trackId);
   const offlineNote = useOfflineNote(track);
   const { isCurrent, isPlaying } = useTrackPlayback(trackId);
   const playOrOpenTrack = usePlayOrOpenTrack(trackId, list);

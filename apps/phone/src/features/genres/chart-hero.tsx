@@ -30,7 +30,7 @@ interface ChartHeroProps {
 /** The first track of a chart. */
 export function ChartHero({ trackId, list, label, isRanked }: ChartHeroProps): ReactNode {
   const coverSize = Math.round(useWindowDimensions().width * coverToWindowRatio);
-  const track = useTrack(trackId, (fields) => fields);
+  const track = useTrack(trackId);
   const offlineNote = useOfflineNote(track);
   const { isPlaying } = useTrackPlayback(trackId);
   const playOrOpenTrack = usePlayOrOpenTrack(trackId, list);

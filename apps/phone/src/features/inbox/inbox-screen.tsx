@@ -2,11 +2,10 @@ import { useRouter } from 'expo-router';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
 import { PagedListView } from '../../lists/paged-list-view.tsx';
-import { useIsOnline } from '../../offline/use-is-online.ts';
+import { OfflineBanner } from '../../offline/offline-banner.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { OfflineBanner } from '../../ui/offline-banner.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { useConversations } from '../chat/use-inbox.ts';
@@ -15,7 +14,6 @@ import { ConversationRow } from './conversation-row.tsx';
 
 export function InboxScreen(): ReactNode {
   const router = useRouter();
-  const isOnline = useIsOnline();
   const { chat } = useUserServices();
   const conversations = useConversations();
 
@@ -32,7 +30,7 @@ export function InboxScreen(): ReactNode {
           />
         }
       />
-      {!isOnline && <OfflineBanner message="Messages will be sent when you reconnect." />}
+      <OfflineBanner message="Messages will be sent when you reconnect." />
       <PagedListView
         list={conversations}
         keyExtractor={(conversation) => conversation.id}

@@ -4,8 +4,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatPercentage } from '../../ui/format-percentage.ts';
-import { formatCount } from '../../ui/format.ts';
+import { formatCount, formatPercentage } from '../../ui/format.ts';
 import { StarBadge } from '../../ui/star-badge.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, spacing } from '../../ui/tokens.ts';
@@ -24,7 +23,7 @@ export function FunnelCard({ funnel }: Pick<TrackInsights, 'funnel'>): ReactNode
     {
       label: 'Top 8',
       count: funnel.top8Count,
-      icon: <StarBadge label="8" size={iconProps.size} color="textPrimary" isFilled />,
+      icon: <StarBadge size={iconProps.size} color="textPrimary" />,
     },
   ];
 

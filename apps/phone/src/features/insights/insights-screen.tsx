@@ -3,9 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { describeError } from '../../api/describe-error.ts';
 import { useRefetchOnReturn } from '../../api/use-refetch-on-return.ts';
+import { OfflineBanner } from '../../offline/offline-banner.tsx';
 import { useIsOnline } from '../../offline/use-is-online.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { CoverArt } from '../../ui/cover-art.tsx';
@@ -13,11 +14,11 @@ import { CoverBackdrop } from '../../ui/cover-backdrop.tsx';
 import { ErrorState } from '../../ui/error-state.tsx';
 import { formatRelativeTime } from '../../ui/format.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
-import { OfflineBanner } from '../../ui/offline-banner.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { RowLabel } from '../../ui/row-label.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { SkeletonGroup } from '../../ui/skeleton-group.tsx';
 import { Skeleton } from '../../ui/skeleton.tsx';
 import { radius, spacing } from '../../ui/tokens.ts';
 import { useShareTrack } from '../sharing/share-track-context.tsx';
@@ -62,7 +63,7 @@ export function InsightsScreen(): ReactNode {
           )
         }
       />
-      {!isOnline && <OfflineBanner message="These figures may be out of date." />}
+      <OfflineBanner message="These figures may be out of date." />
       <ScrollView contentContainerStyle={styles.content}>
         {track?.publishedAt && (
           <Pressable
@@ -79,17 +80,11 @@ export function InsightsScreen(): ReactNode {
           </Pressable>
         )}
         {isPending && (
-          <View
-            accessible
-            role="progressbar"
-            accessibilityLabel="Loading"
-            aria-busy
-            style={styles.placeholders}
-          >
+          <SkeletonGroup style={styles.placeholders}>
             {placeholderHeights.map((height) => (
               <Skeleton key={height} height={height} borderRadius={radius.card} />
             ))}
-          </View>
+          </SkeletonGroup>
         )}
         {error && (isOnline || !insights) && (
           <ErrorState message="Can't load insights" description={describeError(error)} onRetry={refetch} />

@@ -1,6 +1,6 @@
 import { limits, type TrackInsights } from '@music-discovery/contract';
 import type { ReactNode } from 'react';
-import { formatPercentage } from '../../ui/format-percentage.ts';
+import { formatPercentage } from '../../ui/format.ts';
 import { Text } from '../../ui/text.tsx';
 import { InsightCard } from './insight-card.tsx';
 import { RetentionChart } from './retention-chart.tsx';

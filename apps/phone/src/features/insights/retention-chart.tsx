@@ -12,7 +12,7 @@ import Svg, {
   Stop,
   Text as SvgText,
 } from 'react-native-svg';
-import { formatPercentage } from '../../ui/format-percentage.ts';
+import { formatPercentage } from '../../ui/format.ts';
 import { color, typography } from '../../ui/tokens.ts';
 
 const chartHeight = 136;

@@ -1,5 +1,5 @@
-import { endpoints, type TrackState } from '@music-discovery/contract';
-import { useQueries, useQuery } from '@tanstack/react-query';
+import { endpoints } from '@music-discovery/contract';
+import { useQuery } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -8,11 +8,10 @@ import { queryKeys } from '../../api/query-keys.ts';
 import { useRefetchOnReturn } from '../../api/use-refetch-on-return.ts';
 import { useTrackList } from '../../lists/entity-lists.ts';
 import { PagedListView } from '../../lists/paged-list-view.tsx';
-import { useIsOnline } from '../../offline/use-is-online.ts';
+import { OfflineBanner } from '../../offline/offline-banner.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
-import { OfflineBanner } from '../../ui/offline-banner.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
@@ -23,23 +22,14 @@ import { useFadingBackdrop } from '../../ui/use-fading-backdrop.tsx';
 import { useDrafts } from '../drafts/use-drafts.ts';
 import { listTrackStats } from '../tracks/track-stats.ts';
 import { useFirstThumbnailUrl } from '../tracks/use-first-thumbnail-url.ts';
-import { createTrackQueryOptions } from '../tracks/use-track.ts';
+import { useCachedTracks } from '../tracks/use-track.ts';
 import { DraftRow } from './draft-row.tsx';
 import { PublishedTrackRow } from './published-track-row.tsx';
 import { UnpublishedTrackRow } from './unpublished-track-row.tsx';
 
-function useTrackStates(trackIds: string[]): (TrackState | undefined)[] {
-  const { api } = useUserServices();
-  return useQueries({
-    queries: trackIds.map((trackId) => ({ ...createTrackQueryOptions(api, trackId), enabled: false })),
-    combine: (results) => results.map((result) => result.data?.state),
-  });
-}
-
 export function MyTracksScreen(): ReactNode {
   const router = useRouter();
   const { api } = useUserServices();
-  const isOnline = useIsOnline();
   const drafts = useDrafts();
   const ownTracks = useTrackList(queryKeys.ownTracks, (cursor) =>
     api.callEndpoint(endpoints.listOwnTracks, { query: { cursor } }),
@@ -51,9 +41,9 @@ export function MyTracksScreen(): ReactNode {
   useRefetchOnReturn(totalsQuery.refetch);
 
   const trackIds = ownTracks.items ?? [];
-  const trackStates = useTrackStates(trackIds);
-  const publishedIds = trackIds.filter((_, index) => trackStates[index] === 'published');
-  const unpublishedIds = trackIds.filter((_, index) => trackStates[index] !== 'published');
+  const tracks = useCachedTracks(trackIds);
+  const publishedIds = trackIds.filter((_, index) => tracks[index]?.state === 'published');
+  const unpublishedIds = trackIds.filter((_, index) => tracks[index]?.state !== 'published');
   const hasUnpublishedRows = unpublishedIds.length + drafts.length > 0;
   const { backdrop, setScrollOffset } = useFadingBackdrop(useFirstThumbnailUrl(trackIds));
 
@@ -98,7 +88,7 @@ export function MyTracksScreen(): ReactNode {
         onBack={router.back}
         actions={<IconButton icon={Plus} accessibilityLabel="Upload a track" onPress={openUpload} />}
       />
-      {!isOnline && <OfflineBanner message="Uploading needs a connection. Your drafts are kept." />}
+      <OfflineBanner message="Uploading needs a connection. Your drafts are kept." />
       <PagedListView
         list={{ ...ownTracks, items: ownTracks.items && publishedIds }}
         keyExtractor={(trackId) => trackId}

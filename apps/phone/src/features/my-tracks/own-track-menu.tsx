@@ -5,7 +5,7 @@ import Download from 'lucide-react-native/icons/download';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { describeError } from '../../api/describe-error.ts';
+import { useErrorToast } from '../../api/use-error-toast.ts';
 import { useDependencies } from '../../dependencies.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
@@ -15,6 +15,7 @@ import { TrackMenuButton } from '../tracks/track-menu-button.tsx';
 export function OwnTrackMenu({ trackId }: { trackId: string }): ReactNode {
   const router = useRouter();
   const showToast = useShowToast();
+  const showErrorToast = useErrorToast("Your file wasn't downloaded.");
   const { sharing } = useDependencies();
   const { api } = useUserServices();
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
@@ -28,7 +29,7 @@ export function OwnTrackMenu({ trackId }: { trackId: string }): ReactNode {
       });
       await sharing.shareFile(await sharing.downloadFile({ url: downloadUrl, fileName }));
     },
-    onError: (error) => showToast({ message: `Your file wasn't downloaded. ${describeError(error)}` }),
+    onError: showErrorToast,
   });
 
   return (

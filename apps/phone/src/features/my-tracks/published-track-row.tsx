@@ -33,7 +33,7 @@ function IconCount({ icon, count }: { icon: ReactNode; count: number }): ReactNo
 export function PublishedTrackRow({ trackId }: { trackId: string }): ReactNode {
   const router = useRouter();
   const { width: windowWidth } = useWindowDimensions();
-  const track = useTrack(trackId, (cachedTrack) => cachedTrack);
+  const track = useTrack(trackId);
   if (!track?.publishedAt) return null;
 
   const featuredStatus = `Featured: ${track.isFeatured ? 'Selected' : 'Not selected'}`;
@@ -61,10 +61,7 @@ export function PublishedTrackRow({ trackId }: { trackId: string }): ReactNode {
           <View style={styles.counts}>
             <IconCount icon={<Play {...iconProps} />} count={track.playCount} />
             <IconCount icon={<Heart {...iconProps} />} count={track.likeCount} />
-            <IconCount
-              icon={<StarBadge label="8" size={16} color="textSecondary" isFilled />}
-              count={track.top8Count}
-            />
+            <IconCount icon={<StarBadge size={16} color="textSecondary" />} count={track.top8Count} />
           </View>
           <StatusTag
             label={featuredStatus}

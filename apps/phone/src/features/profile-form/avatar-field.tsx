@@ -11,6 +11,7 @@ import { PermissionDeniedSheet } from '../../ui/permission-denied-sheet.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
 import { color, radius, size, spacing } from '../../ui/tokens.ts';
+import { useFilePicker } from '../files/use-file-picker.ts';
 import type { AvatarValue, ProfileFieldProps } from './profile-form-values.ts';
 
 export function AvatarField({
@@ -20,19 +21,16 @@ export function AvatarField({
   const { mediaPicker } = useDependencies();
   const showToast = useShowToast();
   const { field } = useController({ control, name: 'avatar' });
-  const [openSheet, setOpenSheet] = useState<'actions' | 'permission' | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const picker = useFilePicker({
+    pickFile: mediaPicker.pickImage,
+    onPick: (file) => field.onChange({ url: file.uri, newFile: file } satisfies AvatarValue),
+    onError: () => showToast({ message: "We can't open that photo. Pick another one." }),
+    deniedTitle: 'Allow photo access',
+    deniedMessage:
+      'To add a profile photo, allow access to your photos in Settings. We only see the one you pick.',
+  });
   const hasPhoto = field.value.url !== null;
-
-  async function pickPhoto(): Promise<void> {
-    try {
-      const result = await mediaPicker.pickImage();
-      if (result.status === 'picked')
-        field.onChange({ url: result.file.uri, newFile: result.file } satisfies AvatarValue);
-      if (result.status === 'denied') setOpenSheet('permission');
-    } catch {
-      showToast({ message: "We can't open that photo. Pick another one." });
-    }
-  }
 
   function removePhoto(): void {
     field.onChange({ url: null, newFile: null } satisfies AvatarValue);
@@ -42,7 +40,8 @@ export function AvatarField({
     <View>
       <Pressable
         accessibilityLabel={hasPhoto ? 'Change photo' : 'Add photo'}
-        onPress={() => (hasPhoto ? setOpenSheet('actions') : void pickPhoto())}
+        disabled={picker.isPending}
+        onPress={hasPhoto ? () => setIsSheetOpen(true) : picker.open}
       >
         <Avatar url={field.value.url} name={displayName} size={88} />
         <View style={styles.badge}>
@@ -50,20 +49,15 @@ export function AvatarField({
         </View>
       </Pressable>
       <ActionSheet
-        isOpen={openSheet === 'actions'}
-        onClose={() => setOpenSheet(null)}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
         title="Profile photo"
         actions={[
-          { label: 'Choose another photo', icon: ImageIcon, onPress: () => void pickPhoto() },
+          { label: 'Choose another photo', icon: ImageIcon, onPress: picker.open },
           { label: 'Remove photo', icon: Trash, isDestructive: true, onPress: removePhoto },
         ]}
       />
-      <PermissionDeniedSheet
-        isOpen={openSheet === 'permission'}
-        onClose={() => setOpenSheet(null)}
-        title="Allow photo access"
-        message="To add a profile photo, allow access to your photos in Settings. We only see the one you pick."
-      />
+      <PermissionDeniedSheet {...picker.deniedSheetProps} />
     </View>
   );
 }

@@ -1,14 +1,13 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { describeError, hasErrorCode } from '../../api/describe-error.ts';
+import { describeError, isUnavailableError } from '../../api/describe-error.ts';
 import { useRefetchOnReturn } from '../../api/use-refetch-on-return.ts';
-import { useIsOnline } from '../../offline/use-is-online.ts';
+import { OfflineBanner } from '../../offline/offline-banner.tsx';
 import { useCurrentUser, useUserServices } from '../../session/session-context.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { ErrorState } from '../../ui/error-state.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
-import { OfflineBanner } from '../../ui/offline-banner.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { useFadingBackdrop } from '../../ui/use-fading-backdrop.tsx';
@@ -32,7 +31,6 @@ export function UserScreen(): ReactNode {
 
 function ProfileScreen({ userId, onBack }: { userId: string; onBack?: () => void }): ReactNode {
   const router = useRouter();
-  const isOnline = useIsOnline();
   const currentUser = useCurrentUser();
   const { data, error, refetch } = useProfile(userId);
   const top8 = useTop8(userId);
@@ -40,8 +38,7 @@ function ProfileScreen({ userId, onBack }: { userId: string; onBack?: () => void
   useRefetchOnReturn(top8.refetch);
 
   const isOwn = userId === currentUser.id;
-  // A malformed link has an invalid id. A cached copy of a hidden profile must not be shown.
-  const isUnavailable = hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_input');
+  const isUnavailable = isUnavailableError(error);
   const sessionProfile = isOwn ? currentUser.profile : null;
   const profile = isUnavailable ? null : (data ?? sessionProfile);
   const { backdrop, setScrollOffset } = useFadingBackdrop(profile && (profile.avatarUrl ?? top8ThumbnailUrl));
@@ -91,7 +88,7 @@ function ProfileScreen({ userId, onBack }: { userId: string; onBack?: () => void
         onBack={onBack}
         actions={renderHeaderAction()}
       />
-      {!isOnline && <OfflineBanner message="Follows, likes and Top 8 changes will sync later." />}
+      <OfflineBanner message="Follows, likes and Top 8 changes will sync later." />
       {renderContent()}
     </Screen>
   );

@@ -1,8 +1,7 @@
 import { endpoints, type Settings } from '@music-discovery/contract';
 import { useMutation } from '@tanstack/react-query';
-import { describeError } from '../../api/describe-error.ts';
+import { useErrorToast } from '../../api/use-error-toast.ts';
 import { useCurrentUser, useSession, useUserServices } from '../../session/session-context.tsx';
-import { useShowToast } from '../../ui/toast.tsx';
 
 export interface EditableSettings {
   settings: Settings;
@@ -14,7 +13,7 @@ export function useSettings(): EditableSettings {
   const session = useSession();
   const { api, playback, queryClient, viewerId } = useUserServices();
   const { settings } = useCurrentUser();
-  const showToast = useShowToast();
+  const showErrorToast = useErrorToast();
   const { mutate, isPending, variables } = useMutation({
     // The mutations of one scope run in order, so the last toggle wins.
     scope: { id: 'settings' },
@@ -25,7 +24,7 @@ export function useSettings(): EditableSettings {
         playback.removeTracks((track) => track.explicit && track.artist.id !== viewerId);
       if (changes.isExplicitHidden !== undefined) void queryClient.invalidateQueries();
     },
-    onError: (error) => showToast({ message: `That wasn't saved. ${describeError(error)}` }),
+    onError: showErrorToast,
   });
   const pendingChanges = isPending ? variables : {};
 

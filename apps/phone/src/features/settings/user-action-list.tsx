@@ -2,10 +2,9 @@ import type { UserSummary } from '@music-discovery/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeError } from '../../api/describe-error.ts';
+import { useErrorToast } from '../../api/use-error-toast.ts';
 import { PagedListView, type PagedListViewProps } from '../../lists/paged-list-view.tsx';
 import { Button } from '../../ui/button.tsx';
-import { useShowToast } from '../../ui/toast.tsx';
 import { size, spacing } from '../../ui/tokens.ts';
 import { UserIdentity } from '../users/user-identity.tsx';
 
@@ -35,10 +34,10 @@ export function UserActionList({ action, ...listViewProps }: UserActionListProps
 }
 
 function UserActionRow({ user, action }: { user: UserSummary; action: UserAction }): ReactNode {
-  const showToast = useShowToast();
+  const showErrorToast = useErrorToast();
   const { mutate: runAction, isPending } = useMutation({
     mutationFn: action.applyToUser,
-    onError: (error) => showToast({ message: `That wasn't saved. ${describeError(error)}` }),
+    onError: showErrorToast,
   });
 
   return (

@@ -27,7 +27,7 @@ export function ShareTrackSheet({ trackId, isOpen, onClose, onSendInChat }: Shar
   const { recordEvent } = useUserServices();
   const showToast = useShowToast();
   const showErrorToast = useShareErrorToast();
-  const track = useTrack(trackId, (cachedTrack) => cachedTrack);
+  const track = useTrack(trackId);
   if (!track) return null;
 
   /** On iOS an open sheet would cover the system share sheet. */

@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import collage from '../../../assets/sign-in-collage.webp';
 import { hasErrorCode } from '../../api/describe-error.ts';
-import { describeSignInError } from '../../session/describe-sign-in-error.ts';
 import { useHardwareBack } from '../../navigation/use-hardware-back.ts';
 import { useSession } from '../../session/session-context.tsx';
 import { Button } from '../../ui/button.tsx';
@@ -12,8 +11,9 @@ import { FormScreen } from '../../ui/form-screen.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import type { SocialCredentials } from '../social-sign-in/authorize-with-provider.ts';
+import type { SocialCredentials } from './authorize-with-provider.ts';
 import { CodeField } from './code-field.tsx';
+import { describeSignInError } from './describe-sign-in-error.ts';
 import { ResendButton } from './resend-button.tsx';
 
 interface CodeStepProps {

@@ -7,15 +7,15 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hasErrorCode } from '../../api/describe-error.ts';
-import { describeSignInError } from '../../session/describe-sign-in-error.ts';
 import { useSession, useSessionState } from '../../session/session-context.tsx';
 import { Button } from '../../ui/button.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import type { SocialCredentials } from '../social-sign-in/authorize-with-provider.ts';
-import { SocialSignInButtons } from '../social-sign-in/social-sign-in-buttons.tsx';
+import type { SocialCredentials } from './authorize-with-provider.ts';
+import { describeSignInError } from './describe-sign-in-error.ts';
 import { SignInIntro } from './sign-in-intro.tsx';
+import { SocialSignInButtons } from './social-sign-in-buttons.tsx';
 
 /** Space below the caret that keeps the error message and the button above the keyboard. */
 const caretClearance = 124;

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import type { SocialCredentials } from '../social-sign-in/authorize-with-provider.ts';
+import type { SocialCredentials } from './authorize-with-provider.ts';
 import { CodeStep } from './code-step.tsx';
 import { EmailStep } from './email-step.tsx';
 

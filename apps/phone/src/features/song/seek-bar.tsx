@@ -1,4 +1,3 @@
-import { limits } from '@music-discovery/contract';
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import {
@@ -16,6 +15,7 @@ import { Waveform } from '../../ui/waveform.tsx';
 import type { PlaybackState } from '../playback/playback-state.ts';
 import { usePlaybackProgress } from '../playback/use-playback-progress.ts';
 import { selectListTrackId, usePlaybackState } from '../playback/use-playback.ts';
+import { calculateBurstRange } from '../tracks/burst-range.ts';
 import { BurstLabel } from './burst-label.tsx';
 import type { SongDetails } from './song-details.ts';
 
@@ -82,10 +82,7 @@ export function SeekBar({ track, onSeek }: SeekBarProps): ReactNode {
     onSeek(clamp(elapsedMs + stepMs, 0, durationMs));
   }
 
-  const burstRange = {
-    start: burstStartMs / durationMs,
-    end: (burstStartMs + limits.burstDurationMs) / durationMs,
-  };
+  const burstRange = calculateBurstRange(track);
 
   return (
     <View

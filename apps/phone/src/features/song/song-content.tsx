@@ -11,7 +11,7 @@ import { listTrackStats } from '../tracks/track-stats.ts';
 import { TrackTitle } from '../tracks/track-title.tsx';
 import { useLike } from '../tracks/use-like.ts';
 import { useTrack } from '../tracks/use-track.ts';
-import { OpenCallCard } from './open-call-card.tsx';
+import { OpenCallBanner } from './open-call-banner.tsx';
 import { PublishStatus } from './publish-status.tsx';
 import { SongActions } from './song-actions.tsx';
 import { SongControls } from './song-controls.tsx';
@@ -47,7 +47,7 @@ export function SongContent({ track }: { track: SongDetails }): ReactNode {
         </Pressable>
         {isPublished && <SongStats trackId={track.id} />}
       </View>
-      {isPublished && track.lookingFor && <OpenCallCard role={track.lookingFor} artist={artist} />}
+      {isPublished && track.lookingFor && <OpenCallBanner role={track.lookingFor} artist={artist} />}
       {isPublished ? <SongControls track={track} /> : <PublishStatus track={track} />}
       <SongActions track={track} />
     </ScrollView>

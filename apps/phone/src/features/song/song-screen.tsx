@@ -1,15 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { describeError, hasErrorCode } from '../../api/describe-error.ts';
+import { describeError, isUnavailableError } from '../../api/describe-error.ts';
 import { useRefetchOnReturn } from '../../api/use-refetch-on-return.ts';
-import { useIsOnline } from '../../offline/use-is-online.ts';
+import { OfflineBanner } from '../../offline/offline-banner.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { SheetVisibilityContext } from '../../ui/bottom-sheet.tsx';
 import { CoverBackdrop } from '../../ui/cover-backdrop.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { ErrorState } from '../../ui/error-state.tsx';
-import { OfflineBanner } from '../../ui/offline-banner.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { selectListTrackId, usePlaybackState, useTrackPlayback } from '../playback/use-playback.ts';
@@ -38,7 +37,6 @@ function useShownTrackId(isSheetVisible: boolean): string {
 export function SongScreen(): ReactNode {
   const router = useRouter();
   const { api } = useUserServices();
-  const isOnline = useIsOnline();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const trackId = useShownTrackId(isSheetVisible);
   const { isCurrent } = useTrackPlayback(trackId);
@@ -48,8 +46,7 @@ export function SongScreen(): ReactNode {
   });
   useRefetchOnReturn(refetch);
 
-  // A malformed link has an invalid id. A cached copy of a removed track must not be shown.
-  const isUnavailable = hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_input');
+  const isUnavailable = isUnavailableError(error);
   const track = isUnavailable ? undefined : data;
 
   function renderContent(): ReactNode {
@@ -79,7 +76,7 @@ export function SongScreen(): ReactNode {
           onBack={() => router.back()}
           actions={track?.state === 'published' && <SongMenu track={track} />}
         />
-        {!isOnline && <OfflineBanner message="Full songs need a connection." />}
+        <OfflineBanner message="Full songs need a connection." />
         {renderContent()}
       </SheetVisibilityContext>
     </Screen>

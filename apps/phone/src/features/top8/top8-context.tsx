@@ -1,11 +1,10 @@
 import { limits, type Track } from '@music-discovery/contract';
-import { useQueries } from '@tanstack/react-query';
 import { createContext, use, useState, type ReactNode } from 'react';
 import { queryKeys } from '../../api/query-keys.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { playHaptic } from '../../ui/haptics.ts';
 import { useShowToast } from '../../ui/toast.tsx';
-import { createTrackQueryOptions } from '../tracks/use-track.ts';
+import { useCachedTracks } from '../tracks/use-track.ts';
 import { ReplaceSlotSheet } from './replace-slot-sheet.tsx';
 import { getOwnTop8TrackIds, useTop8 } from './use-top8.ts';
 
@@ -34,15 +33,13 @@ function insertTrackId(trackIds: string[], trackId: string, index: number): stri
 /** Edits the viewer's Top 8. Its sheet is outside every screen, so it keeps its track when playback advances. */
 export function Top8Provider({ children }: { children: ReactNode }): ReactNode {
   const services = useUserServices();
-  const { api, queryClient, recordEvent, viewerId, writeQueue } = services;
+  const { queryClient, recordEvent, viewerId, writeQueue } = services;
   const showToast = useShowToast();
   const [sheet, setSheet] = useState<{ newTrackId: string; isOpen: boolean } | null>(null);
 
-  // Observed queries are stored first, so the list and its tracks are there after an offline start.
+  // Observed queries are stored first, so the list and its tracks are available after an offline start.
   const { trackIds: slotTrackIds = [], refetch } = useTop8(viewerId);
-  useQueries({
-    queries: slotTrackIds.map((trackId) => ({ ...createTrackQueryOptions(api, trackId), enabled: false })),
-  });
+  useCachedTracks(slotTrackIds);
 
   /** A write replaces the whole list on the server, so none is made from a list that has not loaded. */
   function updateTop8(getUpdatedIds: (trackIds: string[]) => string[]): void {

@@ -2,12 +2,11 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../api/describe-error.ts';
-import { useIsOnline } from '../../offline/use-is-online.ts';
+import { OfflineBanner } from '../../offline/offline-banner.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { Button } from '../../ui/button.tsx';
 import { CoverBackdrop } from '../../ui/cover-backdrop.tsx';
 import { ErrorState } from '../../ui/error-state.tsx';
-import { OfflineBanner } from '../../ui/offline-banner.tsx';
 import { RowPlaceholders } from '../../ui/row-placeholders.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -23,7 +22,6 @@ const backdropHeight = 340;
 
 export function Top8EditorScreen(): ReactNode {
   const router = useRouter();
-  const isOnline = useIsOnline();
   const { trackIds, error, refetch } = useTop8(useUserServices().viewerId);
   const backdropUrl = useFirstThumbnailUrl(trackIds);
 
@@ -39,7 +37,7 @@ export function Top8EditorScreen(): ReactNode {
   return (
     <Screen backdrop={<CoverBackdrop url={backdropUrl} height={backdropHeight} />}>
       <ScreenHeader onBack={() => router.back()} actions={trackIds && <SaveStatus />} />
-      {!isOnline && <OfflineBanner message="Your changes will sync later." />}
+      <OfflineBanner message="Your changes will sync later." />
       <View style={styles.introduction}>
         <View accessible role="heading" accessibilityLabel="Your Top 8" style={styles.title}>
           <Text variant="display">Your Top</Text>

@@ -14,6 +14,7 @@ import { formatDuration } from '../../ui/format.ts';
 import { playHaptic } from '../../ui/haptics.ts';
 import { color, radius, size, spacing } from '../../ui/tokens.ts';
 import { Waveform } from '../../ui/waveform.tsx';
+import { calculateBurstRange } from '../tracks/burst-range.ts';
 import { TimeAxis } from './time-axis.tsx';
 
 const windowHeight = 96;
@@ -98,10 +99,7 @@ export function BurstWindow({ audio, burstStartMs, onDrag, onDrop, onStep }: Bur
           <Waveform
             peaks={audio.waveformPeaks}
             height={waveformHeight}
-            highlightedRange={{
-              start: burstStartMs / durationMs,
-              end: (burstStartMs + burstDurationMs) / durationMs,
-            }}
+            highlightedRange={calculateBurstRange({ burstStartMs, durationMs })}
           />
         </View>
         <TimeAxis startMs={0} endMs={durationMs} />

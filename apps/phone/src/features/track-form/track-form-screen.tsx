@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { useIsOnline } from '../../offline/use-is-online.ts';
+import { OfflineBanner } from '../../offline/offline-banner.tsx';
 import { CoverBackdrop } from '../../ui/cover-backdrop.tsx';
 import { FormScreen } from '../../ui/form-screen.tsx';
-import { OfflineBanner } from '../../ui/offline-banner.tsx';
 
 const backdropHeight = 300;
 
@@ -22,15 +21,13 @@ export function TrackFormScreen({
   footer,
   children,
 }: TrackFormScreenProps): ReactNode {
-  const isOnline = useIsOnline();
-
   return (
     <FormScreen
       backdrop={<CoverBackdrop url={coverUrl} height={backdropHeight} />}
       header={
         <>
           {header}
-          {!isOnline && <OfflineBanner message={offlineMessage} />}
+          <OfflineBanner message={offlineMessage} />
         </>
       }
       footer={footer}

@@ -1,7 +1,7 @@
 import { endpoints } from '@music-discovery/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { describeError } from '../../api/describe-error.ts';
+import { useErrorToast } from '../../api/use-error-toast.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { ConfirmationSheet } from '../../ui/confirmation-sheet.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
@@ -18,6 +18,7 @@ interface DeleteTrackSheetProps {
 export function DeleteTrackSheet({ trackId, isOpen, onClose, onDeleted }: DeleteTrackSheetProps): ReactNode {
   const { api, playback, queryClient } = useUserServices();
   const showToast = useShowToast();
+  const showErrorToast = useErrorToast("Your track wasn't deleted.");
   const title = useTrack(trackId, (track) => track.title);
   const { mutate: deleteTrack } = useMutation({
     mutationFn: () => api.callEndpoint(endpoints.deleteTrack, { params: { trackId } }),
@@ -28,7 +29,7 @@ export function DeleteTrackSheet({ trackId, isOpen, onClose, onDeleted }: Delete
       // Any list or total can include the track.
       void queryClient.invalidateQueries();
     },
-    onError: (error) => showToast({ message: `Your track wasn't deleted. ${describeError(error)}` }),
+    onError: showErrorToast,
   });
 
   return (

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SkeletonGroup } from '../../ui/skeleton-group.tsx';
 import { Skeleton } from '../../ui/skeleton.tsx';
 import { radius, size, spacing } from '../../ui/tokens.ts';
 
 /** The loading state of Discover and Song: a cover, a title, an artist, a waveform and the actions. */
 export function PlayerPlaceholder(): ReactNode {
   return (
-    <View accessible role="progressbar" accessibilityLabel="Loading" aria-busy style={styles.placeholder}>
+    <SkeletonGroup style={styles.placeholder}>
       <View style={styles.cover}>
         <Skeleton height="100%" borderRadius={radius.card} />
       </View>
@@ -14,7 +15,7 @@ export function PlayerPlaceholder(): ReactNode {
       <Skeleton width="48%" height={size.touchTarget} borderRadius={radius.full} />
       <Skeleton height={size.touchTarget} />
       <Skeleton height={size.buttonLarge} borderRadius={radius.full} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describeError } from '../../api/describe-error.ts';
 import type { PagedList } from '../../lists/use-paged-list.ts';
 import { ErrorState } from '../../ui/error-state.tsx';
+import { SkeletonGroup } from '../../ui/skeleton-group.tsx';
 import { Skeleton } from '../../ui/skeleton.tsx';
 import { radius, spacing } from '../../ui/tokens.ts';
 
@@ -38,7 +39,7 @@ export function TrackCarousel({
   if (list.items?.length === 0) return emptyState;
   if (!list.items) {
     return (
-      <View accessible role="progressbar" accessibilityLabel="Loading" aria-busy style={styles.placeholders}>
+      <SkeletonGroup style={styles.placeholders}>
         {[0, 1, 2].map((index) => (
           <Skeleton
             key={index}
@@ -47,7 +48,7 @@ export function TrackCarousel({
             borderRadius={radius.field}
           />
         ))}
-      </View>
+      </SkeletonGroup>
     );
   }
 

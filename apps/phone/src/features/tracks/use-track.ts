@@ -1,5 +1,5 @@
 import { endpoints, type ApiClient, type Track } from '@music-discovery/contract';
-import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { hasErrorCode } from '../../api/describe-error.ts';
 import { queryKeys } from '../../api/query-keys.ts';
 import { useUserServices } from '../../session/session-context.tsx';
@@ -23,9 +23,9 @@ export function createTrackQueryOptions<Selection = Track>(
  * Reads fields of a track that a list has cached, and requests the track only if it is missing.
  * The caller re-renders only when the selected fields change.
  */
-export function useTrack<Selection>(
+export function useTrack<Selection = Track>(
   trackId: string,
-  selectFields: (track: Track) => Selection,
+  selectFields?: (track: Track) => Selection,
 ): Selection | undefined {
   const { api } = useUserServices();
   return useQuery({
@@ -33,4 +33,13 @@ export function useTrack<Selection>(
     enabled: (query) => query.state.data === undefined,
     select: selectFields,
   }).data;
+}
+
+/** Observes the cache entries of `trackIds` without requesting any. */
+export function useCachedTracks(trackIds: string[]): (Track | undefined)[] {
+  const { api } = useUserServices();
+  return useQueries({
+    queries: trackIds.map((trackId) => ({ ...createTrackQueryOptions(api, trackId), enabled: false })),
+    combine: (results) => results.map((result) => result.data),
+  });
 }

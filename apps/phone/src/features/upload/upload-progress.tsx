@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useUserServices } from '../../session/session-context.tsx';
 import { Button } from '../../ui/button.tsx';
 import { FieldLabel } from '../../ui/field-label.tsx';
-import { formatPercentage } from '../../ui/format-percentage.ts';
+import { formatPercentage } from '../../ui/format.ts';
 import { InlineError } from '../../ui/inline-error.tsx';
 import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { spacing } from '../../ui/tokens.ts';

@@ -1,7 +1,7 @@
 import { endpoints, type UserSummary } from '@music-discovery/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { describeError } from '../../api/describe-error.ts';
+import { useErrorToast } from '../../api/use-error-toast.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { ConfirmationSheet } from '../../ui/confirmation-sheet.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
@@ -18,6 +18,7 @@ interface BlockUserSheetProps {
 export function BlockUserSheet({ user, isOpen, onClose, onBlocked }: BlockUserSheetProps): ReactNode {
   const services = useUserServices();
   const showToast = useShowToast();
+  const showErrorToast = useErrorToast(`${user.displayName} wasn't blocked.`);
   const { mutate: blockUser } = useMutation({
     mutationFn: async () => {
       // A pending like or follow of this user would be rejected after the block.
@@ -29,7 +30,7 @@ export function BlockUserSheet({ user, isOpen, onClose, onBlocked }: BlockUserSh
       removeUserFromCaches(services, user.id);
       showToast({ message: 'Blocked. You can unblock them in Settings.' });
     },
-    onError: (error) => showToast({ message: `${user.displayName} wasn't blocked. ${describeError(error)}` }),
+    onError: showErrorToast,
   });
 
   return (

@@ -1,5 +1,5 @@
 import { ApiError } from '@music-discovery/contract';
-import { describeError } from '../api/describe-error.ts';
+import { describeError } from '../../api/describe-error.ts';
 
 export function describeSignInError(error: unknown): string {
   const isClientError = error instanceof ApiError && error.status < 500;

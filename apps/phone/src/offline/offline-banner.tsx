@@ -1,19 +1,26 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from './text.tsx';
-import { color, radius, spacing } from './tokens.ts';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Text } from '../ui/text.tsx';
+import { color, radius, spacing } from '../ui/tokens.ts';
+import { useIsOnline } from './use-is-online.ts';
 
 interface OfflineBannerProps {
   /** What being offline means on this screen. */
   message?: string;
+  style?: ViewStyle;
 }
 
+/** Renders nothing while the phone is online. */
 export function OfflineBanner({
   message = 'Likes and Top 8 changes will sync later.',
+  style,
 }: OfflineBannerProps): ReactNode {
+  const isOnline = useIsOnline();
+  if (isOnline) return null;
+
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.banner}>
+    <View accessible role="alert" aria-live="polite" style={[styles.banner, style]}>
       <WifiOff size={20} color={color.onAccent} />
       <View style={styles.text}>
         <Text variant="label" color="onAccent">

@@ -2,12 +2,12 @@ import { endpoints, type IdentityProviderName } from '@music-discovery/contract'
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../dependencies.ts';
-import { describeSignInError } from '../../session/describe-sign-in-error.ts';
 import { useSession } from '../../session/session-context.tsx';
 import { Button } from '../../ui/button.tsx';
 import { InlineError } from '../../ui/inline-error.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { authorizeWithProvider, type SocialCredentials } from './authorize-with-provider.ts';
+import { describeSignInError } from './describe-sign-in-error.ts';
 import { AppleLogo, GoogleLogo } from './provider-logos.tsx';
 import { useIdentityProviders } from './use-identity-providers.ts';
 

@@ -9,12 +9,12 @@ import { ConnectButton } from '../connections/connect-button.tsx';
 import { formatOpenCall } from '../tracks/format-open-call.ts';
 import type { SongDetails } from './song-details.ts';
 
-interface OpenCallCardProps {
+interface OpenCallBannerProps {
   role: Role;
   artist: SongDetails['artist'];
 }
 
-export function OpenCallCard({ role, artist }: OpenCallCardProps): ReactNode {
+export function OpenCallBanner({ role, artist }: OpenCallBannerProps): ReactNode {
   const { viewerId } = useUserServices();
 
   return (
