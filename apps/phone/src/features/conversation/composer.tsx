@@ -13,7 +13,7 @@ import { color, size, spacing, typography } from '../../ui/tokens.ts';
 import { formatLengthError } from '../chat/chat-format.ts';
 import type { MessageContent } from '../chat/outbox.ts';
 import { useSendMessage } from '../chat/use-outbox.ts';
-import { TrackRow } from '../tracks/track-row.tsx';
+import { TrackRow } from '../track-lists/track-row.tsx';
 import { TrackPickerSheet } from './track-picker-sheet.tsx';
 
 const emptyDraft: MessageContent = { body: '', trackId: null };

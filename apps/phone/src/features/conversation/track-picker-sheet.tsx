@@ -7,7 +7,7 @@ import { useUserServices } from '../../session/session-context.tsx';
 import { BottomSheet } from '../../ui/bottom-sheet.tsx';
 import { SegmentedTabs } from '../../ui/segmented-tabs.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import { TrackRow } from '../tracks/track-row.tsx';
+import { TrackRow } from '../track-lists/track-row.tsx';
 import { useLikedTracks } from '../tracks/use-liked-tracks.ts';
 import { useTrackSearch } from '../tracks/use-track-search.ts';
 import { useUserTracks } from '../tracks/use-user-tracks.ts';

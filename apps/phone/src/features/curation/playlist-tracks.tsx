@@ -6,7 +6,7 @@ import { SearchField, useSearchQuery } from '../../lists/search-field.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { TrackList } from '../tracks/track-list.tsx';
+import { TrackList } from '../track-lists/track-list.tsx';
 import { useTrackSearch } from '../tracks/use-track-search.ts';
 import { useTrack } from '../tracks/use-track.ts';
 import { playlistsQueryKey, usePlaylistMutation } from './use-playlist-mutation.ts';

@@ -2,7 +2,7 @@ import type { Role } from '@music-discovery/contract';
 import type { ReactNode } from 'react';
 import { ListSectionHeader } from '../../lists/list-section-header.tsx';
 import { truncateList } from '../../lists/truncate-list.ts';
-import { TrackCarousel } from '../tracks/track-carousel.tsx';
+import { TrackCarousel } from '../track-lists/track-carousel.tsx';
 import { useOpenCalls, useSuggestions } from './explore-lists.ts';
 import { OpenCallCard } from './open-call-card.tsx';
 import { SuggestionList } from './suggestion-list.tsx';

@@ -7,7 +7,7 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { ErrorState } from '../../ui/error-state.tsx';
 import { RowPlaceholders } from '../../ui/row-placeholders.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
-import { TrackList } from '../tracks/track-list.tsx';
+import { TrackList } from '../track-lists/track-list.tsx';
 import { useTrackSearch } from '../tracks/use-track-search.ts';
 import { UserList } from '../users/user-list.tsx';
 import { UserRow } from '../users/user-row.tsx';

@@ -3,7 +3,7 @@ import { ListSectionHeader } from '../../lists/list-section-header.tsx';
 import { TabHeader } from '../../navigation/tab-header.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { TrackCarousel } from '../tracks/track-carousel.tsx';
+import { TrackCarousel } from '../track-lists/track-carousel.tsx';
 import { useLikedTracks } from '../tracks/use-liked-tracks.ts';
 import { FollowArtistsState, NoLikesState } from './empty-states.tsx';
 import { LikedTrackList } from './liked-track-list.tsx';

@@ -6,8 +6,8 @@ import { truncateList } from '../../lists/truncate-list.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
-import { TrackMenuButton } from '../tracks/track-menu-button.tsx';
-import { TrackRow } from '../tracks/track-row.tsx';
+import { TrackMenuButton } from '../track-lists/track-menu-button.tsx';
+import { TrackRow } from '../track-lists/track-row.tsx';
 import { useTrack } from '../tracks/use-track.ts';
 
 interface LikedTrackListProps extends Pick<

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StackHeader } from '../../navigation/stack-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { TrackList } from '../track-lists/track-list.tsx';
 import { PlayAllButton } from '../tracks/play-all-button.tsx';
-import { TrackList } from '../tracks/track-list.tsx';
 import { FollowArtistsState } from './empty-states.tsx';
 import { useFollowingTracks } from './use-following-tracks.ts';
 

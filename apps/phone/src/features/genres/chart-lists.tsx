@@ -6,7 +6,7 @@ import { PagedListView, type PagedListViewProps } from '../../lists/paged-list-v
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import { TrackRow } from '../tracks/track-row.tsx';
+import { TrackRow } from '../track-lists/track-row.tsx';
 import { ChartHero } from './chart-hero.tsx';
 import { ChartRow } from './chart-row.tsx';
 import { useFeaturedTitle } from './use-chart.ts';

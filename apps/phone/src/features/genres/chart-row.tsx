@@ -4,8 +4,8 @@ import { formatCount } from '../../ui/format.ts';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import type { QueueList } from '../playback/use-play-track.ts';
-import { TrackMenuButton } from '../tracks/track-menu-button.tsx';
-import { TrackRow } from '../tracks/track-row.tsx';
+import { TrackMenuButton } from '../track-lists/track-menu-button.tsx';
+import { TrackRow } from '../track-lists/track-row.tsx';
 import { useTrack } from '../tracks/use-track.ts';
 
 interface ChartRowProps {

@@ -9,8 +9,8 @@ import { useErrorToast } from '../../api/use-error-toast.ts';
 import { useDependencies } from '../../dependencies.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
+import { TrackMenuButton } from '../track-lists/track-menu-button.tsx';
 import { DeleteTrackSheet } from '../tracks/delete-track-sheet.tsx';
-import { TrackMenuButton } from '../tracks/track-menu-button.tsx';
 
 export function OwnTrackMenu({ trackId }: { trackId: string }): ReactNode {
   const router = useRouter();

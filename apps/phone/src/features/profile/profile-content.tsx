@@ -8,7 +8,7 @@ import { SegmentedTabs } from '../../ui/segmented-tabs.tsx';
 import type { QueueList } from '../playback/use-play-track.ts';
 import { Top8Section } from '../top8/top8-section.tsx';
 import type { Top8 } from '../top8/use-top8.ts';
-import { TrackRow } from '../tracks/track-row.tsx';
+import { TrackRow } from '../track-lists/track-row.tsx';
 import { useLikedTracks } from '../tracks/use-liked-tracks.ts';
 import { useTrack } from '../tracks/use-track.ts';
 import { useUserTracks } from '../tracks/use-user-tracks.ts';

@@ -1,1 +1,1 @@
-export { Top8PickerScreen as default } from '../../../features/top8/top8-picker-screen.tsx';
+export { Top8PickerScreen as default } from '../../../features/top8-editor/top8-picker-screen.tsx';

@@ -1,1 +1,1 @@
-export { Top8EditorScreen as default } from '../../../features/top8/top8-editor-screen.tsx';
+export { Top8EditorScreen as default } from '../../../features/top8-editor/top8-editor-screen.tsx';

@@ -13,10 +13,10 @@ import { Screen } from '../../ui/screen.tsx';
 import { StarBadge } from '../../ui/star-badge.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
+import { useTop8 } from '../top8/use-top8.ts';
 import { useFirstThumbnailUrl } from '../tracks/use-first-thumbnail-url.ts';
 import { EditorList } from './editor-list.tsx';
 import { SaveStatus } from './save-status.tsx';
-import { useTop8 } from './use-top8.ts';
 
 const backdropHeight = 340;
 

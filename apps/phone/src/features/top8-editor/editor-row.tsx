@@ -13,8 +13,8 @@ import Animated, { useAnimatedStyle, useReducedMotion, type SharedValue } from '
 import Sortable, { useItemContext } from 'react-native-sortables';
 import { Text } from '../../ui/text.tsx';
 import { color, radius, size, spacing } from '../../ui/tokens.ts';
-import { useTop8Actions } from './top8-context.tsx';
-import { TrackSummary, useTrackSummary } from './track-summary.tsx';
+import { useTop8Actions } from '../top8/top8-context.tsx';
+import { TrackSummary, useTrackSummary } from '../top8/track-summary.tsx';
 
 /** The rows leave this much space on their left, where the ranks stay in place during a drag. */
 export const rankColumnWidth = 50;

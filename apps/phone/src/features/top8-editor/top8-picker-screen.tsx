@@ -4,9 +4,9 @@ import { useOpenInTab } from '../../navigation/use-open-in-tab.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { TrackList } from '../tracks/track-list.tsx';
+import { Top8Button } from '../top8/top8-button.tsx';
+import { TrackList } from '../track-lists/track-list.tsx';
 import { useLikedTracks } from '../tracks/use-liked-tracks.ts';
-import { Top8Button } from './top8-button.tsx';
 
 /** Fills the Top 8 from the viewer's liked tracks. */
 export function Top8PickerScreen(): ReactNode {

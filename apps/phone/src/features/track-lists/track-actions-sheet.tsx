@@ -11,8 +11,8 @@ import { useUserServices } from '../../session/session-context.tsx';
 import { ActionSheet, type SheetAction } from '../../ui/action-sheet.tsx';
 import { useShareTrack } from '../sharing/share-track-context.tsx';
 import { useTop8Toggle } from '../top8/use-top8-toggle.ts';
-import { useLike } from './use-like.ts';
-import { useTrack } from './use-track.ts';
+import { useLike } from '../tracks/use-like.ts';
+import { useTrack } from '../tracks/use-track.ts';
 
 interface TrackActionsSheetProps {
   trackId: string;

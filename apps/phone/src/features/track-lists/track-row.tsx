@@ -8,11 +8,11 @@ import { Text } from '../../ui/text.tsx';
 import { color, size, spacing } from '../../ui/tokens.ts';
 import type { QueueList } from '../playback/use-play-track.ts';
 import { useTrackPlayback } from '../playback/use-playback.ts';
-import { ExplicitBadge } from './explicit-badge.tsx';
+import { ExplicitBadge } from '../tracks/explicit-badge.tsx';
+import { useOfflineNote } from '../tracks/use-offline-note.ts';
+import { usePlayOrOpenTrack } from '../tracks/use-play-or-open-track.ts';
+import { useTrack } from '../tracks/use-track.ts';
 import { TrackMenuButton } from './track-menu-button.tsx';
-import { useOfflineNote } from './use-offline-note.ts';
-import { usePlayOrOpenTrack } from './use-play-or-open-track.ts';
-import { useTrack } from './use-track.ts';
 
 interface TrackRowProps {
   trackId: string;

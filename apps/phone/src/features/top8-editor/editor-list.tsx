@@ -9,8 +9,8 @@ import { playHaptic } from '../../ui/haptics.ts';
 import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, durationMs, maxFontScale, radius, size, spacing, typography } from '../../ui/tokens.ts';
+import { useTop8Actions } from '../top8/top8-context.tsx';
 import { EditorRow, rankColumnWidth } from './editor-row.tsx';
-import { useTop8Actions } from './top8-context.tsx';
 
 const slotIndexes = Array.from({ length: limits.maxTop8Count }, (_, index) => index);
 const rowTextHeight = typography.bodyStrong.lineHeight + typography.caption.lineHeight;

@@ -2,8 +2,8 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import type { SheetAction } from '../../ui/action-sheet.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
+import { useTrack } from '../tracks/use-track.ts';
 import { TrackActionsSheet } from './track-actions-sheet.tsx';
-import { useTrack } from './use-track.ts';
 
 interface TrackMenuButtonProps {
   trackId: string;
