@@ -68,7 +68,7 @@ export async function encodeVideo(
       // The default of one thread per core costs more CPU, and would slow down the publishing jobs.
       ['-threads', '2', '-filter_complex_threads', '1'],
       ['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
-      ['-c:a', 'aac', '-b:a', '128k', '-aac_coder', 'fast', '-aac_pns', '0', '-aac_is', '0'],
+      ['-c:a', 'aac', '-b:a', '128k'],
       ['-map_metadata', '-1', '-movflags', '+faststart', 'video.mp4'],
     ].flat(),
     { workingDirectory },

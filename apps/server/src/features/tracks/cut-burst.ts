@@ -5,7 +5,7 @@ import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { JobPayloads } from '../../jobs/queues.ts';
-import { aacEncoderArguments, aacOverflowFilter, m4aOutputArguments } from '../media/audio-encoding.ts';
+import { burstEncoderArguments, m4aOutputArguments } from '../media/audio-encoding.ts';
 import { buildAudioInputArguments, runFfmpeg } from '../media/ffmpeg.ts';
 import { copyFromMediaStore, copyToMediaStore } from '../media/local-files.ts';
 import { calculateBurstGainDb, decodeLoudnessProfile } from '../media/loudness-profile.ts';
@@ -33,13 +33,12 @@ async function encodeBurst({ streamPath, burstPath, burstStartMs, gainDb }: Burs
     'apad',
     `afade=type=in:duration=${fadeInMs}ms`,
     `afade=type=out:start_time=${limits.burstDurationMs - fadeOutMs}ms:duration=${fadeOutMs}ms`,
-    aacOverflowFilter,
   ];
   await runFfmpeg(
     [
       ...['-ss', `${burstStartMs}ms`, ...buildAudioInputArguments(streamPath)],
       ...['-t', `${limits.burstDurationMs}ms`, '-af', filters.join(',')],
-      ...[...aacEncoderArguments, ...m4aOutputArguments, burstPath],
+      ...[...burstEncoderArguments, ...m4aOutputArguments, burstPath],
     ],
     { timeoutMs: encodingTimeoutMs },
   );

@@ -81,11 +81,15 @@ test('removes the codec delay of an MP3 that does not state it', async () => {
   expect(Math.abs(measureToneStartMs(await decodeAudio(stream)) - 500)).toBeLessThan(20);
 });
 
-test('does not distort a loud solo bass', async () => {
+function generateSoloBassWav() {
   const getSample = (seconds) => (seconds < 2 ? 0.9 * Math.sin(2 * Math.PI * 55 * seconds) : 0);
-  const original = await convertMedia(generateWav({ durationSeconds: 30, getSample }), 'wav', {
+  return convertMedia(generateWav({ durationSeconds: 30, getSample }), 'wav', {
     outputArguments: ['-af', 'pan=stereo|c0=c0|c1=c0'],
   });
+}
+
+test('does not distort a loud solo bass', async () => {
+  const original = await generateSoloBassWav();
 
   const { stream } = await convertBytes(original);
 
@@ -93,6 +97,14 @@ test('does not distort a loud solo bass', async () => {
   const actualSamples = (await decodeAudio(stream)).subarray(4000, 12_000);
   const errors = actualSamples.map((sample, index) => Math.abs(sample - expectedSamples[index]));
   expect(Math.max(...errors)).toBeLessThan(0.02);
+});
+
+test('adds no high-frequency noise to a solo bass', async () => {
+  const { stream } = await convertBytes(await generateSoloBassWav());
+
+  const outputArguments = ['-af', 'highpass=1000,highpass=1000', '-c:a', 'pcm_f32le'];
+  const noiseSamples = await decodeAudio(await convertMedia(stream, 'wav', { outputArguments }));
+  expect(Math.max(...noiseSamples.subarray(4000, 12_000))).toBeLessThan(0.0003);
 });
 
 test('keeps the packets of stereo AAC unchanged', async () => {

@@ -1,6 +1,6 @@
 import { limits } from '@music-discovery/contract';
 import type { AudioAnalysis } from '../../../database/tables/tracks.ts';
-import { aacEncoderArguments, aacOverflowFilter, m4aOutputArguments } from '../../media/audio-encoding.ts';
+import { m4aOutputArguments, streamEncoderArguments } from '../../media/audio-encoding.ts';
 import { buildAudioInputArguments, FfmpegInputError, runFfmpeg } from '../../media/ffmpeg.ts';
 import { decodeLoudnessProfile } from '../../media/loudness-profile.ts';
 import { InvalidFileError } from '../invalid-file-error.ts';
@@ -48,7 +48,7 @@ function buildConversionArguments(probe: AudioProbe, originalPath: string, strea
   ].join(',');
   const codecArguments = probe.canCopyPackets
     ? ['-c:a', 'copy']
-    : ['-af', `${stereoFilter},${aacOverflowFilter}`, ...aacEncoderArguments];
+    : ['-af', stereoFilter, ...streamEncoderArguments];
   return [
     ...buildAudioInputArguments(originalPath),
     ...[...selectionArguments, ...codecArguments, ...m4aOutputArguments, streamPath],
