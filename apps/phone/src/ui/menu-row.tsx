@@ -15,6 +15,7 @@ type MenuRowProps = Omit<PressableProps, 'accessibilityLabel' | 'children' | 'st
   icon?: LucideIcon;
   /** Defaults to a chevron. Pass null for a row that opens nothing. */
   trailingIcon?: LucideIcon | null;
+  trailing?: ReactNode;
   isDestructive?: boolean;
 };
 
@@ -24,6 +25,7 @@ export function MenuRow({
   value,
   icon: Icon,
   trailingIcon: TrailingIcon = ChevronRight,
+  trailing,
   isDestructive = false,
   ...pressableProps
 }: MenuRowProps): ReactNode {
@@ -45,6 +47,7 @@ export function MenuRow({
         </Text>
       )}
       {TrailingIcon && <TrailingIcon size={size.iconSmall} color={color.textPrimary} />}
+      {trailing}
     </Pressable>
   );
 }

@@ -54,7 +54,9 @@ export function ConnectSheet({ user, isOpen, onClose }: ConnectSheetProps): Reac
     >
       <TextField
         label="Note"
-        hint={note === '' ? 'Optional' : `${countCodePoints(note.trim())}/${limits.maxConnectionNoteLength}`}
+        hint={
+          note === '' ? 'Optional' : `${countCodePoints(note.trim())} / ${limits.maxConnectionNoteLength}`
+        }
         placeholder="Say what you have in mind. It opens your chat if they accept."
         multiline
         value={note}

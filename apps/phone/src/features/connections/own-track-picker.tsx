@@ -1,12 +1,12 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useUserServices } from '../../session/session-context.tsx';
 import { CoverArt } from '../../ui/cover-art.tsx';
 import { FieldLabel } from '../../ui/field-label.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
+import { SelectionMark } from '../../ui/selection-mark.tsx';
 import { Text } from '../../ui/text.tsx';
-import { color, spacing } from '../../ui/tokens.ts';
+import { spacing } from '../../ui/tokens.ts';
 import { useTrack } from '../tracks/use-track.ts';
 import { useUserTracks } from '../tracks/use-user-tracks.ts';
 
@@ -70,7 +70,7 @@ function TrackOption({ trackId, isSelected, onPress }: TrackOptionProps): ReactN
       </Text>
       {isSelected && (
         <View style={styles.check}>
-          <CircleCheck size={28} color={color.onAccent} fill={color.accent} />
+          <SelectionMark isSelected />
         </View>
       )}
     </Pressable>

@@ -1,6 +1,4 @@
 import { limits } from '@music-discovery/contract';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -9,8 +7,9 @@ import { PagedListView } from '../../lists/paged-list-view.tsx';
 import { useOpenInTab } from '../../navigation/use-open-in-tab.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
+import { SelectionMark } from '../../ui/selection-mark.tsx';
 import { Text } from '../../ui/text.tsx';
-import { color, opacity, size, spacing } from '../../ui/tokens.ts';
+import { opacity, size, spacing } from '../../ui/tokens.ts';
 import { useConnections } from '../connections/use-connections.ts';
 import { useUser } from '../users/use-user.ts';
 import { UserIdentity } from '../users/user-identity.tsx';
@@ -107,15 +106,7 @@ function MemberOption({ userId, detail, isChecked, isDisabled, onPress }: Member
       style={[styles.row, isDisabled && styles.disabled]}
     >
       <UserIdentity user={user} detail={detail} />
-      {isChecked ? (
-        <CircleCheck
-          size={28}
-          color={color.onAccent}
-          fill={isDisabled ? color.textSecondary : color.accent}
-        />
-      ) : (
-        <Circle size={28} color={color.outline} strokeWidth={1.5} />
-      )}
+      <SelectionMark isSelected={isChecked} isDisabled={isDisabled} />
     </Pressable>
   );
 }

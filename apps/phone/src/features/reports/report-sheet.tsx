@@ -1,7 +1,5 @@
 import { endpoints, removalReasonSchema, type RemovalReason } from '@music-discovery/contract';
 import { useMutation } from '@tanstack/react-query';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../api/describe-error.ts';
@@ -10,6 +8,7 @@ import { BottomSheet } from '../../ui/bottom-sheet.tsx';
 import { Button } from '../../ui/button.tsx';
 import { InlineError } from '../../ui/inline-error.tsx';
 import { MenuRow } from '../../ui/menu-row.tsx';
+import { SelectionMark } from '../../ui/selection-mark.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
 import { spacing } from '../../ui/tokens.ts';
@@ -67,7 +66,8 @@ function ReportForm({ target, onClose }: Omit<ReportSheetProps, 'isOpen'>): Reac
             {...reportReasonTexts[reason]}
             role="radio"
             aria-checked={reason === selectedReason}
-            trailingIcon={reason === selectedReason ? CircleCheck : Circle}
+            trailingIcon={null}
+            trailing={<SelectionMark isSelected={reason === selectedReason} />}
             onPress={() => setSelectedReason(reason)}
           />
         ))}

@@ -14,6 +14,7 @@ import { PlayAllButton } from '../tracks/play-all-button.tsx';
 import { Top8Grid } from './top8-grid.tsx';
 import type { Top8 } from './use-top8.ts';
 
+const noBreakSpace = '\u00A0';
 const maxTitleNameLength = 18;
 
 interface Top8SectionProps {
@@ -29,7 +30,7 @@ export function Top8Section({ owner, top8: { trackIds, error, refetch } }: Top8S
   if (isEmpty && !isOwn) return null;
 
   const otherUserTitle =
-    owner.displayName.length <= maxTitleNameLength ? `${owner.displayName}’s Top 8` : 'Top 8';
+    owner.displayName.length <= maxTitleNameLength ? `${owner.displayName}’s Top${noBreakSpace}8` : 'Top 8';
 
   return (
     <View style={styles.section}>

@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
 import { color, radius, size, spacing } from '../../ui/tokens.ts';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 import { draftSteps, type Draft } from '../drafts/draft-store.ts';
 import { TrackFormScreen } from '../track-form/track-form-screen.tsx';
 import { UploadProgress } from './upload-progress.tsx';
@@ -36,6 +37,7 @@ export function StepScreen({
   const router = useRouter();
   const showToast = useShowToast();
   const { draftStore } = useUserServices();
+  const titleVariant = useIsNarrowWindow() ? 'title' : 'display';
   const stepIndex = draftSteps.indexOf(draft?.step ?? 'audio');
 
   function goBack(): void {
@@ -85,7 +87,7 @@ export function StepScreen({
       }
     >
       <View style={styles.heading}>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={titleVariant}>
           {title}
         </Text>
         {description !== undefined && <Text>{description}</Text>}
