@@ -62,13 +62,14 @@ export async function loadRouteParameters(server) {
   };
 }
 
+export function getRouteUrl(routePath, parameters) {
+  return routePath.replaceAll(/:(\w+)/g, (_, name) => parameters[name]);
+}
+
 /** Navigates inside the running app, which costs far less than a page load. */
-export function navigateToRoute(page, routePath, parameters) {
-  return page.evaluate(
-    (url) => {
-      history.replaceState(null, '', url);
-      dispatchEvent(new PopStateEvent('popstate'));
-    },
-    routePath.replaceAll(/:(\w+)/g, (_, name) => parameters[name]),
-  );
+export function navigateToUrl(page, routeUrl) {
+  return page.evaluate((url) => {
+    history.replaceState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, routeUrl);
 }

@@ -7,7 +7,7 @@ import { prepareDemoTemplate } from './demo-template.ts';
 import { launchPhoneBrowser } from './phone-browser.ts';
 import { phoneSizes } from './phone-sizes.ts';
 import { routeStates } from './route-states.ts';
-import { loadRouteParameters, navigateToRoute, routePaths } from './routes.ts';
+import { getRouteUrl, loadRouteParameters, navigateToUrl, routePaths } from './routes.ts';
 import { startTestServer } from './test-server.ts';
 import { exportWebApp } from './web-export.ts';
 
@@ -114,7 +114,7 @@ function captureRoutes({ routes, beforeLaunch, afterLaunch, isLoading, isOffline
     for (const { name, routePath } of routes) {
       await captureSizes(context, name, async () => {
         if (isOffline) await page.context().setOffline(false);
-        await navigateToRoute(page, routePath, routeParameters);
+        await navigateToUrl(page, getRouteUrl(routePath, routeParameters));
         if (!isLoading) await waitForContent(page);
         if (isOffline) await page.context().setOffline(true);
       });

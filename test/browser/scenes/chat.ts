@@ -1,4 +1,5 @@
 import { endpoints } from '@music-discovery/contract';
+import { getPoint, startTouch } from '../touch.ts';
 
 function tapButton(page, name) {
   return page.getByRole('button', { name, exact: true }).tap();
@@ -40,13 +41,6 @@ export const scenes = [
     },
   },
   {
-    name: 'chat-song-picker',
-    async open({ page }) {
-      await openChat(page, 'Bex Anoro');
-      await tapButton(page, 'Attach a song');
-    },
-  },
-  {
     name: 'chat-new-group',
     async open({ page }) {
       await page.goto('/conversations/new');
@@ -70,6 +64,23 @@ export const scenes = [
       await tapButton(page, 'Connect');
       await page.getByLabel('Note').fill('Alto here. I already have a harmony for the second verse.');
       await page.getByRole('checkbox', { name: 'Glass Orchard' }).tap();
+    },
+  },
+  {
+    name: 'chat-message-actions',
+    async open({ page }) {
+      await openChat(page, 'Basement Sessions');
+      await startTouch(page, await getPoint(page.getByLabel('Bex Anoro: Yes!')));
+      await page.getByText('Copy text').waitFor();
+    },
+  },
+  {
+    name: 'chat-empty',
+    async open({ page, server }) {
+      await server.database.deleteFrom('messages').execute();
+      await page.goto('/connections?tab=connected');
+      await tapButton(page, 'Message Bex Anoro');
+      await page.getByPlaceholder('Message').waitFor();
     },
   },
 ];

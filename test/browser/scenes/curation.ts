@@ -38,4 +38,13 @@ export const scenes = [
       await page.getByRole('radio', { name: 'Copyright' }).tap();
     },
   },
+  {
+    name: 'curation-activate-playlist',
+    async open({ page, server }) {
+      await server.database.updateTable('featuredPlaylists').set({ active: false }).execute();
+      await openPlaylists(page);
+      await page.getByText('Open Stage Finalists').tap();
+      await page.getByRole('switch', { name: 'Active' }).tap();
+    },
+  },
 ];

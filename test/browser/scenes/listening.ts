@@ -22,13 +22,6 @@ async function openUnpublishedSong(context, state) {
 export const scenes = [
   { name: 'discover-playing', open: ({ page }) => openDiscover(page) },
   {
-    name: 'discover-feedback',
-    async open({ page }) {
-      await page.goto('/');
-      await page.getByRole('button', { name: 'More' }).tap();
-    },
-  },
-  {
     name: 'discover-offline-mini-player',
     async open({ page }) {
       await page.goto('/');

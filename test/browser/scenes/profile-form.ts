@@ -45,4 +45,12 @@ export const scenes = [
       await page.getByText('Discard your changes?').waitFor();
     },
   },
+  {
+    name: 'profile-setup-cancel',
+    userName: 'signe',
+    async open({ page }) {
+      await page.goto('/');
+      await page.getByRole('button', { name: 'Cancel' }).tap();
+    },
+  },
 ];

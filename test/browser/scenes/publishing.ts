@@ -14,6 +14,12 @@ async function openUpload({ page, server, session }) {
   };
 }
 
+async function openMyTracksWithDraft(context) {
+  await goToDetailsStep(context.page, await openUpload(context));
+  await context.page.goto('/my-tracks');
+  await context.page.getByText('Tap for insights').waitFor();
+}
+
 export const scenes = [
   {
     name: 'upload-cover-offline',
@@ -32,12 +38,13 @@ export const scenes = [
     name: 'upload-burst',
     open: async (context) => goToBurstStep(context.page, await openUpload(context)),
   },
+  { name: 'my-tracks-draft', open: openMyTracksWithDraft },
   {
-    name: 'my-tracks-draft',
+    name: 'my-tracks-delete-draft',
     async open(context) {
-      await goToDetailsStep(context.page, await openUpload(context));
-      await context.page.goto('/my-tracks');
-      await context.page.getByText('Tap for insights').waitFor();
+      await openMyTracksWithDraft(context);
+      await context.page.getByText(/^Draft/).tap();
+      await context.page.getByRole('button', { name: 'Delete draft' }).tap();
     },
   },
 ];

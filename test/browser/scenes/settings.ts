@@ -9,13 +9,6 @@ export const scenes = [
     },
   },
   {
-    name: 'settings-delete-account',
-    async open({ page }) {
-      await page.goto('/settings');
-      await page.getByRole('button', { name: 'Delete account' }).tap();
-    },
-  },
-  {
     name: 'settings-blocked-users',
     async open({ page, server, session }) {
       for (const userName of ['tomo', 'pia']) {
@@ -25,6 +18,20 @@ export const scenes = [
       }
       await page.goto('/settings/blocked-users');
       await page.getByText('Unblock').first().waitFor();
+    },
+  },
+  {
+    name: 'settings-sign-out-unsynced',
+    async open({ page }) {
+      await page.goto('/liked-songs');
+      const likeButton = page.getByRole('button', { name: /^(Un)?like/i }).first();
+      await likeButton.waitFor();
+      await page.context().setOffline(true);
+      await likeButton.tap();
+      await page.getByRole('tab', { name: 'Profile' }).tap();
+      await page.getByRole('button', { name: 'Settings' }).tap();
+      await page.getByRole('button', { name: 'Sign out' }).tap();
+      await page.getByText('Sign out before syncing?').waitFor();
     },
   },
 ];

@@ -27,6 +27,15 @@ export const scenes = [
     },
   },
   {
+    name: 'share-sheet-link-copied',
+    async open(context) {
+      await context.page.context().grantPermissions(['clipboard-write']);
+      await openShareSheet(context, 'rendering');
+      await context.page.getByRole('button', { name: 'Copy link' }).tap();
+      await context.page.getByText(/copied/i).waitFor();
+    },
+  },
+  {
     name: 'public-track-page',
     async open({ page, server, session }) {
       const params = { trackId: await server.getTrackId('Low Tide Radio') };
