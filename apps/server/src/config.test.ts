@@ -59,6 +59,12 @@ test('names what is missing from a partly set group', () => {
   );
 });
 
+test('names the missing variables of every group in one error', () => {
+  const environment = { ...validEnvironment, MAIL_FROM: undefined, GOOGLE_CLIENT_ID: 'client' };
+
+  expect(() => readConfig(environment)).toThrow('MAIL_FROM is required; GOOGLE_CLIENT_SECRET is required');
+});
+
 test('reads a private key whose line breaks are escaped', () => {
   const APPLE_PRIVATE_KEY = appleEnvironment.APPLE_PRIVATE_KEY.replaceAll('\n', '\\n');
 

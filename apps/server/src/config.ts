@@ -1,20 +1,13 @@
+import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 import {
   androidAppConfigSchema,
-  iosAppConfigSchema,
-  type AndroidAppConfig,
-  type IosAppConfig,
-} from './features/public-pages/app-link-configs.ts';
-import {
   apnsConfigSchema,
   appleConfigSchema,
   fcmConfigSchema,
   googleConfigSchema,
+  iosAppConfigSchema,
   s3ConfigSchema,
-  type ApnsConfig,
-  type AppleConfig,
-  type FcmConfig,
-  type GoogleConfig,
   type S3Config,
 } from './service-configs.ts';
 
@@ -65,30 +58,44 @@ const fileStoreConfigSchema = z.object({ MEDIA_DIRECTORY: z.string() });
 
 type MediaStoreConfig = z.output<typeof fileStoreConfigSchema> | S3Config;
 
-interface OptionalGroups {
-  androidApp?: AndroidAppConfig;
-  apns?: ApnsConfig;
-  apple?: AppleConfig;
-  fcm?: FcmConfig;
-  google?: GoogleConfig;
-  iosApp?: IosAppConfig;
-}
+const optionalGroupSchemas = {
+  androidApp: androidAppConfigSchema,
+  apns: apnsConfigSchema,
+  apple: appleConfigSchema,
+  fcm: fcmConfigSchema,
+  google: googleConfigSchema,
+  iosApp: iosAppConfigSchema,
+};
+
+type OptionalGroups = {
+  [Name in keyof typeof optionalGroupSchemas]?: z.output<(typeof optionalGroupSchemas)[Name]>;
+};
 
 export type Config = z.output<typeof environmentSchema> & MediaStoreConfig & OptionalGroups;
+
+/** An empty variable counts as unset. */
+function omitEmptyVariables(environment: NodeJS.ProcessEnv): NodeJS.ProcessEnv {
+  return pickBy(environment, Boolean);
+}
+
+/** Throws one `StartupError` that names every variable that is missing or invalid in any of `schemas`. */
+function requireValidEnvironment(schemas: z.ZodType[], environment: NodeJS.ProcessEnv): void {
+  const variables = omitEmptyVariables(environment);
+  const messages = schemas
+    .flatMap((schema) => schema.safeParse(variables).error?.issues ?? [])
+    .map(({ path, message }) => {
+      const name = String(path[0]);
+      return name in variables ? `${name} ${message}` : `${name} is required`;
+    });
+  if (messages.length > 0) throw new StartupError(`Invalid configuration: ${messages.join('; ')}`);
+}
 
 export function parseEnvironment<Schema extends z.ZodType>(
   schema: Schema,
   environment: NodeJS.ProcessEnv,
 ): z.output<Schema> {
-  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = schema.safeParse(variables);
-  if (result.success) return result.data;
-
-  const problems = result.error.issues.map(({ path, message }) => {
-    const name = String(path[0]);
-    return name in variables ? `${name} ${message}` : `${name} is required`;
-  });
-  throw new StartupError(`Invalid configuration: ${problems.join('; ')}`);
+  requireValidEnvironment([schema], environment);
+  return schema.parse(omitEmptyVariables(environment));
 }
 
 /** Setting one of a group's variables enables the group, which makes the others required. */
@@ -96,25 +103,21 @@ function isGroupEnabled(schema: z.ZodObject, environment: NodeJS.ProcessEnv): bo
   return Object.keys(schema.shape).some((name) => environment[name]);
 }
 
-function parseOptionalGroup<Schema extends z.ZodObject>(
-  schema: Schema,
-  environment: NodeJS.ProcessEnv,
-): z.output<Schema> | undefined {
-  return isGroupEnabled(schema, environment) ? parseEnvironment(schema, environment) : undefined;
-}
-
 export function readConfig(environment: NodeJS.ProcessEnv): Config {
   const mediaStoreSchema = isGroupEnabled(s3ConfigSchema, environment)
     ? s3ConfigSchema
     : fileStoreConfigSchema;
+  const groupSchemas = pickBy(optionalGroupSchemas, (schema) => isGroupEnabled(schema, environment));
+  requireValidEnvironment([environmentSchema, mediaStoreSchema, ...Object.values(groupSchemas)], environment);
+
+  const groups = Object.entries(groupSchemas).map(([name, schema]) => [
+    name,
+    parseEnvironment(schema, environment),
+  ]);
   return {
-    ...parseEnvironment(environmentSchema.and(mediaStoreSchema), environment),
-    androidApp: parseOptionalGroup(androidAppConfigSchema, environment),
-    apns: parseOptionalGroup(apnsConfigSchema, environment),
-    apple: parseOptionalGroup(appleConfigSchema, environment),
-    fcm: parseOptionalGroup(fcmConfigSchema, environment),
-    google: parseOptionalGroup(googleConfigSchema, environment),
-    iosApp: parseOptionalGroup(iosAppConfigSchema, environment),
+    ...parseEnvironment(environmentSchema, environment),
+    ...parseEnvironment(mediaStoreSchema, environment),
+    ...(Object.fromEntries(groups) as OptionalGroups),
   };
 }
 

@@ -1,7 +1,7 @@
 import { createPrivateKey, type KeyObject } from 'node:crypto';
 import { z } from 'zod';
 
-// The optional groups of environment variables. Each enables the adapter of one outside service.
+// The optional groups of environment variables. Each enables one adapter or one association file.
 
 const httpsOriginSchema = z
   .url({ protocol: /^https$/, error: 'must be an https origin' })
@@ -74,3 +74,21 @@ export const s3ConfigSchema = z.object({
 });
 
 export type S3Config = z.output<typeof s3ConfigSchema>;
+
+export const iosAppConfigSchema = z.object({
+  IOS_APP_ID: z.string().regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'must be a team id, a dot and a bundle id'),
+});
+
+const fingerprintSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must list SHA-256 fingerprints in the form AB:CD:…');
+
+export const androidAppConfigSchema = z.object({
+  ANDROID_PACKAGE_NAME: z.string(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(fingerprintSchema)),
+});
