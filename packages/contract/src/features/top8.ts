@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../endpoint.ts';
 import { limits } from '../limits.ts';
+import { pageQuerySchema } from '../pagination.ts';
 import { idSchema } from '../text.ts';
 import { userParamsSchema } from './profiles.ts';
 import { trackPageSchema } from './tracks.ts';
@@ -22,9 +23,10 @@ export const top8Endpoints = {
   listTop8Tracks: {
     method: 'GET',
     path: '/users/:userId/top8',
-    summary: "Lists a user's Top 8 in order, as one page",
+    summary: "Lists a user's Top 8 in order",
     access: 'profile',
     params: userParamsSchema,
+    query: pageQuerySchema,
     response: trackPageSchema,
   },
 } as const satisfies EndpointTable;

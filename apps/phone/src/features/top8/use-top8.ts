@@ -21,7 +21,7 @@ export function useTop8(userId: string, { refetchOnMount = true } = {}): Top8 {
     queryKey: queryKeys.top8(userId),
     queryFn: async () => {
       const requestTimeMs = Date.now();
-      const { items } = await api.callEndpoint(endpoints.listTop8Tracks, { params: { userId } });
+      const { items } = await api.callEndpoint(endpoints.listTop8Tracks, { params: { userId }, query: {} });
       return cacheTracks(queryClient, items, requestTimeMs);
     },
     refetchOnMount,

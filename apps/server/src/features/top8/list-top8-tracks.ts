@@ -1,10 +1,11 @@
-import type { Page, Track } from '@music-discovery/contract';
-import { loadTracks, type TrackDependencies } from '../tracks/load-tracks.ts';
+import type { Page, PageQuery, Track } from '@music-discovery/contract';
+import { slicePage } from '../../database/pagination.ts';
+import { loadTrackPage, type TrackDependencies } from '../tracks/load-tracks.ts';
 import { requireVisibleUser, selectVisibleTracks, type ViewerAndUser } from '../visibility/visibility.ts';
 
 export async function listTop8Tracks(
   dependencies: TrackDependencies,
-  { viewerId, userId }: ViewerAndUser,
+  { viewerId, userId, ...pageQuery }: ViewerAndUser & PageQuery,
 ): Promise<Page<Track>> {
   const { database } = dependencies;
   await requireVisibleUser(database, { viewerId, userId });
@@ -15,5 +16,5 @@ export async function listTop8Tracks(
     .orderBy('top8Entries.position')
     .execute();
   const trackIds = entries.map((entry) => entry.trackId);
-  return { items: await loadTracks(dependencies, viewerId, trackIds), nextCursor: null };
+  return loadTrackPage(dependencies, viewerId, slicePage(trackIds, pageQuery));
 }

@@ -6,7 +6,7 @@ import { setTop8 } from './set-top8.ts';
 
 export function registerTop8Routes(router: Router, dependencies: TrackDependencies): void {
   router.addRoute(endpoints.setTop8, ({ viewerId, body }) => setTop8(dependencies, { viewerId, ...body }));
-  router.addRoute(endpoints.listTop8Tracks, ({ viewerId, params }) =>
-    listTop8Tracks(dependencies, { viewerId, ...params }),
+  router.addRoute(endpoints.listTop8Tracks, ({ viewerId, params, query }) =>
+    listTop8Tracks(dependencies, { viewerId, ...params, ...query }),
   );
 }

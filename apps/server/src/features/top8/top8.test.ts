@@ -22,6 +22,15 @@ test('shows a new order to another user', async ({ createSignedInUser, database 
   expect(await listTop8Ids(viewer, owner.id)).toEqual(reorderedIds);
 });
 
+test('returns at most limit tracks', async ({ createSignedInUser, database }) => {
+  const { id: userId, client } = await createSignedInUser();
+  await client.setTop8({ body: { trackIds: await createTrackIds(database, 3) } });
+
+  const { items } = await client.listTop8Tracks({ params: { userId }, query: { limit: 2 } });
+
+  expect(items).toHaveLength(2);
+});
+
 test('returns 400 for a ninth track', async ({ createSignedInUser }) => {
   const { client } = await createSignedInUser();
   const trackIds = range(9).map(() => crypto.randomUUID());
