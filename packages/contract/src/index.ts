@@ -27,6 +27,7 @@ export * from './features/profiles.ts';
 export * from './features/push.ts';
 export * from './features/reports.ts';
 export * from './features/roles.ts';
+export * from './features/share-links.ts';
 export * from './features/share-videos.ts';
 export * from './features/social-sign-in.ts';
 export * from './features/socket.ts';

@@ -14,7 +14,10 @@ export function decodeCursor<Position>(positionSchema: z.ZodType<Position>, curs
   }
 }
 
-const timePositionSchema = z.object({ time: timestampSchema.pipe(z.coerce.date()), id: idSchema });
+/** `encodeCursor` writes a `Date` as a string. */
+export const cursorTimeSchema = timestampSchema.pipe(z.coerce.date());
+
+const timePositionSchema = z.object({ time: cursorTimeSchema, id: idSchema });
 
 type TimePosition = z.output<typeof timePositionSchema>;
 
@@ -25,7 +28,7 @@ interface IdPageOptions<Schema, Table extends keyof Schema> extends PageQuery {
   direction?: 'asc' | 'desc';
 }
 
-/** Limits `query`, which selects nothing yet, to one page and one more row, newest first. */
+/** Limits `query`, which selects nothing yet, to one page and one more row, in time order. */
 export function buildIdPageQuery<Schema, Table extends keyof Schema>(
   query: SelectQueryBuilder<Schema, Table, object>,
   { timeColumn, idColumn, direction = 'desc', limit, cursor }: IdPageOptions<Schema, Table>,
@@ -48,17 +51,20 @@ export function buildIdPageQuery<Schema, Table extends keyof Schema>(
   );
 }
 
+/** `rows` hold only their sort keys, and come from a query for `limit + 1` rows. */
+export function buildIdPage(rows: { id: string }[], limit: number): Page<string> {
+  return {
+    items: rows.slice(0, limit).map((row) => row.id),
+    nextCursor: rows.length > limit ? encodeCursor(rows[limit - 1]) : null,
+  };
+}
+
 /** Runs `query`, which selects nothing yet, and returns a page of `idColumn` values in time order. */
 export async function selectIdPage<Schema, Table extends keyof Schema>(
   query: SelectQueryBuilder<Schema, Table, object>,
   options: IdPageOptions<Schema, Table>,
 ): Promise<Page<string>> {
-  const { limit } = options;
-  const rows = await buildIdPageQuery(query, options).execute();
-  return {
-    items: rows.slice(0, limit).map((row) => row.id),
-    nextCursor: rows.length > limit ? encodeCursor(rows[limit - 1]) : null,
-  };
+  return buildIdPage(await buildIdPageQuery(query, options).execute(), options.limit);
 }
 
 const offsetSchema = z.int().nonnegative();

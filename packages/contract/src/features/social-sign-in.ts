@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../endpoint.ts';
 import { emailCodeSchema, sessionSchema } from './auth.ts';
+import { buildDeepLink } from './share-links.ts';
 
 export const identityProviderNames = ['apple', 'google'] as const;
 
@@ -9,7 +10,7 @@ export const identityProviderNameSchema = z.enum(identityProviderNames);
 export type IdentityProviderName = z.output<typeof identityProviderNameSchema>;
 
 /** Where a social sign-in returns to the installed app. */
-export const appSignInUrl = 'musicdiscovery://sign-in';
+export const appSignInUrl = buildDeepLink('/sign-in');
 
 export const authorizationQuerySchema = z.object({
   /** The base64url SHA-256 of the app's PKCE verifier. */

@@ -129,7 +129,7 @@ test.for([
   ],
   [
     'report',
-    (dependencies, { viewerId, userId }) => createReport(dependencies, viewerId, { reason: 'spam', userId }),
+    (dependencies, { viewerId, userId }) => createReport(dependencies, { viewerId, userId, reason: 'spam' }),
   ],
 ])(
   'refuses a %s whose session was checked before the deletion',

@@ -4,18 +4,13 @@ import { deleteUserSessions } from '../auth/sessions.ts';
 import { deleteChatActivity } from '../chat/delete-chat-activity.ts';
 import { deleteFeedActivity } from '../feed/delete-feed-activity.ts';
 import { deleteIdentities } from '../social-sign-in/identities.ts';
-import { removeTracks } from '../tracks/remove-tracks.ts';
+import { selectOwnTracks } from '../tracks/list-own-tracks.ts';
+import { deleteTracks } from '../tracks/remove-tracks.ts';
 import { deleteSocialActivity } from './delete-social-activity.ts';
 
 async function deleteOwnTracks(transaction: Database, userId: string, now: Date): Promise<void> {
-  const tracks = await transaction
-    .updateTable('tracks')
-    .set({ deletedAt: now })
-    .where('artistId', '=', userId)
-    .where('deletedAt', 'is', null)
-    .returning('id')
-    .execute();
-  await removeTracks(transaction, { trackIds: tracks.map((track) => track.id), removedAt: now });
+  const tracks = await selectOwnTracks(transaction, userId).select('id').execute();
+  await deleteTracks(transaction, { trackIds: tracks.map((track) => track.id), deletedAt: now });
 }
 
 /** The row stays, without personal data, because erased messages and the user's reports refer to it. */

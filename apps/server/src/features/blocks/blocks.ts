@@ -1,4 +1,4 @@
-import { ApiError, type Page, type PageQuery, type UserSummary } from '@music-discovery/contract';
+import type { Page, PageQuery, UserSummary } from '@music-discovery/contract';
 import { selectIdPage } from '../../database/pagination.ts';
 import { lockViewerAndUser } from '../../database/row-locks.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -6,7 +6,12 @@ import { cancelPendingRequest, endConnection } from '../connections/end-connecti
 import { deleteFollows } from '../follows/delete-follows.ts';
 import { loadUserSummaries } from '../profiles/load-users.ts';
 import { publishUpdate } from '../socket/events.ts';
-import { createUserNotFoundError, type ViewerAndUser } from '../visibility/visibility.ts';
+import {
+  createUserNotFoundError,
+  requireOtherUser,
+  selectActiveUsers,
+  type ViewerAndUser,
+} from '../visibility/visibility.ts';
 
 export type BlockDependencies = Pick<Dependencies, 'clock' | 'config' | 'database'>;
 
@@ -14,7 +19,7 @@ export async function blockUser(
   { clock, database }: BlockDependencies,
   { viewerId, userId }: ViewerAndUser,
 ): Promise<void> {
-  if (userId === viewerId) throw new ApiError('invalid_input', "userId must not be the caller's id");
+  requireOtherUser({ viewerId, userId });
 
   const pairIds = [viewerId, userId];
   await database.transaction().execute(async (transaction) => {
@@ -56,7 +61,7 @@ export async function listBlockedUsers(
   dependencies: BlockDependencies,
   { viewerId, ...pageQuery }: { viewerId: string } & PageQuery,
 ): Promise<Page<UserSummary>> {
-  const activeUsers = dependencies.database.selectFrom('users').where('users.isActive', '=', true);
+  const activeUsers = selectActiveUsers(dependencies.database);
   const blockedUsers = activeUsers
     .innerJoin('blocks', 'blocks.blockedId', 'users.id')
     .where('blocks.blockerId', '=', viewerId);

@@ -102,8 +102,7 @@ async function loadConversationSummaries(
 /** Orders by the last message that `viewerId` can see, so a hidden one does not move its conversation up. */
 export async function listConversations(
   dependencies: TrackDependencies,
-  viewerId: string,
-  pageQuery: PageQuery,
+  { viewerId, ...pageQuery }: { viewerId: string } & PageQuery,
 ): Promise<Page<ConversationSummary>> {
   const { database } = dependencies;
   const inbox = selectMemberships(database, viewerId)

@@ -2,7 +2,7 @@ import { formatRoom, type ServerFrame, type Track } from '@music-discovery/contr
 import { sql } from 'kysely';
 import { matchAnyId } from '../../database/id-lists.ts';
 import { selectIsFollowed } from '../profiles/load-users.ts';
-import { loadTracks, type TrackDependencies } from '../tracks/load-tracks.ts';
+import { loadTracks, selectIsLiked, type TrackDependencies } from '../tracks/load-tracks.ts';
 import { selectVisibleTracks } from '../visibility/visibility.ts';
 import { serializeMessage, type MessageWithSender } from './load-messages.ts';
 
@@ -16,7 +16,7 @@ interface TrackView {
   track: Track | null;
 }
 
-/** Groups `userIds` by how they see a track, in two queries however many they are. */
+/** Groups `userIds` by how they see a track, in two queries for any number of users. */
 async function loadTrackViews(
   dependencies: TrackDependencies,
   trackId: string,
@@ -24,9 +24,8 @@ async function loadTrackViews(
 ): Promise<TrackView[]> {
   const { database } = dependencies;
   const recipientId = sql.ref<string>('recipient.id');
-  const isLiked = sql<boolean>`EXISTS (SELECT FROM likes WHERE user_id = recipient.id AND track_id = tracks.id)`;
   const visibleTrack = selectVisibleTracks(database, recipientId)
-    .select([isLiked.as('isLiked'), selectIsFollowed(recipientId)])
+    .select([selectIsLiked(recipientId), selectIsFollowed(recipientId)])
     .where('tracks.id', '=', trackId);
   const views = await database
     .selectFrom('users as recipient')

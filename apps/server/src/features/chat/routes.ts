@@ -19,7 +19,7 @@ export function registerChatRoutes(router: Router, dependencies: Dependencies): 
 
   router.addRoute(endpoints.getInboxCounts, ({ viewerId }) => getInboxCounts(database, viewerId));
   router.addRoute(endpoints.listConversations, ({ viewerId, query }) =>
-    listConversations(dependencies, viewerId, query),
+    listConversations(dependencies, { viewerId, ...query }),
   );
   router.addRoute(endpoints.getConversation, ({ viewerId, params }) =>
     getConversation(dependencies, { viewerId, ...params }),

@@ -12,7 +12,13 @@ import type { Dependencies } from '../../dependencies.ts';
 import { findConnectedConversationId, selectPairRequests } from '../connections/connections.ts';
 import { enqueuePush } from '../push/enqueue-push.ts';
 import { publishUpdate } from '../socket/events.ts';
-import { requireAvailableTrack, requireVisibleUser, type ViewerAndTrack } from '../visibility/visibility.ts';
+import {
+  requireAvailableTrack,
+  requireOtherUser,
+  requireVisibleUser,
+  type ViewerAndTrack,
+  type ViewerAndUser,
+} from '../visibility/visibility.ts';
 import { acceptRequest, postIntroduction } from './accept-request.ts';
 
 type RequestDependencies = Pick<Dependencies, 'clock' | 'database' | 'jobQueue' | 'rateLimiter'>;
@@ -54,6 +60,22 @@ async function requireNoRecentDecline(
   );
 }
 
+/** Returns the request that connected the pair, or undefined unless they are still connected. */
+async function findAcceptedRequest(
+  transaction: Database,
+  pair: ViewerAndUser,
+): Promise<ConnectionRequestResult | undefined> {
+  const conversationId = await findConnectedConversationId(transaction, pair);
+  if (!conversationId) return undefined;
+
+  const { id } = await selectPairRequests(transaction, pair)
+    .select('id')
+    .where('state', '=', 'accepted')
+    .orderBy('createdAt', 'desc')
+    .executeTakeFirstOrThrow();
+  return { id, state: 'accepted', conversationId };
+}
+
 async function insertRequest(
   { jobQueue }: RequestDependencies,
   transaction: Database,
@@ -80,35 +102,32 @@ export async function createConnectionRequest(
   { viewerId, toId, note, trackId }: ConnectionRequestInput & { viewerId: string },
 ): Promise<ConnectionRequestResult> {
   const { clock, database, rateLimiter } = dependencies;
-  if (toId === viewerId) throw new ApiError('invalid_input', "toId must not be the caller's id");
+  const pair = { viewerId, userId: toId };
+  requireOtherUser(pair);
   if (trackId) await requireOwnPublishedTrack(database, { viewerId, trackId });
   await rateLimiter.consumeLimit('connectionRequests', viewerId);
 
-  const pair = { viewerId, userId: toId };
   const createdAt = clock.getNow();
   const request = { fromId: viewerId, toId, note: note || null, trackId: trackId ?? null, createdAt };
   return database.transaction().execute(async (transaction) => {
     await lockViewerAndUser(transaction, pair);
     await requireVisibleUser(transaction, pair);
-    const connectedConversationId = await findConnectedConversationId(transaction, pair);
-    const existingRequest = await selectPairRequests(transaction, pair)
+    const acceptedRequest = await findAcceptedRequest(transaction, pair);
+    if (acceptedRequest) return acceptedRequest;
+
+    const pendingRequest = await selectPairRequests(transaction, pair)
       .selectAll()
-      .where('state', '=', connectedConversationId ? 'accepted' : 'pending')
-      .orderBy('createdAt', 'desc')
+      .where('state', '=', 'pending')
       .executeTakeFirst();
-    if (existingRequest && (connectedConversationId || existingRequest.fromId === viewerId)) {
-      return {
-        id: existingRequest.id,
-        state: existingRequest.state,
-        conversationId: connectedConversationId ?? null,
-      };
+    if (pendingRequest?.fromId === viewerId) {
+      return { id: pendingRequest.id, state: 'pending', conversationId: null };
     }
 
     await publishUpdate(transaction, [viewerId, toId], { type: 'connections.updated' });
-    if (!existingRequest) return insertRequest(dependencies, transaction, request);
+    if (!pendingRequest) return insertRequest(dependencies, transaction, request);
 
-    const conversationId = await acceptRequest(dependencies, transaction, existingRequest);
+    const conversationId = await acceptRequest(dependencies, transaction, pendingRequest);
     await postIntroduction(transaction, request, { conversationId, sentAt: clock.getNow() });
-    return { id: existingRequest.id, state: 'accepted', conversationId };
+    return { id: pendingRequest.id, state: 'accepted', conversationId };
   });
 }

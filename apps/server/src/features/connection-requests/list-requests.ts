@@ -14,8 +14,11 @@ import type { TrackDependencies } from '../tracks/load-tracks.ts';
 
 export async function listConnectionRequests(
   dependencies: TrackDependencies,
-  viewerId: string,
-  { direction, ...pageQuery }: PageQuery & { direction: ConnectionRequestDirection },
+  {
+    viewerId,
+    direction,
+    ...pageQuery
+  }: PageQuery & { viewerId: string; direction: ConnectionRequestDirection },
 ): Promise<Page<PendingConnectionRequest>> {
   const pendingRequests = selectPendingRequests(dependencies.database, viewerId, direction);
   const page = await selectIdPage(pendingRequests, {

@@ -10,7 +10,7 @@ export function registerConnectionRequestRoutes(router: Router, dependencies: De
     createConnectionRequest(dependencies, { viewerId, ...body }),
   );
   router.addRoute(endpoints.listConnectionRequests, ({ viewerId, query }) =>
-    listConnectionRequests(dependencies, viewerId, query),
+    listConnectionRequests(dependencies, { viewerId, ...query }),
   );
   router.addRoute(endpoints.acceptConnectionRequest, ({ viewerId, params }) =>
     resolveConnectionRequest(dependencies, { viewerId, ...params, state: 'accepted' }),

@@ -87,8 +87,7 @@ export async function requireConnections(
 
 export async function listConnections(
   dependencies: UserDependencies,
-  viewerId: string,
-  pageQuery: PageQuery,
+  { viewerId, ...pageQuery }: { viewerId: string } & PageQuery,
 ): Promise<Page<UserSummary>> {
   const page = await selectIdPage(selectConnections(dependencies.database, viewerId), {
     ...pageQuery,

@@ -8,7 +8,7 @@ export function registerConnectionRoutes(router: Router, dependencies: Dependenc
   const { database } = dependencies;
 
   router.addRoute(endpoints.listConnections, ({ viewerId, query }) =>
-    listConnections(dependencies, viewerId, query),
+    listConnections(dependencies, { viewerId, ...query }),
   );
   router.addRoute(endpoints.getConnectionStatus, ({ viewerId, params }) =>
     getConnectionStatus(database, { viewerId, ...params }),

@@ -1,7 +1,6 @@
 import type { Page, PageQuery, Role, Track } from '@music-discovery/contract';
 import { selectIdPage } from '../../database/pagination.ts';
-import { loadTrackPage } from '../tracks/load-track-page.ts';
-import type { TrackDependencies } from '../tracks/load-tracks.ts';
+import { loadTrackPage, type TrackDependencies } from '../tracks/load-tracks.ts';
 import { selectVisibleTracks } from '../visibility/visibility.ts';
 
 export async function listOpenCalls(

@@ -2,8 +2,7 @@ import type { Page, PageQuery, Role, Track, UserSummary } from '@music-discovery
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { slicePage } from '../../database/pagination.ts';
 import { loadUserPage, type UserDependencies } from '../profiles/load-users.ts';
-import { loadTrackPage } from '../tracks/load-track-page.ts';
-import type { TrackDependencies } from '../tracks/load-tracks.ts';
+import { loadTrackPage, type TrackDependencies } from '../tracks/load-tracks.ts';
 import { selectVisibleTracks, selectVisibleUsers } from '../visibility/visibility.ts';
 import { matchRole } from './role-filter.ts';
 import { matchPrefix, matchWords, normalizeSearchQuery, rankMatch } from './search-text.ts';

@@ -1,7 +1,7 @@
 import type { Page, PageQuery, Role, SuggestedUser, UserSummary } from '@music-discovery/contract';
 import { slicePage } from '../../database/pagination.ts';
 import { loadUserSummaries, type UserDependencies } from '../profiles/load-users.ts';
-import { listCandidates, type Candidate } from './suggestion-candidates.ts';
+import { listSuggestionCandidates, type Candidate } from './suggestion-candidates.ts';
 
 function listMentionedUserIds({ userId, reason }: Candidate): string[] {
   return reason.kind === 'followed_by' ? [userId, reason.followerId] : [userId];
@@ -30,7 +30,11 @@ export async function listSuggestedUsers(
     .select('genres')
     .where('id', '=', viewerId)
     .executeTakeFirstOrThrow();
-  const candidates = await listCandidates(database, { viewerId, favouriteGenres: viewer.genres, role });
+  const candidates = await listSuggestionCandidates(database, {
+    viewerId,
+    favouriteGenres: viewer.genres,
+    role,
+  });
 
   const page = slicePage(candidates, pageQuery);
   const users = await loadUserSummaries(dependencies, viewerId, page.items.flatMap(listMentionedUserIds));

@@ -2,6 +2,7 @@ import { genres, type Genre, type Role, type SuggestionReason } from '@music-dis
 import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
+import { selectChartTracks } from '../genres/list-genre-tracks.ts';
 import { selectIsFollowed } from '../profiles/load-users.ts';
 import { selectVisibleTracks, selectVisibleUsers } from '../visibility/visibility.ts';
 import { matchRole } from './role-filter.ts';
@@ -18,6 +19,15 @@ interface CandidateRequest {
   favouriteGenres: Genre[];
   role?: Role;
 }
+
+const weights = {
+  perTop8Match: sql.lit(40),
+  followedBy: sql.lit(25),
+  perSharedLike: sql.lit(10),
+  chartArtist: sql.lit(3),
+  sameGenre: sql.lit(2),
+  newUser: sql.lit(1),
+};
 
 // Each source reads a sample of recent rows, so the work does not grow with the account or the tables.
 const seedLikeCount = 20;
@@ -67,7 +77,8 @@ function selectTop8Matches(database: Database, viewerId: string): RawBuilder<Can
     .select('tracks.id')
     .where('top8Entries.userId', '=', viewerId);
   return sql`
-    SELECT user_id, 40 * track_count, jsonb_build_object('kind', 'top8_matches', 'trackCount', track_count)
+    SELECT user_id, ${weights.perTop8Match} * track_count,
+      jsonb_build_object('kind', 'top8_matches', 'trackCount', track_count)
     FROM (${countSharedTracks('top8Entries', ownTracks)}) AS matches
   `;
 }
@@ -81,7 +92,8 @@ function selectSharedLikes(database: Database, viewerId: string): RawBuilder<Can
     .orderBy('likes.trackId', 'desc')
     .limit(seedLikeCount);
   return sql`
-    SELECT user_id, 10 * track_count, jsonb_build_object('kind', 'shared_likes', 'trackCount', track_count)
+    SELECT user_id, ${weights.perSharedLike} * track_count,
+      jsonb_build_object('kind', 'shared_likes', 'trackCount', track_count)
     FROM (${countSharedTracks('likes', ownTracks)}) AS matches
   `;
 }
@@ -95,7 +107,8 @@ function selectFolloweesOfFollowees(database: Database, viewerId: string): RawBu
     .orderBy('follows.followeeId', 'desc')
     .limit(seedFolloweeCount);
   return sql`
-    SELECT recent.followee_id, 25, jsonb_build_object('kind', 'followed_by', 'followerId', followees.id)
+    SELECT recent.followee_id, ${weights.followedBy},
+      jsonb_build_object('kind', 'followed_by', 'followerId', followees.id)
     FROM ${followees} AS followees, LATERAL (
       SELECT followee_id FROM follows WHERE follower_id = followees.id
       ORDER BY created_at DESC, followee_id DESC LIMIT ${sampleSizePerSeed}
@@ -109,15 +122,11 @@ function selectChartArtists(
   favouriteGenres: Genre[],
 ): RawBuilder<Candidate> {
   const chartGenres = favouriteGenres.length > 0 ? favouriteGenres : genres;
-  const topTracks = selectVisibleTracks(database, viewerId)
+  const topTracks = selectChartTracks(database, viewerId, sql.ref<Genre>('chart.genre'))
     .select('tracks.artistId')
-    .where('tracks.genre', '=', sql.ref<Genre>('chart.genre'))
-    .orderBy('tracks.score', 'desc')
-    .orderBy('tracks.publishedAt', 'desc')
-    .orderBy('tracks.id', 'desc')
     .limit(Math.ceil(chartTrackCount / chartGenres.length));
   return sql`
-    SELECT artist_id, 3, jsonb_build_object('kind', 'chart_artist', 'genre', chart.genre)
+    SELECT artist_id, ${weights.chartArtist}, jsonb_build_object('kind', 'chart_artist', 'genre', chart.genre)
     FROM unnest(${chartGenres}::text[]) AS chart (genre), LATERAL ${topTracks} AS top_tracks
   `;
 }
@@ -134,15 +143,18 @@ function selectNewestUsers(
   const defaultReason: SuggestionReason = role ? { kind: 'role', role } : { kind: 'new_user' };
   return sql`(
     WITH newest_users AS ${newestUsers}
-    SELECT id, 2, jsonb_build_object('kind', 'same_genre', 'genre', genre)
+    SELECT id, ${weights.sameGenre}, jsonb_build_object('kind', 'same_genre', 'genre', genre)
     FROM newest_users, unnest(genres) AS genre WHERE genre = ANY(${favouriteGenres}::text[])
     UNION ALL
-    SELECT id, 1, ${JSON.stringify(defaultReason)}::jsonb FROM newest_users
+    SELECT id, ${weights.newUser}, ${JSON.stringify(defaultReason)}::jsonb FROM newest_users
   )`;
 }
 
 /** Returns each candidate once, best first. */
-export function listCandidates(database: Database, request: CandidateRequest): Promise<Candidate[]> {
+export function listSuggestionCandidates(
+  database: Database,
+  request: CandidateRequest,
+): Promise<Candidate[]> {
   const { viewerId, favouriteGenres, role } = request;
   const sources = [
     selectTop8Matches(database, viewerId),

@@ -13,6 +13,7 @@ interface PlaylistEntry extends ViewerAndPlaylist {
   trackId: string;
 }
 
+/** The published tracks of the active playlist. */
 function listSelectedTracks(database: Database): Promise<{ id: string; artistId: string }[]> {
   return database
     .selectFrom('featuredPlaylists')
@@ -61,8 +62,7 @@ async function deactivatePlaylists(transaction: Database): Promise<void> {
 /** Returns the new playlist's id. */
 export function createFeaturedPlaylist(
   dependencies: EditDependencies,
-  viewerId: string,
-  { id, ...input }: FeaturedPlaylistInput & { id?: string },
+  { viewerId, id, ...input }: FeaturedPlaylistInput & { viewerId: string; id?: string },
 ): Promise<string> {
   return editAndNotifyArtists(dependencies, viewerId, async (transaction) => {
     if (input.active) await deactivatePlaylists(transaction);
@@ -78,8 +78,7 @@ export function createFeaturedPlaylist(
 
 export function updateFeaturedPlaylist(
   dependencies: EditDependencies,
-  { viewerId, playlistId }: ViewerAndPlaylist,
-  changes: Partial<FeaturedPlaylistInput>,
+  { viewerId, playlistId, changes }: ViewerAndPlaylist & { changes: Partial<FeaturedPlaylistInput> },
 ): Promise<void> {
   return editAndNotifyArtists(dependencies, viewerId, async (transaction) => {
     if (changes.active) await deactivatePlaylists(transaction);

@@ -11,8 +11,7 @@ import { matchAnyId, orderByIds } from '../../database/id-lists.ts';
 import { selectIdPage } from '../../database/pagination.ts';
 import type { Tables } from '../../database/tables.ts';
 import { buildTrackMediaUrls } from '../media/media-urls.ts';
-import { loadTrackPage } from '../tracks/load-track-page.ts';
-import type { TrackDependencies } from '../tracks/load-tracks.ts';
+import { loadTrackPage, type TrackDependencies } from '../tracks/load-tracks.ts';
 import { selectVisibleTracks } from '../visibility/visibility.ts';
 
 export interface ViewerAndPlaylist {
@@ -86,8 +85,7 @@ export async function findActivePlaylist(
 
 export async function listFeaturedPlaylists(
   dependencies: TrackDependencies,
-  viewerId: string,
-  pageQuery: PageQuery,
+  { viewerId, ...pageQuery }: { viewerId: string } & PageQuery,
 ): Promise<Page<FeaturedPlaylist>> {
   const page = await selectIdPage(dependencies.database.selectFrom('featuredPlaylists'), {
     ...pageQuery,
@@ -99,8 +97,7 @@ export async function listFeaturedPlaylists(
 
 export async function listFeaturedTracks(
   dependencies: TrackDependencies,
-  { viewerId, playlistId, isCurator }: ViewerAndPlaylist & { isCurator: boolean },
-  pageQuery: PageQuery,
+  { viewerId, playlistId, isCurator, ...pageQuery }: ViewerAndPlaylist & PageQuery & { isCurator: boolean },
 ): Promise<Page<Track>> {
   const { database } = dependencies;
   const playlist = await database

@@ -19,20 +19,20 @@ export function registerFeaturedRoutes(router: Router, dependencies: Dependencie
     playlist: await findActivePlaylist(dependencies, viewerId),
   }));
   router.addRoute(endpoints.listFeaturedTracks, ({ viewerId, isCurator, params, query }) =>
-    listFeaturedTracks(dependencies, { viewerId, isCurator, ...params }, query),
+    listFeaturedTracks(dependencies, { viewerId, isCurator, ...params, ...query }),
   );
   router.addRoute(endpoints.listFeaturedPlaylists, ({ viewerId, query }) =>
-    listFeaturedPlaylists(dependencies, viewerId, query),
+    listFeaturedPlaylists(dependencies, { viewerId, ...query }),
   );
   router.addRoute(endpoints.getFeaturedPlaylist, ({ viewerId, params }) =>
     getFeaturedPlaylist(dependencies, { viewerId, ...params }),
   );
   router.addRoute(endpoints.createFeaturedPlaylist, async ({ viewerId, body }) => {
-    const playlistId = await createFeaturedPlaylist(dependencies, viewerId, body);
+    const playlistId = await createFeaturedPlaylist(dependencies, { viewerId, ...body });
     return getFeaturedPlaylist(dependencies, { viewerId, playlistId });
   });
   router.addRoute(endpoints.updateFeaturedPlaylist, async ({ viewerId, params, body }) => {
-    await updateFeaturedPlaylist(dependencies, { viewerId, ...params }, body);
+    await updateFeaturedPlaylist(dependencies, { viewerId, ...params, changes: body });
     return getFeaturedPlaylist(dependencies, { viewerId, ...params });
   });
   router.addRoute(endpoints.addFeaturedTrack, ({ viewerId, params }) =>

@@ -1,15 +1,20 @@
-import { ApiError, type Page, type PageQuery, type UserSummary } from '@music-discovery/contract';
+import type { Page, PageQuery, UserSummary } from '@music-discovery/contract';
 import type { Database } from '../../database/database.ts';
 import { selectIdPage } from '../../database/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { loadUserPage, type UserDependencies } from '../profiles/load-users.ts';
-import { requireVisibleUser, selectVisibleUsers, type ViewerAndUser } from '../visibility/visibility.ts';
+import {
+  requireOtherUser,
+  requireVisibleUser,
+  selectVisibleUsers,
+  type ViewerAndUser,
+} from '../visibility/visibility.ts';
 
 export async function hideArtist(
   { clock, database }: Pick<Dependencies, 'clock' | 'database'>,
   { viewerId, userId }: ViewerAndUser,
 ): Promise<void> {
-  if (userId === viewerId) throw new ApiError('invalid_input', "userId must not be the caller's id");
+  requireOtherUser({ viewerId, userId });
   await requireVisibleUser(database, { viewerId, userId });
   await database
     .insertInto('hiddenArtists')

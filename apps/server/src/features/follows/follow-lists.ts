@@ -2,8 +2,7 @@ import type { Page, PageQuery, Track, UserSummary } from '@music-discovery/contr
 import { sql } from 'kysely';
 import { buildIdPageQuery, selectIdPage } from '../../database/pagination.ts';
 import { loadUserPage, type UserDependencies } from '../profiles/load-users.ts';
-import { loadTrackPage } from '../tracks/load-track-page.ts';
-import type { TrackDependencies } from '../tracks/load-tracks.ts';
+import { loadTrackPage, type TrackDependencies } from '../tracks/load-tracks.ts';
 import {
   requireVisibleUser,
   selectVisibleTracks,
@@ -11,35 +10,26 @@ import {
   type ViewerAndUser,
 } from '../visibility/visibility.ts';
 
-export async function listFollowers(
-  dependencies: UserDependencies,
-  { viewerId, userId, ...pageQuery }: ViewerAndUser & PageQuery,
-): Promise<Page<UserSummary>> {
-  const { database } = dependencies;
-  await requireVisibleUser(database, { viewerId, userId });
-  const followers = selectVisibleUsers(database, viewerId)
-    .innerJoin('follows', 'follows.followerId', 'users.id')
-    .where('follows.followeeId', '=', userId);
-  const idPage = await selectIdPage(followers, {
-    timeColumn: 'follows.createdAt',
-    idColumn: 'follows.followerId',
-    ...pageQuery,
-  });
-  return loadUserPage(dependencies, viewerId, idPage);
-}
+/** In each list, `userColumn` holds the id of the list's owner and `itemColumn` those of the listed users. */
+const followListColumns = {
+  followers: { userColumn: 'follows.followeeId', itemColumn: 'follows.followerId' },
+  followees: { userColumn: 'follows.followerId', itemColumn: 'follows.followeeId' },
+} as const;
 
-export async function listFollowees(
+export async function listFollowUsers(
   dependencies: UserDependencies,
+  listName: 'followers' | 'followees',
   { viewerId, userId, ...pageQuery }: ViewerAndUser & PageQuery,
 ): Promise<Page<UserSummary>> {
   const { database } = dependencies;
+  const { userColumn, itemColumn } = followListColumns[listName];
   await requireVisibleUser(database, { viewerId, userId });
-  const followees = selectVisibleUsers(database, viewerId)
-    .innerJoin('follows', 'follows.followeeId', 'users.id')
-    .where('follows.followerId', '=', userId);
-  const idPage = await selectIdPage(followees, {
+  const users = selectVisibleUsers(database, viewerId)
+    .innerJoin('follows', itemColumn, 'users.id')
+    .where(userColumn, '=', userId);
+  const idPage = await selectIdPage(users, {
     timeColumn: 'follows.createdAt',
-    idColumn: 'follows.followeeId',
+    idColumn: itemColumn,
     ...pageQuery,
   });
   return loadUserPage(dependencies, viewerId, idPage);

@@ -1,10 +1,10 @@
-import { ApiError, type Profile } from '@music-discovery/contract';
+import type { Profile } from '@music-discovery/contract';
 import { sql } from 'kysely';
 import { lockUsers, lockViewerAndUser } from '../../database/row-locks.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getProfile } from '../profiles/load-users.ts';
 import { enqueuePush } from '../push/enqueue-push.ts';
-import { selectVisibleUsers, type ViewerAndUser } from '../visibility/visibility.ts';
+import { requireOtherUser, selectVisibleUsers, type ViewerAndUser } from '../visibility/visibility.ts';
 import { deleteFollows } from './delete-follows.ts';
 
 export type FollowDependencies = Pick<Dependencies, 'clock' | 'config' | 'database' | 'jobQueue'>;
@@ -13,7 +13,7 @@ export async function followUser(
   dependencies: FollowDependencies,
   { viewerId, userId }: ViewerAndUser,
 ): Promise<Profile> {
-  if (userId === viewerId) throw new ApiError('invalid_input', "userId must not be the caller's id");
+  requireOtherUser({ viewerId, userId });
 
   const { clock, database, jobQueue } = dependencies;
   await database.transaction().execute(async (transaction) => {

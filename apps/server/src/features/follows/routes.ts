@@ -1,7 +1,7 @@
 import { endpoints } from '@music-discovery/contract';
 import type { Router } from '../../http/router.ts';
 import type { TrackDependencies } from '../tracks/load-tracks.ts';
-import { listFollowees, listFollowers, listFollowingTracks } from './follow-lists.ts';
+import { listFollowingTracks, listFollowUsers } from './follow-lists.ts';
 import { followUser, unfollowUser, type FollowDependencies } from './follows.ts';
 
 export function registerFollowRoutes(
@@ -15,10 +15,10 @@ export function registerFollowRoutes(
     unfollowUser(dependencies, { viewerId, ...params }),
   );
   router.addRoute(endpoints.listFollowers, ({ viewerId, params, query }) =>
-    listFollowers(dependencies, { viewerId, ...params, ...query }),
+    listFollowUsers(dependencies, 'followers', { viewerId, ...params, ...query }),
   );
   router.addRoute(endpoints.listFollowees, ({ viewerId, params, query }) =>
-    listFollowees(dependencies, { viewerId, ...params, ...query }),
+    listFollowUsers(dependencies, 'followees', { viewerId, ...params, ...query }),
   );
   router.addRoute(endpoints.listFollowingTracks, ({ viewerId, query }) =>
     listFollowingTracks(dependencies, { viewerId, ...query }),

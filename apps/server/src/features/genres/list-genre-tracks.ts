@@ -1,26 +1,39 @@
 import {
   idSchema,
   limits,
-  timestampSchema,
   type Genre,
   type Page,
   type PageQuery,
   type Track,
 } from '@music-discovery/contract';
-import { sql } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
-import { decodeCursor, encodeCursor } from '../../database/pagination.ts';
-import { loadTrackPage } from '../tracks/load-track-page.ts';
-import type { TrackDependencies } from '../tracks/load-tracks.ts';
+import type { Database } from '../../database/database.ts';
+import { cursorTimeSchema, decodeCursor, encodeCursor } from '../../database/pagination.ts';
+import type { Tables } from '../../database/tables.ts';
+import { loadTrackPage, type TrackDependencies } from '../tracks/load-tracks.ts';
 import { selectVisibleTracks } from '../visibility/visibility.ts';
 
 /** The last track of a page. */
 const chartPositionSchema = z.object({
   rank: z.int().positive().lt(limits.maxChartTrackCount),
   score: z.number(),
-  publishedAt: timestampSchema.pipe(z.coerce.date()),
+  publishedAt: cursorTimeSchema,
   id: idSchema,
 });
+
+/** The visible tracks of `genre`, in rank order. */
+export function selectChartTracks(
+  database: Database,
+  viewerId: string,
+  genre: Genre | Expression<Genre>,
+): SelectQueryBuilder<Tables, 'tracks' | 'users', object> {
+  return selectVisibleTracks(database, viewerId)
+    .where('tracks.genre', '=', genre)
+    .orderBy('tracks.score', 'desc')
+    .orderBy('tracks.publishedAt', 'desc')
+    .orderBy('tracks.id', 'desc');
+}
 
 export async function listGenreTracks(
   dependencies: TrackDependencies,
@@ -31,12 +44,8 @@ export async function listGenreTracks(
   const lastRank = Math.min(previousRank + limit, limits.maxChartTrackCount);
   const pageSize = lastRank - previousRank;
 
-  let query = selectVisibleTracks(dependencies.database, viewerId)
+  let query = selectChartTracks(dependencies.database, viewerId, genre)
     .select(['tracks.score', 'tracks.publishedAt', 'tracks.id'])
-    .where('tracks.genre', '=', genre)
-    .orderBy('tracks.score', 'desc')
-    .orderBy('tracks.publishedAt', 'desc')
-    .orderBy('tracks.id', 'desc')
     .limit(pageSize + 1);
   if (position) {
     const { score, publishedAt, id } = position;

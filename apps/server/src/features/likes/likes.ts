@@ -3,8 +3,7 @@ import type { Database } from '../../database/database.ts';
 import { selectIdPage } from '../../database/pagination.ts';
 import { selectLockedUserId } from '../../database/row-locks.ts';
 import { countLike } from '../insights/funnel-counts.ts';
-import { loadTrackPage } from '../tracks/load-track-page.ts';
-import { loadTrack, type TrackDependencies } from '../tracks/load-tracks.ts';
+import { loadTrack, loadTrackPage, type TrackDependencies } from '../tracks/load-tracks.ts';
 import {
   createTrackNotFoundError,
   requireVisibleUser,

@@ -1,4 +1,10 @@
-import type { Page, Profile, Role, UserSummary } from '@music-discovery/contract';
+import {
+  buildProfileSharePath,
+  type Page,
+  type Profile,
+  type Role,
+  type UserSummary,
+} from '@music-discovery/contract';
 import { sql, type AliasedRawBuilder, type NotNull } from 'kysely';
 import { matchAnyId, orderByIds } from '../../database/id-lists.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -90,7 +96,7 @@ export async function findProfile(
     links: row.links,
     followerCount: row.followerCount,
     followingCount: row.followingCount,
-    shareUrl: `${dependencies.config.PUBLIC_BASE_URL}/u/${row.handle}`,
+    shareUrl: dependencies.config.PUBLIC_BASE_URL + buildProfileSharePath(row.handle),
   };
 }
 

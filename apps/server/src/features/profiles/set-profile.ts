@@ -1,24 +1,33 @@
 import { ApiError, type Profile, type ProfileInput } from '@music-discovery/contract';
-import { isUniqueViolation } from '../../database/database.ts';
-import { requireReadyUpload } from '../uploads/require-ready-upload.ts';
+import { isUniqueViolation, type Database } from '../../database/database.ts';
+import { requireReadyUpload } from '../uploads/get-upload.ts';
 import { getProfile, type UserDependencies } from './load-users.ts';
+
+interface ProfileUpdate {
+  viewerId: string;
+  profile: ProfileInput;
+}
+
+async function updateUser(transaction: Database, { viewerId, profile }: ProfileUpdate): Promise<void> {
+  if (profile.avatarUploadId) {
+    await requireReadyUpload(transaction, { viewerId, uploadId: profile.avatarUploadId, kind: 'avatar' });
+  }
+  await transaction
+    .updateTable('users')
+    .set({ ...profile, links: profile.links && JSON.stringify(profile.links) })
+    .where('id', '=', viewerId)
+    // The account can be deleted between the session check and this statement.
+    .where('deletedAt', 'is', null)
+    .execute();
+}
 
 export async function setProfile(
   dependencies: UserDependencies,
-  { viewerId, profile }: { viewerId: string; profile: ProfileInput },
+  { viewerId, profile }: ProfileUpdate,
 ): Promise<Profile> {
   const { database } = dependencies;
-  if (profile.avatarUploadId) {
-    await requireReadyUpload(database, { viewerId, uploadId: profile.avatarUploadId, kind: 'avatar' });
-  }
   try {
-    await database
-      .updateTable('users')
-      .set({ ...profile, links: profile.links && JSON.stringify(profile.links) })
-      .where('id', '=', viewerId)
-      // The account can be deleted between the session check and this statement.
-      .where('deletedAt', 'is', null)
-      .execute();
+    await database.transaction().execute((transaction) => updateUser(transaction, { viewerId, profile }));
   } catch (error) {
     if (!isUniqueViolation(error, 'users_handle_key')) throw error;
     throw new ApiError('handle_taken', `handle ${profile.handle} belongs to another user`);

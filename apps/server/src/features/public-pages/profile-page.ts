@@ -1,6 +1,7 @@
-import { handleSchema } from '@music-discovery/contract';
+import { buildProfileSharePath, handleSchema } from '@music-discovery/contract';
 import { buildAvatarUrl } from '../media/media-urls.ts';
 import type { UserDependencies } from '../profiles/load-users.ts';
+import { selectActiveUsers } from '../visibility/visibility.ts';
 import { buildUnavailablePage, type PublicPage } from './send-page.ts';
 
 const notFoundPage = buildUnavailablePage(404, 'We can’t find this profile');
@@ -13,11 +14,9 @@ export async function buildProfilePage(
   const { data: handle } = handleSchema.safeParse(pathSegment);
   if (handle === undefined) return notFoundPage;
 
-  const user = await database
-    .selectFrom('users')
+  const user = await selectActiveUsers(database)
     .select(['displayName', 'bio', 'avatarUploadId'])
     .where('handle', '=', handle)
-    .where('isActive', '=', true)
     .executeTakeFirst();
   if (!user) return notFoundPage;
 
@@ -29,11 +28,11 @@ export async function buildProfilePage(
     pageTitle: `${displayName} (@${handle})`,
     openGraph: {
       type: 'profile',
-      url: `${config.PUBLIC_BASE_URL}/u/${handle}`,
+      url: config.PUBLIC_BASE_URL + buildProfileSharePath(handle),
       image: avatarUrl ?? `${config.PUBLIC_BASE_URL}/assets/icon.png`,
       description: bio,
     },
-    appPath: `u/${handle}`,
+    appPath: buildProfileSharePath(handle),
     templateData: { displayName, handle, bio, avatarUrl },
   };
 }

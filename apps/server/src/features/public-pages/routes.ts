@@ -1,3 +1,4 @@
+import { buildProfileSharePath, buildTrackSharePath } from '@music-discovery/contract';
 import type { Router } from '../../http/router.ts';
 import type { TrackDependencies } from '../tracks/load-tracks.ts';
 import { registerAssetRoutes } from './assets.ts';
@@ -9,10 +10,10 @@ import { buildTrackPage } from './track-page.ts';
 export function registerPublicPageRoutes({ app }: Router, dependencies: TrackDependencies): void {
   const { config } = dependencies;
   // These have no params schema, because a mistyped link must get a page and not a JSON error.
-  app.get<{ Params: { trackId: string } }>('/t/:trackId', async ({ params }, reply) =>
+  app.get<{ Params: { trackId: string } }>(buildTrackSharePath(':trackId'), async ({ params }, reply) =>
     sendPage(reply, await buildTrackPage(dependencies, params.trackId), config.PUBLIC_BASE_URL),
   );
-  app.get<{ Params: { handle: string } }>('/u/:handle', async ({ params }, reply) =>
+  app.get<{ Params: { handle: string } }>(buildProfileSharePath(':handle'), async ({ params }, reply) =>
     sendPage(reply, await buildProfilePage(dependencies, params.handle), config.PUBLIC_BASE_URL),
   );
   registerAssetRoutes(app);

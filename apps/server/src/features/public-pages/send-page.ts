@@ -1,3 +1,4 @@
+import { buildDeepLink } from '@music-discovery/contract';
 import { Eta } from 'eta';
 import type { FastifyReply } from 'fastify';
 import path from 'node:path';
@@ -17,7 +18,7 @@ export interface PublicPage {
 const templateEngine = new Eta({ views: path.join(import.meta.dirname, 'templates'), cache: true });
 
 export function buildUnavailablePage(status: 404 | 410, pageTitle: string): PublicPage {
-  return { status, templateName: 'unavailable', pageTitle, openGraph: {}, appPath: '' };
+  return { status, templateName: 'unavailable', pageTitle, openGraph: {}, appPath: '/' };
 }
 
 function buildContentSecurityPolicy(mediaOrigin: string): string {
@@ -35,7 +36,7 @@ function buildContentSecurityPolicy(mediaOrigin: string): string {
 
 export function sendPage(reply: FastifyReply, page: PublicPage, publicBaseUrl: string): FastifyReply {
   const { status, templateName, pageTitle, openGraph, appPath, templateData } = page;
-  const appUrl = `musicdiscovery://${appPath}`;
+  const appUrl = buildDeepLink(appPath);
   return reply
     .status(status)
     .headers({

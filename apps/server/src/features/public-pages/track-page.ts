@@ -1,8 +1,8 @@
-import { genreLabels, idSchema } from '@music-discovery/contract';
+import { buildTrackSharePath, genreLabels, idSchema } from '@music-discovery/contract';
 import type { Database } from '../../database/database.ts';
 import { buildTrackMediaUrls } from '../media/media-urls.ts';
 import type { TrackDependencies } from '../tracks/load-tracks.ts';
-import { selectPublicTracks } from '../visibility/public-tracks.ts';
+import { selectPublicTracks } from '../visibility/visibility.ts';
 import { buildUnavailablePage, type PublicPage } from './send-page.ts';
 
 const notFoundPage = buildUnavailablePage(404, 'We can’t find this song');
@@ -26,7 +26,7 @@ export async function buildTrackPage(
   if (trackId === undefined) return notFoundPage;
 
   const track = await selectPublicTracks(database)
-    .select(['tracks.id', 'state', 'title', 'genre', 'explicit', 'coverUploadId', 'servedBurstStartMs'])
+    .select(['tracks.id', 'title', 'genre', 'explicit', 'coverUploadId', 'servedBurstStartMs'])
     .select(['displayName', 'handle'])
     .where('tracks.id', '=', trackId)
     .executeTakeFirst();
@@ -40,11 +40,11 @@ export async function buildTrackPage(
     pageTitle: `${track.title} by ${track.displayName}`,
     openGraph: {
       type: 'music.song',
-      url: `${config.PUBLIC_BASE_URL}/t/${trackId}`,
+      url: config.PUBLIC_BASE_URL + buildTrackSharePath(trackId),
       image: coverUrl,
       description: `${genreLabel} · Hear the best 15 seconds.`,
     },
-    appPath: `t/${trackId}`,
+    appPath: buildTrackSharePath(trackId),
     templateData: { ...track, genreLabel, coverUrl, burstUrl },
   };
 }

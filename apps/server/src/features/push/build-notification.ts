@@ -1,5 +1,6 @@
 import type { NotNull } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { selectActiveUsers } from '../visibility/visibility.ts';
 import type { PushEvent } from './push-event.ts';
 import type { PushNotification } from './push-sender.ts';
 
@@ -72,11 +73,9 @@ export async function buildNotification(
   database: Database,
   event: PushEvent,
 ): Promise<PushNotification | undefined> {
-  const actor = await database
-    .selectFrom('users')
+  const actor = await selectActiveUsers(database)
     .select(['handle', 'displayName'])
     .where('id', '=', event.actorId)
-    .where('isActive', '=', true)
     .$narrowType<{ handle: NotNull }>()
     .executeTakeFirst();
   if (!actor) return undefined;

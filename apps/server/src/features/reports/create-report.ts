@@ -26,8 +26,7 @@ async function getReportedUserId(
 
 export async function createReport(
   { clock, database, rateLimiter }: Pick<Dependencies, 'clock' | 'database' | 'rateLimiter'>,
-  viewerId: string,
-  input: ReportInput,
+  { viewerId, ...input }: ReportInput & { viewerId: string },
 ): Promise<ReportStatus> {
   await rateLimiter.consumeLimit('reports', viewerId);
   const userId = await getReportedUserId(database, viewerId, input);

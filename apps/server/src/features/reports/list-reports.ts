@@ -4,7 +4,8 @@ import { matchAnyId, orderByIds } from '../../database/id-lists.ts';
 import { selectIdPage } from '../../database/pagination.ts';
 import { selectIsFollowed, serializeUserSummary, userSummaryColumns } from '../profiles/load-users.ts';
 import { loadTracks, type TrackDependencies } from '../tracks/load-tracks.ts';
-import { canUndoColumn } from './can-undo.ts';
+import { selectActiveUsers } from '../visibility/visibility.ts';
+import { canUndoColumn } from './resolve-report.ts';
 
 interface ContentRow {
   messageId: string | null;
@@ -14,19 +15,19 @@ interface ContentRow {
   links: ProfileLink[];
 }
 
-/** No user has this id, so no block applies to it. */
-const nilUserId = '00000000-0000-0000-0000-000000000000';
-
-/** Includes the tracks that a block hides from the curator, so that blocking curators evades no report. */
+/** Ignores blocks, so that an artist cannot hide a reported track by blocking the curators. */
 async function loadPlayableTracks(
   dependencies: TrackDependencies,
   curatorId: string,
   trackIds: string[],
 ): Promise<Track[]> {
-  const visibleTracks = await loadTracks(dependencies, curatorId, trackIds);
-  const hiddenTrackIds = trackIds.filter((trackId) => !visibleTracks.some((track) => track.id === trackId));
-  const hiddenTracks = await loadTracks(dependencies, nilUserId, hiddenTrackIds);
-  return [...visibleTracks, ...hiddenTracks].filter((track) => track.state === 'published');
+  const tracks = await loadTracks(
+    dependencies,
+    curatorId,
+    trackIds,
+    selectActiveUsers(dependencies.database),
+  );
+  return tracks.filter((track) => track.state === 'published');
 }
 
 function serializeContent(row: ContentRow, track: Track | null): Report['content'] {
@@ -70,8 +71,7 @@ async function loadReports(
 
 export async function listReports(
   dependencies: TrackDependencies,
-  curatorId: string,
-  { state, ...pageQuery }: PageQuery & { state: ReportState },
+  { viewerId, state, ...pageQuery }: PageQuery & { viewerId: string; state: ReportState },
 ): Promise<Page<Report>> {
   const page = await selectIdPage(
     dependencies.database.selectFrom('reports').where('state', '=', sql.lit(state)),
@@ -82,5 +82,5 @@ export async function listReports(
       direction: state === 'open' ? 'asc' : 'desc',
     },
   );
-  return { ...page, items: await loadReports(dependencies, curatorId, page.items) };
+  return { ...page, items: await loadReports(dependencies, viewerId, page.items) };
 }

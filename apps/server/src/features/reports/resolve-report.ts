@@ -1,5 +1,5 @@
 import { ApiError, type ReportState, type ReportStatus } from '@music-discovery/contract';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { lockTracks, lockUsers } from '../../database/row-locks.ts';
 import type { Tables } from '../../database/tables.ts';
@@ -7,7 +7,6 @@ import type { Dependencies } from '../../dependencies.ts';
 import { deleteUserSessions } from '../auth/sessions.ts';
 import { eraseMessage } from '../chat/erase-message.ts';
 import { removeTracks, restoreTrack } from '../tracks/remove-tracks.ts';
-import { canUndoColumn } from './can-undo.ts';
 
 type ReportRow = Selectable<Tables['reports']> & { canUndo: boolean };
 
@@ -17,6 +16,17 @@ interface Resolution {
   state: 'upheld' | 'dismissed';
   expectedState?: ReportState;
 }
+
+/**
+ * Whether the effect of a `reports` row can be undone. A suspension always can, an erased message never can,
+ * and a removal can while the track's files exist and its owner has not deleted it.
+ */
+export const canUndoColumn = sql<boolean>`(
+  reports.state = 'upheld' AND reports.message_id IS NULL AND (
+    reports.track_id IS NULL
+    OR EXISTS (SELECT FROM tracks WHERE id = reports.track_id AND deleted_at IS NULL AND expired_at IS NULL)
+  )
+)`.as('canUndo');
 
 /** The locks serialize the resolutions of one target with each other and with its deletion. */
 async function lockAndGetReport(transaction: Database, reportId: string): Promise<ReportRow> {

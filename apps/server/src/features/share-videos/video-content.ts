@@ -2,7 +2,7 @@ import type { NotNull } from 'kysely';
 import { hash } from 'node:crypto';
 import type { Dependencies } from '../../dependencies.ts';
 import { buildTrackDirectoryKey } from '../media/media-keys.ts';
-import { selectPublicTracks } from '../visibility/public-tracks.ts';
+import { selectPublicTracks } from '../visibility/visibility.ts';
 
 export type ContentDependencies = Pick<Dependencies, 'config' | 'database'>;
 

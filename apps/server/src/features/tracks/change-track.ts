@@ -1,10 +1,10 @@
 import type { Track, TrackChanges } from '@music-discovery/contract';
 import type { Dependencies } from '../../dependencies.ts';
-import { requireReadyUpload } from '../uploads/require-ready-upload.ts';
+import { requireReadyUpload } from '../uploads/get-upload.ts';
 import type { ViewerAndTrack } from '../visibility/visibility.ts';
 import { loadTrack, type TrackDependencies } from './load-tracks.ts';
 import { requireEditableTrack, requireOwnTrack } from './own-track.ts';
-import { removeTracks } from './remove-tracks.ts';
+import { deleteTracks } from './remove-tracks.ts';
 import { requireValidBurstStart } from './require-burst-start.ts';
 
 export type TrackChangeDependencies = TrackDependencies & Pick<Dependencies, 'jobQueue'>;
@@ -53,15 +53,7 @@ export async function deleteTrack(
   { clock, database }: Pick<Dependencies, 'clock' | 'database'>,
   { viewerId, trackId }: ViewerAndTrack,
 ): Promise<void> {
-  const now = clock.getNow();
   await requireOwnTrack(database, { viewerId, trackId });
-  await database.transaction().execute(async (transaction) => {
-    await removeTracks(transaction, { trackIds: [trackId], removedAt: now });
-    await transaction
-      .updateTable('tracks')
-      .set({ deletedAt: now })
-      .where('id', '=', trackId)
-      .where('deletedAt', 'is', null)
-      .execute();
-  });
+  const deletion = { trackIds: [trackId], deletedAt: clock.getNow() };
+  await database.transaction().execute((transaction) => deleteTracks(transaction, deletion));
 }

@@ -1,6 +1,6 @@
 import { getDefaultBurstStartMs, type Track, type TrackInput } from '@music-discovery/contract';
 import { calculateBurstPeaks, calculateOverviewPeaks } from '../media/waveform.ts';
-import { requireReadyUpload } from '../uploads/require-ready-upload.ts';
+import { requireReadyUpload } from '../uploads/get-upload.ts';
 import { createTrackNotFoundError } from '../visibility/visibility.ts';
 import { loadTrack, type TrackDependencies } from './load-tracks.ts';
 import { requireValidBurstStart } from './require-burst-start.ts';

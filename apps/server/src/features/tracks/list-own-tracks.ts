@@ -1,23 +1,16 @@
-import {
-  idSchema,
-  timestampSchema,
-  type Page,
-  type PageQuery,
-  type Track,
-  type TrackTotals,
-} from '@music-discovery/contract';
+import { idSchema, type Page, type PageQuery, type Track, type TrackTotals } from '@music-discovery/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database.ts';
-import { decodeCursor, encodeCursor } from '../../database/pagination.ts';
+import { buildIdPage, cursorTimeSchema, decodeCursor } from '../../database/pagination.ts';
 import type { Tables } from '../../database/tables.ts';
-import { loadTracks, type TrackDependencies } from './load-tracks.ts';
+import { loadTrackPage, type TrackDependencies } from './load-tracks.ts';
 
 const isUnpublished = sql<boolean>`(published_at IS NULL)`;
 
 const positionSchema = z.object({
   isUnpublished: z.boolean(),
-  createdAt: timestampSchema.pipe(z.coerce.date()),
+  createdAt: cursorTimeSchema,
   id: idSchema,
 });
 
@@ -47,12 +40,7 @@ export async function listOwnTracks(
     );
   }
 
-  const rows = await query.execute();
-  const trackIds = rows.slice(0, limit).map((row) => row.id);
-  return {
-    items: await loadTracks(dependencies, viewerId, trackIds),
-    nextCursor: rows.length > limit ? encodeCursor(rows[limit - 1]) : null,
-  };
+  return loadTrackPage(dependencies, viewerId, buildIdPage(await query.execute(), limit));
 }
 
 export function getOwnTrackTotals(database: Database, viewerId: string): Promise<TrackTotals> {

@@ -1,8 +1,7 @@
 import type { Page, PageQuery, Track } from '@music-discovery/contract';
 import { selectIdPage } from '../../database/pagination.ts';
 import { requireVisibleUser, selectVisibleTracks, type ViewerAndUser } from '../visibility/visibility.ts';
-import { loadTrackPage } from './load-track-page.ts';
-import type { TrackDependencies } from './load-tracks.ts';
+import { loadTrackPage, type TrackDependencies } from './load-tracks.ts';
 
 export async function listUserTracks(
   dependencies: TrackDependencies,

@@ -1,5 +1,5 @@
-import type { Track } from '@music-discovery/contract';
-import { sql, type NotNull } from 'kysely';
+import { buildTrackSharePath, type Page, type Track } from '@music-discovery/contract';
+import { sql, type AliasedRawBuilder, type NotNull } from 'kysely';
 import { matchAnyId, orderByIds } from '../../database/id-lists.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { buildTrackMediaUrls } from '../media/media-urls.ts';
@@ -8,6 +8,7 @@ import {
   createTrackNotFoundError,
   selectVisibleUsers,
   type ViewerAndTrack,
+  type ViewerId,
 } from '../visibility/visibility.ts';
 
 export type TrackDependencies = Pick<Dependencies, 'clock' | 'config' | 'database' | 'signingKeys'>;
@@ -39,22 +40,28 @@ const isFeatured = sql<boolean>`EXISTS (
   WHERE track_id = tracks.id AND playlist_id = (SELECT id FROM featured_playlists WHERE active)
 )`;
 
+export function selectIsLiked(viewerId: ViewerId): AliasedRawBuilder<boolean, 'isLiked'> {
+  return sql<boolean>`(
+    SELECT true FROM likes WHERE user_id = ${viewerId} AND track_id = tracks.id
+  ) IS NOT NULL`.as('isLiked');
+}
+
 /**
- * Returns tracks in the order of `trackIds`, whatever their state.
+ * Returns tracks in the order of `trackIds`, in any state, without those whose artist is not in `artistQuery`.
  * The caller takes the ids from `selectVisibleTracks` or from the viewer's own tracks.
  */
 export async function loadTracks(
   dependencies: TrackDependencies,
   viewerId: string,
   trackIds: readonly string[],
+  artistQuery = selectVisibleUsers(dependencies.database, viewerId),
 ): Promise<Track[]> {
   if (trackIds.length === 0) return [];
-  const isLiked = sql<boolean>`(SELECT true FROM likes WHERE user_id = ${viewerId} AND track_id = tracks.id) IS NOT NULL`;
-  const rows = await selectVisibleUsers(dependencies.database, viewerId)
+  const rows = await artistQuery
     .innerJoin('tracks', 'tracks.artistId', 'users.id')
     .select(trackColumns)
     .select([...userSummaryColumns, selectIsFollowed(viewerId)])
-    .select([isLiked.as('isLiked'), isFeatured.as('isFeatured')])
+    .select([selectIsLiked(viewerId), isFeatured.as('isFeatured')])
     .where('tracks.id', '=', matchAnyId(trackIds))
     .$narrowType<{ handle: NotNull }>()
     .execute();
@@ -80,7 +87,7 @@ export async function loadTracks(
     isFeatured: row.isFeatured,
     waveformPeaks: Array.from(row.waveformPeaks),
     burstPeaks: Array.from(row.burstPeaks),
-    shareUrl: `${dependencies.config.PUBLIC_BASE_URL}/t/${row.id}`,
+    shareUrl: dependencies.config.PUBLIC_BASE_URL + buildTrackSharePath(row.id),
     ...buildTrackMediaUrls(dependencies, row),
   }));
 }
@@ -93,4 +100,12 @@ export async function loadTrack(
   const [track] = await loadTracks(dependencies, viewerId, [trackId]);
   if (!track) throw createTrackNotFoundError(trackId);
   return track;
+}
+
+export async function loadTrackPage(
+  dependencies: TrackDependencies,
+  viewerId: string,
+  idPage: Page<string>,
+): Promise<Page<Track>> {
+  return { ...idPage, items: await loadTracks(dependencies, viewerId, idPage.items) };
 }

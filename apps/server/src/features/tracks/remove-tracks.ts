@@ -39,7 +39,7 @@ async function deleteTop8Entries(transaction: Database, trackIds: readonly strin
 }
 
 /**
- * Sets `state` to `removed` and takes the tracks out of every Top 8. Likes and plays stay for `restoreTrack`.
+ * Sets `state` to `removed` and deletes the tracks' Top 8 entries. Likes and plays stay for `restoreTrack`.
  * A track that is already removed keeps its `removedAt` and `removalReason`.
  */
 export async function removeTracks(
@@ -58,6 +58,20 @@ export async function removeTracks(
     .updateTable('trackFunnels')
     .set({ top8Count: 0 })
     .where('trackId', '=', matchAnyId(trackIds))
+    .execute();
+}
+
+/** The owner's removal, which a curator cannot undo. A repeat keeps the first `deletedAt`. */
+export async function deleteTracks(
+  transaction: Database,
+  { trackIds, deletedAt }: { trackIds: readonly string[]; deletedAt: Date },
+): Promise<void> {
+  await removeTracks(transaction, { trackIds, removedAt: deletedAt });
+  await transaction
+    .updateTable('tracks')
+    .set({ deletedAt })
+    .where('id', '=', matchAnyId(trackIds))
+    .where('deletedAt', 'is', null)
     .execute();
 }
 

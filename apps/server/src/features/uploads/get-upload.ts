@@ -1,4 +1,4 @@
-import { ApiError, type Upload, type UploadAudio } from '@music-discovery/contract';
+import { ApiError, type Upload, type UploadAudio, type UploadKind } from '@music-discovery/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
@@ -8,7 +8,7 @@ import type { UrlDependencies } from '../media/signed-urls.ts';
 
 type UploadDependencies = UrlDependencies & Pick<Dependencies, 'database'>;
 
-export interface ViewerAndUpload {
+interface ViewerAndUpload {
   viewerId: string;
   uploadId: string;
 }
@@ -17,7 +17,7 @@ export function createUploadNotFoundError(uploadId: string): ApiError {
   return new ApiError('not_found', `Upload ${uploadId} was not found`);
 }
 
-export function selectOwnUpload(
+function selectOwnUpload(
   database: Database,
   { viewerId, uploadId }: ViewerAndUpload,
 ): SelectQueryBuilder<Tables, 'uploads', object> {
@@ -54,4 +54,21 @@ export async function getUpload(
     .executeTakeFirstOrThrow(() => createUploadNotFoundError(uploadId));
   const isReadyAudio = upload.kind === 'audio' && upload.state === 'ready';
   return { ...upload, audio: isReadyAudio ? await loadUploadAudio(dependencies, uploadId) : null };
+}
+
+/** In a transaction, this also keeps the upload from expiring before the commit. */
+export async function requireReadyUpload(
+  database: Database,
+  { viewerId, uploadId, kind }: ViewerAndUpload & { kind: UploadKind },
+): Promise<void> {
+  const upload = await selectOwnUpload(database, { viewerId, uploadId })
+    .select(['kind', 'state'])
+    .forKeyShare()
+    .executeTakeFirstOrThrow(() => createUploadNotFoundError(uploadId));
+  if (upload.kind !== kind) {
+    throw new ApiError('invalid_input', `Upload ${uploadId} must have kind ${kind}, but has ${upload.kind}`);
+  }
+  if (upload.state !== 'ready') {
+    throw new ApiError('upload_not_ready', `Upload ${uploadId} must be ready, but is ${upload.state}`);
+  }
 }

@@ -4,6 +4,7 @@ import { Readable } from 'node:stream';
 import type { Dependencies } from '../../dependencies.ts';
 import { buildUploadDirectoryKey } from '../media/media-keys.ts';
 import { throwStoreError } from '../media/media-store.ts';
+import { isAccountEnabled } from '../visibility/visibility.ts';
 import { createUploadNotFoundError } from './get-upload.ts';
 
 interface UploadRequest {
@@ -51,8 +52,7 @@ export async function receiveUpload(
     .innerJoin('users', 'users.id', 'uploads.ownerId')
     .select(['kind', 'state', 'sizeBytes'])
     .where('uploads.id', '=', uploadId)
-    .where('users.suspendedAt', 'is', null)
-    .where('users.deletedAt', 'is', null)
+    .where(isAccountEnabled)
     .executeTakeFirstOrThrow(() => createUploadNotFoundError(uploadId));
   if (state !== 'pending') throw createNotPendingError(uploadId);
   if (contentLength !== undefined && Number(contentLength) !== sizeBytes) {

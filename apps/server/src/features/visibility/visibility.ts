@@ -6,6 +6,23 @@ import type { Tables } from '../../database/tables.ts';
 /** A user id, or a column of an outer query that holds one. */
 export type ViewerId = string | Expression<string>;
 
+/** A condition on `users`. Unlike `isActive`, it also holds before Profile setup. */
+export const isAccountEnabled = sql<boolean>`(users.suspended_at IS NULL AND users.deleted_at IS NULL)`;
+
+/** Users who have a profile, and are neither suspended nor deleted. */
+export function selectActiveUsers(database: Database): SelectQueryBuilder<Tables, 'users', object> {
+  return database.selectFrom('users').where((eb) => eb.ref('users.isActive'));
+}
+
+/** Published tracks by active artists, which need no session. The artist's row is joined as `users`. */
+export function selectPublicTracks(
+  database: Database,
+): SelectQueryBuilder<Tables, 'tracks' | 'users', object> {
+  return selectActiveUsers(database)
+    .innerJoin('tracks', 'tracks.artistId', 'users.id')
+    .where('tracks.state', '=', sql.lit('published'));
+}
+
 /** A subquery for the ids of the users who have a block to or from `viewerId`. */
 export function selectBlockedUserIds(viewerId: ViewerId): RawBuilder<string> {
   return sql<string>`(
@@ -20,10 +37,7 @@ export function selectVisibleUsers(
   database: Database,
   viewerId: ViewerId,
 ): SelectQueryBuilder<Tables, 'users', object> {
-  return database
-    .selectFrom('users')
-    .where((eb) => eb.ref('users.isActive'))
-    .where('users.id', 'not in', selectBlockedUserIds(viewerId));
+  return selectActiveUsers(database).where('users.id', 'not in', selectBlockedUserIds(viewerId));
 }
 
 /**
@@ -34,9 +48,7 @@ export function selectAvailableTracks(
   database: Database,
   viewerId: ViewerId,
 ): SelectQueryBuilder<Tables, 'tracks' | 'users', object> {
-  return selectVisibleUsers(database, viewerId)
-    .innerJoin('tracks', 'tracks.artistId', 'users.id')
-    .where('tracks.state', '=', sql.lit('published'));
+  return selectPublicTracks(database).where('users.id', 'not in', selectBlockedUserIds(viewerId));
 }
 
 /** False for another artist's explicit track if `viewerId` hides those. */
@@ -73,6 +85,11 @@ export interface ViewerAndUser {
 export interface ViewerAndTrack {
   viewerId: string;
   trackId: string;
+}
+
+/** For a follow, block or other relation that a user cannot have with themselves. */
+export function requireOtherUser({ viewerId, userId }: ViewerAndUser): void {
+  if (userId === viewerId) throw new ApiError('invalid_input', `User ${userId} must not be the caller`);
 }
 
 export async function requireVisibleUser(
