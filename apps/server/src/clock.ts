@@ -1,4 +1,4 @@
-/** Every rule that depends on the time reads it here, never from `Date.now()` or SQL's `now()`. */
+/** Business rules read the current time from a `Clock`, never from `Date.now()` or SQL's `now()`. */
 export interface Clock {
   getNow: () => Date;
 }

@@ -1,4 +1,4 @@
-import { pickBy } from 'es-toolkit';
+import { mapValues, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 import {
   androidAppConfigSchema,
@@ -107,17 +107,18 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
   const mediaStoreSchema = isGroupEnabled(s3ConfigSchema, environment)
     ? s3ConfigSchema
     : fileStoreConfigSchema;
-  const groupSchemas = pickBy(optionalGroupSchemas, (schema) => isGroupEnabled(schema, environment));
-  requireValidEnvironment([environmentSchema, mediaStoreSchema, ...Object.values(groupSchemas)], environment);
+  const groupSchemas = Object.values(optionalGroupSchemas).filter((schema) =>
+    isGroupEnabled(schema, environment),
+  );
+  requireValidEnvironment([environmentSchema, mediaStoreSchema, ...groupSchemas], environment);
 
-  const groups = Object.entries(groupSchemas).map(([name, schema]) => [
-    name,
-    parseEnvironment(schema, environment),
-  ]);
+  const groups = mapValues(optionalGroupSchemas, (schema) =>
+    groupSchemas.includes(schema) ? parseEnvironment(schema, environment) : undefined,
+  );
   return {
     ...parseEnvironment(environmentSchema, environment),
     ...parseEnvironment(mediaStoreSchema, environment),
-    ...(Object.fromEntries(groups) as OptionalGroups),
+    ...(groups as OptionalGroups),
   };
 }
 

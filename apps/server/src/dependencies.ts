@@ -16,7 +16,7 @@ import { JobQueue } from './jobs/job-queue.ts';
 import { createMetrics, type Metrics } from './monitoring/metrics.ts';
 import { deriveSigningKeys, type SigningKeys } from './signing-keys.ts';
 
-/** What an entry point hands in. Production, development and tests each have their own. */
+/** Injected by the entry point. Production, development and tests each have their own. */
 export interface Adapters {
   clock: Clock;
   logger: Logger;

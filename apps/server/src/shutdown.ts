@@ -3,7 +3,7 @@ import { once } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 
-/** How long running requests and jobs get to finish. */
+/** The time limit for running requests and jobs during a shutdown. */
 export const drainTimeoutMs = 8000;
 const shutdownTimeoutMs = 15_000;
 const idleCheckIntervalMs = 100;

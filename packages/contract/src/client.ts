@@ -44,7 +44,7 @@ export function parseApiError({ status, body, retryAfter }: ErrorResponse): ApiE
       retryAfterSeconds: retryAfter ? Number(retryAfter) : undefined,
     });
   } catch {
-    // A proxy or a captive portal answered, so its status says nothing about the request.
+    // The response is from a proxy or a captive portal, so `status` does not describe the request.
     return new ApiError('service_unavailable', `Received status ${status} without an error body`);
   }
 }

@@ -20,7 +20,7 @@ import { top8Endpoints } from './features/top8.ts';
 import { trackEndpoints } from './features/tracks.ts';
 import { uploadEndpoints } from './features/uploads.ts';
 
-/** Feeds the server's routes, the OpenAPI document and the typed client. */
+/** The source of the server's routes, the OpenAPI document and the typed client. */
 export const endpoints = {
   ...accountEndpoints,
   ...authEndpoints,
@@ -29,18 +29,18 @@ export const endpoints = {
   ...connectionEndpoints,
   ...conversationEndpoints,
   ...exploreEndpoints,
+  ...featuredEndpoints,
   ...feedEndpoints,
   ...followEndpoints,
   ...insightEndpoints,
   ...likeEndpoints,
   ...playEndpoints,
   ...profileEndpoints,
-  ...top8Endpoints,
-  ...shareVideoEndpoints,
-  ...trackEndpoints,
-  ...uploadEndpoints,
-  ...featuredEndpoints,
   ...pushEndpoints,
   ...reportEndpoints,
+  ...shareVideoEndpoints,
   ...socialSignInEndpoints,
+  ...top8Endpoints,
+  ...trackEndpoints,
+  ...uploadEndpoints,
 };

@@ -40,6 +40,7 @@ export const limits = {
   playbackEndToleranceMs: 500,
   maxChartTrackCount: 100,
   maxSearchQueryLength: 200,
+  /** Insights shows a track's progress towards this many listeners. */
   targetListenerCount: 50,
   minRetentionListenerCount: 10,
 
@@ -50,6 +51,6 @@ export const limits = {
   /** At creation. Both member counts include the creator. */
   minGroupMemberCount: 3,
   maxGroupMemberCount: 32,
-  /** Counting stops here, for one conversation's unread messages and for incoming requests. */
+  /** The upper bound of one conversation's `unreadCount`, and of `incomingRequestCount`. */
   maxUnreadCount: 100,
 } as const;

@@ -31,3 +31,7 @@ export function createNameSchema(maxLength: number): z.ZodPipe<z.ZodString, z.Zo
     .overwrite((text) => text.replace(/[\t\r\n]+/g, ' '))
     .pipe(createTextSchema(1, maxLength).regex(/[^\s\p{Cc}\p{Cf}]/u, 'must contain a visible character'));
 }
+
+export function removeDuplicates<Item extends string>(items: Item[]): Item[] {
+  return [...new Set(items)];
+}

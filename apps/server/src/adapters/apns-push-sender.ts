@@ -22,7 +22,7 @@ export function createApnsPushSender(config: ApnsConfig): PushSender {
       keyId: config.APNS_KEY_ID,
       teamId: config.APNS_TEAM_ID,
     },
-    // The client would retry at once. The push job retries after a delay.
+    // The client would retry immediately. The push job retries after a delay.
     connectionRetryLimit: 0,
   });
 

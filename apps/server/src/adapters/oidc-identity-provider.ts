@@ -2,7 +2,7 @@ import { createNameSchema, emailSchema, limits } from '@music-discovery/contract
 import * as oidc from 'openid-client';
 import type { IdentityProvider } from '../features/social-sign-in/identity-provider.ts';
 
-/** What differs between OpenID Connect providers. */
+/** The provider-specific part of an OpenID Connect client. */
 interface OidcProviderOptions {
   issuerUrl: string;
   clientId: string;
@@ -18,15 +18,15 @@ const displayNameSchema = createNameSchema(limits.maxDisplayNameLength);
 export function createOidcIdentityProvider(options: OidcProviderOptions): IdentityProvider {
   const { issuerUrl, clientId } = options;
   // Discovered on first use, so that the server starts while the provider is unreachable.
-  let discovered: oidc.Configuration | undefined;
+  let discoveryResult: oidc.Configuration | undefined;
 
-  /** A new one for each request, because Apple's client secret expires. */
+  /** Called for each request, because Apple's client secret expires. */
   async function createConfiguration(): Promise<oidc.Configuration> {
-    discovered ??= await oidc.discovery(new URL(issuerUrl), clientId, undefined, undefined, {
+    discoveryResult ??= await oidc.discovery(new URL(issuerUrl), clientId, undefined, undefined, {
       timeout: requestTimeoutSeconds,
     });
     const clientSecret = await options.getClientSecret();
-    const configuration = new oidc.Configuration(discovered.serverMetadata(), clientId, clientSecret);
+    const configuration = new oidc.Configuration(discoveryResult.serverMetadata(), clientId, clientSecret);
     configuration.timeout = requestTimeoutSeconds;
     return configuration;
   }

@@ -11,11 +11,11 @@ import type { S3Config } from '../service-configs.ts';
 const connectionTimeoutMs = 3000;
 /** A download is idle while the listener's buffer is full. */
 const idleTimeoutMs = 120_000;
-/** Every media request starts with HeadObject, so this is how long a silent store delays its response. */
+/** Every media request starts with HeadObject, so this bounds the delay from an unresponsive store. */
 const headTimeoutMs = 6000;
 /** The SDK does not retry a request whose body is a stream. */
 const putRetryOptions = { retries: 2, delay: 200 };
-/** Each download holds a connection, so with the SDK's default of 50, slow listeners would block the rest. */
+/** Each download holds a connection, so with the SDK's default of 50, slow clients would block the others. */
 const agentOptions = { maxSockets: Infinity };
 
 function createClient(config: S3Config): S3 {

@@ -18,7 +18,7 @@ const networkErrorCodes = [
 const clientMessagePattern =
   /^Connection terminated|is not queryable$|^timeout exceeded when trying to connect/;
 
-/** True if `error` means that the database cannot answer at present, so a later attempt can succeed. */
+/** True if `error` means that the database is temporarily unavailable, so a later attempt can succeed. */
 export function isDatabaseUnavailable(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) {
     return error.severity === 'FATAL' || sqlStatePattern.test(error.code ?? '');

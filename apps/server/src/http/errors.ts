@@ -2,11 +2,11 @@ import { ApiError } from '@music-discovery/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseUnavailable } from '../database/connection-errors.ts';
 
-/** What a client is told about an error that is not its fault. */
+/** Converts an unexpected error to a 5xx response that discloses no details. */
 export function convertServerError(error: unknown): ApiError {
   return isDatabaseUnavailable(error)
     ? new ApiError('service_unavailable', 'The database is unavailable')
-    : new ApiError('internal_error', 'The server log has the cause');
+    : new ApiError('internal_error', 'Unexpected server error; see the server log');
 }
 
 function convertToApiError(error: FastifyError | ApiError): ApiError {

@@ -28,7 +28,7 @@ type RateLimitName = keyof typeof rateLimits;
 export interface RateLimiter {
   /** Counts one use by `subject`, a user id or an address. Throws `rate_limited` past the limit. */
   consumeLimit: (limitName: RateLimitName, subject: string) => Promise<void>;
-  /** Takes back one use, after an operation that failed and had no effect. */
+  /** Subtracts one use, after an operation that failed and had no effect. */
   refundLimit: (limitName: RateLimitName, subject: string) => Promise<void>;
 }
 
@@ -48,7 +48,7 @@ export function createRateLimiter(connectionPool: pg.Pool, signingKey: Buffer): 
 
   async function consumeLimit(limitName: RateLimitName, subject: string): Promise<void> {
     try {
-      // The HMAC keeps email and IP addresses out of the table.
+      // The key is an HMAC, so that `rate_limits` stores no email or IP address.
       await limiters[limitName].consume(signText(signingKey, subject));
     } catch (error) {
       if (!(error instanceof RateLimiterRes)) throw error;

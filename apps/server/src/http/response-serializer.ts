@@ -6,7 +6,7 @@ import { z } from 'zod';
  * with `z.encode`, which `z.compile` does not speed up.
  */
 export const compileResponseSerializer: FastifySerializerCompiler<z.ZodType> = ({ schema }) => {
-  // Compiling on first use keeps a few hundred schemas out of the start-up time.
+  // Compiled on first use, because compiling a few hundred schemas would delay start-up.
   let compiledSchema: z.ZodType | undefined;
   return (response) => {
     compiledSchema ??= z.compile(schema);

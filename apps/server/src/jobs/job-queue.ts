@@ -29,7 +29,7 @@ export class JobQueue {
       supervise: isWorker,
       schedule: isWorker,
       useListenNotify: isWorker,
-      // Each supervision pass looks for lost heartbeats, because the monitor interval is the shorter one.
+      // Each supervision pass detects missed heartbeats, because the monitor interval is the shorter one.
       superviseIntervalSeconds: 6,
       monitorIntervalSeconds: 5,
       monitorVacuum: false,
@@ -43,7 +43,7 @@ export class JobQueue {
     await this.#boss.start();
   }
 
-  /** A job that is still running after `drainTimeoutMs` is handed back for a retry. */
+  /** A job that is still running after `drainTimeoutMs` is requeued. */
   async stop(): Promise<void> {
     await this.#boss.stop({ timeout: drainTimeoutMs });
   }

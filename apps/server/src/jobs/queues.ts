@@ -46,7 +46,7 @@ export const defaultQueueOptions = {
 /** The retries span at least 15 s, so a restart of the database or the media store fails no upload. */
 const mediaQueueOptions = { retryLimit: 4 };
 
-/** If such a job were given up, its upload or track would stay `processing`. */
+/** If a dead letter job exhausted its retries, its upload or track would stay `processing`. */
 const deadLetterQueueOptions = { retryLimit: 15 };
 
 /** Each queue has its own workers, so a backlog in one never delays another. */
@@ -57,7 +57,7 @@ export const queues: Record<QueueName, QueueDefinition> = {
   },
   'delete-expired-credentials': { cronSchedule: '20 * * * *' },
   'delete-expired-media': { cronSchedule: '50 * * * *' },
-  // A dead letter queue receives the jobs that have used all their retries. It must be listed first.
+  // A dead letter queue receives the jobs that have exhausted their retries. It must be listed first.
   'fail-upload': { queueOptions: deadLetterQueueOptions },
   'process-audio': {
     queueOptions: { ...mediaQueueOptions, deadLetter: 'fail-upload' },

@@ -1,7 +1,7 @@
 import { Counter, Histogram, Registry } from 'prom-client';
 import { queueNames } from '../jobs/queues.ts';
 
-/** What this process has done. `startMetricsServer` exposes it. */
+/** This process's Prometheus metrics, which `startMetricsServer` serves. */
 export interface Metrics {
   registry: Registry;
   requestDuration: Histogram<'method' | 'route' | 'status'>;

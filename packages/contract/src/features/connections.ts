@@ -3,7 +3,7 @@ import type { EndpointTable } from '../endpoint.ts';
 import { limits } from '../limits.ts';
 import { createPageSchema, pageQuerySchema } from '../pagination.ts';
 import { createTextSchema, idSchema, timestampSchema } from '../text.ts';
-import { userParamsSchema, userSummarySchema } from './profiles.ts';
+import { userPageSchema, userParamsSchema, userSummarySchema } from './profiles.ts';
 import { trackSchema } from './tracks.ts';
 
 const requestStateSchema = z.enum(['pending', 'accepted', 'declined', 'cancelled']);
@@ -57,7 +57,7 @@ export const connectionEndpoints = {
   createConnectionRequest: {
     method: 'POST',
     path: '/connection-requests',
-    summary: 'Asks a user to connect, or connects the pair if that user has already asked',
+    summary: 'Sends a connection request, or accepts a pending one from the same user',
     access: 'profile',
     body: requestInputSchema,
     response: requestResultSchema,
@@ -100,12 +100,12 @@ export const connectionEndpoints = {
     summary: "Lists the caller's connections, newest first",
     access: 'profile',
     query: pageQuerySchema,
-    response: createPageSchema(userSummarySchema),
+    response: userPageSchema,
   },
   getConnectionStatus: {
     method: 'GET',
     path: '/users/:userId/connection',
-    summary: 'Tells whether the caller and a user are connected or have a pending request',
+    summary: 'Returns whether the caller and a user are connected or have a pending request',
     access: 'profile',
     params: userParamsSchema,
     response: connectionStatusSchema,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { EndpointTable } from '../endpoint.ts';
 import { limits } from '../limits.ts';
 import { createPageSchema, pageQuerySchema } from '../pagination.ts';
-import { createNameSchema, idSchema, timestampSchema } from '../text.ts';
+import { createNameSchema, idSchema, removeDuplicates, timestampSchema } from '../text.ts';
 import { messageInputSchema, messageSchema } from './messages.ts';
 import { userSummarySchema } from './profiles.ts';
 
@@ -40,7 +40,7 @@ export const groupNameSchema = createNameSchema(limits.maxGroupNameLength);
 
 const otherMemberIdsSchema = z
   .array(idSchema)
-  .overwrite((ids) => [...new Set(ids)])
+  .overwrite(removeDuplicates)
   .max(limits.maxGroupMemberCount - 1);
 
 const conversationInputSchema = z.discriminatedUnion('kind', [

@@ -43,7 +43,7 @@ export const feedEndpoints = {
   dislikeTrack: {
     method: 'PUT',
     path: '/tracks/:trackId/dislike',
-    summary: '"Less like this": takes a track out of the feed and ranks similar tracks lower',
+    summary: '"Less like this": excludes a track from the feed and ranks similar tracks lower',
     access: 'profile',
     params: trackParamsSchema,
   },
@@ -57,14 +57,14 @@ export const feedEndpoints = {
   hideArtist: {
     method: 'PUT',
     path: '/me/hidden-artists/:userId',
-    summary: "Takes an artist's tracks out of the caller's feed",
+    summary: "Excludes an artist's tracks from the caller's feed",
     access: 'profile',
     params: userParamsSchema,
   },
   unhideArtist: {
     method: 'DELETE',
     path: '/me/hidden-artists/:userId',
-    summary: "Returns an artist's tracks to the caller's feed",
+    summary: "Includes an artist's tracks in the caller's feed again",
     access: 'profile',
     params: userParamsSchema,
   },

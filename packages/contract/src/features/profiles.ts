@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { EndpointTable } from '../endpoint.ts';
 import { limits } from '../limits.ts';
 import { createPageSchema } from '../pagination.ts';
-import { createNameSchema, createTextSchema, idSchema } from '../text.ts';
+import { createNameSchema, createTextSchema, idSchema, removeDuplicates } from '../text.ts';
 import { genreSchema } from './genres.ts';
 import { profileLinkInputSchema, profileLinkSchema } from './profile-links.ts';
 import { roleSchema } from './roles.ts';
@@ -44,10 +44,6 @@ export const profileSchema = userSummarySchema.extend({
 
 export type Profile = z.output<typeof profileSchema>;
 
-function removeDuplicates<Item>(items: Item[]): Item[] {
-  return [...new Set(items)];
-}
-
 /** An omitted optional field keeps its value. `avatarUploadId: null` removes the avatar. */
 export const profileInputSchema = z.object({
   handle: handleSchema,
@@ -73,7 +69,7 @@ export const profileEndpoints = {
   getHandleAvailability: {
     method: 'GET',
     path: '/handles/:handle/availability',
-    summary: 'Tells whether the caller can take a handle',
+    summary: 'Returns whether a handle is available to the caller',
     access: 'session',
     params: z.object({ handle: handleSchema }),
     response: z.object({ isAvailable: z.boolean() }),

@@ -72,7 +72,7 @@ export const reportEndpoints = {
     params: z.object({ reportId: idSchema }),
     body: z.object({
       state: reportStateSchema.exclude(['open']),
-      /** The state that the curator saw. It keeps a late dismissal from undoing another curator's removal. */
+      /** The state that the curator saw. It prevents a late dismissal from undoing another curator's removal. */
       expectedState: reportStateSchema.optional(),
     }),
     response: reportStatusSchema,

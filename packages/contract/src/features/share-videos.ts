@@ -22,7 +22,7 @@ export const shareVideoEndpoints = {
   getShareVideo: {
     method: 'GET',
     path: '/tracks/:trackId/share-video',
-    summary: "Returns the video of a track's current version, or 404 if nobody has requested it",
+    summary: "Returns the video of a track's current version, or 404 if it was not requested",
     access: 'profile',
     params: trackParamsSchema,
     response: shareVideoSchema,

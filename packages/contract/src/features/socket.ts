@@ -42,7 +42,7 @@ export const clientFrameSchema = z.discriminatedUnion('type', [
 
 export type ClientFrame = z.output<typeof clientFrameSchema>;
 
-/** Tells the app to fetch something again. */
+/** Invalidates data that the app has cached. */
 export type UpdateFrame =
   /** The conversation's name or members changed, or one of its messages was erased. */
   | { type: 'conversation.updated'; room: string }

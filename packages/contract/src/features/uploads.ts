@@ -12,7 +12,7 @@ const uploadStateSchema = z.enum(['pending', 'processing', 'ready', 'rejected'])
 
 export type UploadState = z.output<typeof uploadStateSchema>;
 
-/** Each code but `processing_failed` is a fault of the file. After that one, upload the same file again. */
+/** `processing_failed` is a server error, so the same file can be retried. The others mean an invalid file. */
 const uploadErrorCodeSchema = z.enum([
   'file_too_large',
   'audio_too_short',
@@ -34,13 +34,13 @@ export const maxUploadBytes: Record<UploadKind, number> = {
 
 const audioFileExtensions = ['mp3', 'm4a', 'wav'] as const;
 
-/** The phone's check before an upload. The server goes by the content. */
+/** The phone's check before an upload. The server detects the format from the content. */
 export function hasAudioFileExtension(fileName: string): boolean {
   const normalizedName = fileName.trim().toLowerCase();
   return audioFileExtensions.some((extension) => normalizedName.endsWith(`.${extension}`));
 }
 
-/** What the Burst picker needs. */
+/** The input of the Burst picker. */
 export const uploadAudioSchema = z.object({
   durationMs: z.int(),
   /** One value per `waveformIntervalMs`. */

@@ -5,10 +5,10 @@ export interface IdentityTables {
     provider: IdentityProviderName;
     subject: string;
     userId: string;
-    /** Kept only to be revoked when the account is deleted. It is useless without the client's key. */
+    /** Kept only to be revoked when the account is deleted. Using it requires the client secret. */
     refreshToken: string | null;
   };
-  /** A sign-in that is at the provider. Apple's cross-site POST carries no cookie, so its state is here. */
+  /** A sign-in that awaits its callback. It is stored here, because Apple's cross-site POST has no cookie. */
   authorizationRequests: {
     state: string;
     provider: IdentityProviderName;

@@ -21,7 +21,7 @@ export interface TrackTables {
     originalKey: string | null;
     errorCode: UploadErrorCode | null;
     createdAt: Date;
-    /** When its files were given up. The row remains only while an expired track refers to it. */
+    /** When its files were scheduled for deletion. The row remains only while an expired track refers to it. */
     expiredAt: Date | null;
   };
   /** One row per ready audio upload. */
@@ -45,7 +45,7 @@ export interface TrackTables {
     durationMs: number;
     /** The start that the artist chose. */
     burstStartMs: number;
-    /** The start of the clip that listeners get. It follows `burstStartMs` once that clip is cut. */
+    /** The start of the served clip. It is set to `burstStartMs` once that clip is cut. */
     servedBurstStartMs: number | null;
     waveformPeaks: Buffer;
     burstPeaks: Buffer;
@@ -64,10 +64,10 @@ export interface TrackTables {
     removalReason: RemovalReason | null;
     /** When the owner deleted the track. */
     deletedAt: Date | null;
-    /** When its files were given up, after which it cannot be restored. */
+    /** When its files were scheduled for deletion, after which it cannot be restored. */
     expiredAt: Date | null;
   };
-  /** `MediaStore` directories that nothing uses any more and that are still to be deleted. */
+  /** `MediaStore` directories that are scheduled for deletion. */
   expiredDirectories: { key: string };
 }
 

@@ -4,7 +4,7 @@ import { deleteUserSessions } from '../auth/sessions.ts';
 import { deleteChatActivity } from '../chat/delete-chat-activity.ts';
 import { deleteFeedActivity } from '../feed/delete-feed-activity.ts';
 import { deleteIdentities } from '../social-sign-in/identities.ts';
-import { selectOwnTracks } from '../tracks/list-own-tracks.ts';
+import { selectOwnTracks } from '../tracks/own-track.ts';
 import { deleteTracks } from '../tracks/remove-tracks.ts';
 import { deleteSocialActivity } from './delete-social-activity.ts';
 
@@ -37,7 +37,7 @@ async function eraseUser(transaction: Database, userId: string, now: Date): Prom
     .execute();
 }
 
-/** Takes effect at once. The hourly job for expired files then deletes the files, file names and track titles. */
+/** `deleteExpiredMedia` later deletes the files, file names and track titles. */
 export async function deleteAccount(
   { clock, database, jobQueue }: Pick<Dependencies, 'clock' | 'database' | 'jobQueue'>,
   userId: string,

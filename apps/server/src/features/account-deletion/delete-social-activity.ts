@@ -4,7 +4,7 @@ import type { Database } from '../../database/database.ts';
 import { matchAnyId } from '../../database/id-lists.ts';
 import { lockTracks, lockUsers } from '../../database/row-locks.ts';
 import { deleteFollows } from '../follows/delete-follows.ts';
-import { countListener } from '../insights/funnel-counts.ts';
+import { adjustFunnelCounts } from '../insights/funnel-counts.ts';
 import { subtractFirstBursts } from '../insights/retention-counts.ts';
 
 /** The user, their followers and their followees. */
@@ -57,7 +57,7 @@ export async function deleteSocialActivity(transaction: Database, userId: string
   const trackIds = await listAffectedTrackIds(transaction, userId);
   await lockTracks(transaction, trackIds);
 
-  await countListener(transaction, { userId, trackIds }, -1);
+  await adjustFunnelCounts(transaction, { userId, trackIds }, -1);
   await subtractFirstBursts(transaction, userId);
   await deleteFollows(transaction, (eb) => eb.or({ followerId: userId, followeeId: userId }));
   for (const { table, counterColumn } of trackCounters) {

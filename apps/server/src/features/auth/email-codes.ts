@@ -79,5 +79,5 @@ export async function consumeEmailCode(
     await transaction.deleteFrom('emailCodes').where('email', '=', email).execute();
     return true;
   });
-  if (!isConsumed) throw new ApiError('invalid_code', 'code is wrong, expired or already used');
+  if (!isConsumed) throw new ApiError('invalid_code', 'code is incorrect, expired or already used');
 }

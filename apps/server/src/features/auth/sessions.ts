@@ -4,7 +4,8 @@ import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Viewer } from '../../http/router.ts';
-import { closeSockets } from '../socket/events.ts';
+import { publishEvent } from '../socket/events.ts';
+import { isAccountEnabled } from '../visibility/visibility.ts';
 
 type SessionDependencies = Pick<Dependencies, 'clock' | 'database' | 'signingKeys'>;
 
@@ -63,7 +64,7 @@ export async function createSession(dependencies: SessionDependencies, userId: s
   return signAccessToken(dependencies, session);
 }
 
-/** Returns a new access token. The earlier one stays valid, so a lost response signs nobody out. */
+/** Returns a new access token. The earlier one stays valid, in case the response is lost. */
 export async function renewSession(dependencies: SessionDependencies, sessionId: string): Promise<string> {
   const session = await dependencies.database
     .updateTable('sessions')
@@ -81,14 +82,14 @@ export async function deleteSession(
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     await transaction.deleteFrom('sessions').where('id', '=', sessionId).execute();
-    await closeSockets(transaction, { userId, sessionId });
+    await publishEvent(transaction, { type: 'access-revoked', userId, sessionId });
   });
 }
 
 /** Signs `userId` out on every device. */
 export async function deleteUserSessions(transaction: Database, userId: string): Promise<void> {
   await transaction.deleteFrom('sessions').where('userId', '=', userId).execute();
-  await closeSockets(transaction, { userId });
+  await publishEvent(transaction, { type: 'access-revoked', userId });
 }
 
 /** Reads the session and user rows, so that sign-out, suspension and deletion take effect at once. */
@@ -109,7 +110,6 @@ export async function findViewer(
       'users.isCurator',
     ])
     .where('sessions.id', '=', sessionId)
-    .where('users.suspendedAt', 'is', null)
-    .where('users.deletedAt', 'is', null)
+    .where(isAccountEnabled)
     .executeTakeFirst();
 }

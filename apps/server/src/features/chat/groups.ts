@@ -36,7 +36,8 @@ async function requireOwner(
   { viewerId, conversationId }: ViewerAndConversation,
 ): Promise<void> {
   const ownerId = await findGroupOwnerId(transaction, conversationId);
-  if (viewerId !== ownerId) throw new ApiError('forbidden', `User ${viewerId} does not own the group`);
+  if (viewerId !== ownerId)
+    throw new ApiError('forbidden', `User ${viewerId} does not own group ${conversationId}`);
 }
 
 async function insertGroupMembers(
@@ -97,7 +98,7 @@ export function addGroupMembers(
     if (memberCount > limits.maxGroupMemberCount) {
       throw new ApiError(
         'group_full',
-        `A group holds at most ${limits.maxGroupMemberCount} members, and memberIds would make ${memberCount}`,
+        `memberIds would raise the member count to ${memberCount}, above the limit of ${limits.maxGroupMemberCount}`,
       );
     }
     await insertGroupMembers(transaction, { conversationId, userIds, createdAt: clock.getNow() });

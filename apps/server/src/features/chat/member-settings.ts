@@ -25,7 +25,7 @@ export function setConversationMuted(
   return updateMembership(database, membership, { isMuted });
 }
 
-/** The read position never moves back, and never past the last message. */
+/** `lastReadSequenceNumber` never decreases, and never exceeds the last message's sequence number. */
 export function markConversationRead(
   database: Database,
   { sequenceNumber, ...membership }: ViewerAndConversation & { sequenceNumber: number },

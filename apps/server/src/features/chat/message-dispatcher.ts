@@ -13,10 +13,10 @@ import { buildMessageFrames, type MessageDelivery } from './message-frames.ts';
 
 const maxTrackedConversationCount = 50_000;
 
-/** The longest time by which a message's event is expected to overtake that of an earlier message. */
+/** The maximum expected delay between a message's event and the late event of an earlier message. */
 const reorderWindowSeconds = 10;
 
-/** The most messages that one event delivers. The app sees a larger gap and fetches it. */
+/** The maximum number of messages that one event delivers. The app fetches a larger gap over HTTP. */
 const maxBacklogCount = 100;
 
 interface DeliveryQueue {
@@ -36,7 +36,7 @@ const recipientIds = sql<string[]>`ARRAY(
  * Sends stored messages to this process's sockets, in sequence order within each conversation.
  *
  * Events are published after the commit, so they can be reordered or lost. Messages commit in sequence
- * order, though, so the event of one message is proof that every earlier one can be read.
+ * order, though, so the event of one message implies that every earlier one can be read.
  */
 export class MessageDispatcher {
   readonly #dependencies: Dependencies;
@@ -51,66 +51,70 @@ export class MessageDispatcher {
     this.#startedAt = dependencies.clock.getNow();
   }
 
-  /** Leaves the messages that were sent until now to the catch-up of reconnecting apps. */
+  /** Excludes earlier messages from delivery. Clients fetch those over HTTP when they reconnect. */
   resetQueues(): void {
     this.#queues.clear();
     this.#startedAt = this.#dependencies.clock.getNow();
   }
 
-  /** Delivers a committed message in every process. With `delivery`, this one need not read it back. */
-  async broadcastMessage(stored: StoredMessage, delivery?: MessageDelivery): Promise<void> {
+  /** Delivers a committed message in every process. `delivery` saves this process from reloading it. */
+  async broadcastMessage(storedMessage: StoredMessage, delivery?: MessageDelivery): Promise<void> {
     // The sender's own frame is its acknowledgement. If the process exits before it publishes this event,
     // the sender therefore repeats the message, which publishes the event again.
     await publishEvent(this.#dependencies.database, {
       type: 'message-stored',
       originId: this.#originId,
-      ...stored,
+      ...storedMessage,
     });
-    await this.#enqueueDelivery(stored, delivery);
+    await this.#enqueueDelivery(storedMessage, delivery);
   }
 
   handleEvent(event: MessageStoredEvent): void {
     if (event.originId !== this.#originId) void this.#enqueueDelivery(event);
   }
 
-  #enqueueDelivery(stored: StoredMessage, delivery?: MessageDelivery): Promise<void> {
-    const queue = this.#queues.get(stored.conversationId) ?? {
+  #enqueueDelivery(storedMessage: StoredMessage, delivery?: MessageDelivery): Promise<void> {
+    const queue = this.#queues.get(storedMessage.conversationId) ?? {
       lastSequenceNumber: undefined,
       tail: Promise.resolve(),
     };
-    this.#queues.set(stored.conversationId, queue);
+    this.#queues.set(storedMessage.conversationId, queue);
     queue.tail = queue.tail
-      .then(() => this.#deliverMessages(queue, stored, delivery))
+      .then(() => this.#deliverMessages(queue, storedMessage, delivery))
       .catch((error: unknown) => {
         this.#dependencies.logger.error({ err: error }, 'Message delivery failed');
         // The apps fetch what they missed when they reconnect.
-        this.#registry.closeUserSockets(stored.memberIds, socketCloseCodes.tryAgainLater);
+        this.#registry.closeUserSockets(storedMessage.memberIds, socketCloseCodes.tryAgainLater);
       });
     return queue.tail;
   }
 
   async #deliverMessages(
     queue: DeliveryQueue,
-    stored: StoredMessage,
+    storedMessage: StoredMessage,
     delivery?: MessageDelivery,
   ): Promise<void> {
     const { lastSequenceNumber } = queue;
-    if (lastSequenceNumber !== undefined && stored.sequenceNumber <= lastSequenceNumber) return;
-    queue.lastSequenceNumber = stored.sequenceNumber;
-    if (!this.#registry.hasAnySocket(stored.memberIds)) return;
+    if (lastSequenceNumber !== undefined && storedMessage.sequenceNumber <= lastSequenceNumber) return;
+    queue.lastSequenceNumber = storedMessage.sequenceNumber;
+    if (!this.#registry.hasAnySocket(storedMessage.memberIds)) return;
 
-    const isNext = stored.sequenceNumber === (lastSequenceNumber ?? 0) + 1;
-    const deliveries = delivery && isNext ? [delivery] : await this.#loadBacklog(stored, lastSequenceNumber);
+    const isNext = storedMessage.sequenceNumber === (lastSequenceNumber ?? 0) + 1;
+    const deliveries =
+      delivery && isNext ? [delivery] : await this.#loadBacklog(storedMessage, lastSequenceNumber);
     for (const nextDelivery of deliveries) {
       const frames = await buildMessageFrames(this.#dependencies, nextDelivery);
       for (const { userIds, frame } of frames) this.#registry.sendToUsers(userIds, frame);
     }
   }
 
-  /** Loads `stored` and the earlier messages that this process may not have delivered. */
-  #loadBacklog(stored: StoredMessage, lastSequenceNumber: number | undefined): Promise<MessageDelivery[]> {
+  /** Loads `storedMessage` and the earlier messages that this process may not have delivered. */
+  #loadBacklog(
+    storedMessage: StoredMessage,
+    lastSequenceNumber: number | undefined,
+  ): Promise<MessageDelivery[]> {
     const { clock, database } = this.#dependencies;
-    const { conversationId, sequenceNumber } = stored;
+    const { conversationId, sequenceNumber } = storedMessage;
     const windowStart = max([this.#startedAt, subSeconds(clock.getNow(), reorderWindowSeconds)]);
     return database
       .selectFrom('messages')

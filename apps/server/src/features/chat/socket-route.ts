@@ -7,7 +7,7 @@ import type { SocketRegistry } from '../socket/socket-registry.ts';
 import type { ChatDependencies } from './send-message.ts';
 import { SocketSession } from './socket-session.ts';
 
-/** `closeTimeout` keeps a peer that ignores the closing handshake from delaying a shutdown. */
+/** `closeTimeout` bounds the shutdown delay from a peer that ignores the closing handshake. */
 const serverOptions = { maxPayload: limits.maxJsonBytes, closeTimeout: 2000 };
 
 export function registerSocketRoute(

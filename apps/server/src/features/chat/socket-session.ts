@@ -20,7 +20,7 @@ import { sendMessage, type ChatDependencies } from './send-message.ts';
 
 const authenticationTimeoutMs = 10_000;
 
-/** A revoked session closes its sockets through an event. An expired one is found at this interval. */
+/** A revoked session closes its sockets through an event. An expired one is detected at this interval. */
 const sessionCheckIntervalMs = millisecondsInHour;
 
 /** Finds the message id in a frame that may be invalid in every other way. */
@@ -31,8 +31,8 @@ const messageIdSchema = z
 function parseClientFrame(json: unknown): ClientFrame {
   const { data, error } = clientFrameSchema.safeParse(json);
   if (data) return data;
-  const problems = error.issues.map((issue) => `${['frame', ...issue.path].join('/')} ${issue.message}`);
-  throw new ApiError('invalid_input', problems.join(', '));
+  const messages = error.issues.map((issue) => `${['frame', ...issue.path].join('/')} ${issue.message}`);
+  throw new ApiError('invalid_input', messages.join(', '));
 }
 
 /** Implements the socket protocol for one connection. */

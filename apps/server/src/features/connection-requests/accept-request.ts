@@ -37,8 +37,8 @@ async function findOrCreateDirectConversationId(
   return conversationId;
 }
 
-/** Posts a request's note and track, if it has either, as a message from its sender. */
-export async function postIntroduction(
+/** Stores a request's note and track, if it has either, as a message from its sender. */
+export async function appendRequestMessage(
   transaction: Database,
   { fromId, note, trackId }: Pick<RequestRow, 'fromId' | 'note' | 'trackId'>,
   { conversationId, sentAt }: { conversationId: string; sentAt: Date },
@@ -71,7 +71,7 @@ export async function acceptRequest(
     .execute();
 
   const conversationId = await findOrCreateDirectConversationId(transaction, request, createdAt);
-  await postIntroduction(transaction, request, { conversationId, sentAt: createdAt });
+  await appendRequestMessage(transaction, request, { conversationId, sentAt: createdAt });
   await enqueuePush(jobQueue, transaction, {
     type: 'connect.accepted',
     actorId: toId,

@@ -19,7 +19,7 @@ import {
   type ViewerAndTrack,
   type ViewerAndUser,
 } from '../visibility/visibility.ts';
-import { acceptRequest, postIntroduction } from './accept-request.ts';
+import { acceptRequest, appendRequestMessage } from './accept-request.ts';
 
 type RequestDependencies = Pick<Dependencies, 'clock' | 'database' | 'jobQueue' | 'rateLimiter'>;
 
@@ -127,7 +127,7 @@ export async function createConnectionRequest(
     if (!pendingRequest) return insertRequest(dependencies, transaction, request);
 
     const conversationId = await acceptRequest(dependencies, transaction, pendingRequest);
-    await postIntroduction(transaction, request, { conversationId, sentAt: clock.getNow() });
+    await appendRequestMessage(transaction, request, { conversationId, sentAt: clock.getNow() });
     return { id: pendingRequest.id, state: 'accepted', conversationId };
   });
 }

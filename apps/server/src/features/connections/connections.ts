@@ -62,7 +62,7 @@ export async function findConnectedConversationId(
 }
 
 export function createNotConnectedError(viewerId: string): ApiError {
-  return new ApiError('not_connected', `User ${viewerId} is not connected with each of the other members`);
+  return new ApiError('not_connected', `User ${viewerId} must be connected with every other member`);
 }
 
 /** Accepting a request creates the conversation, so every connected pair has one. */

@@ -18,7 +18,7 @@ function buildSubstringPattern(text: string): string {
   return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
-/** A range and not LIKE, because a generic plan cannot use a B-tree for a pattern that it does not know. */
+/** A range and not LIKE, because a generic plan cannot use a B-tree for a parameterized pattern. */
 export function matchPrefix(column: RawBuilder<string>, text: string): RawBuilder<boolean> {
   return sql<boolean>`${column} BETWEEN ${text} AND ${text + lastCodePoint}`;
 }

@@ -22,7 +22,7 @@ const title = sql.ref<string>('searchTitle');
 const titleAndArtist = sql<string>`(search_title || ' ' || search_artist)`;
 
 /**
- * Runs `queries` in order until they have given `rowLimit` rows. The prefix matches of a common word reach that
+ * Runs `queries` in order until they have returned `rowLimit` rows. The prefix matches of a common word reach that
  * limit, so its long lists in the trigram index are not read.
  */
 function unionMatches<Row>(queries: Expression<Row>[], rowLimit: number): RawBuilder<Row> {

@@ -49,7 +49,7 @@ export async function listFollowingTracks(
     ),
     { timeColumn: 'tracks.publishedAt', idColumn: 'tracks.id', ...pageQuery },
   );
-  // A page can only hold tracks of the followees who published last, so all others cost one lookup each.
+  // A page can only hold tracks of the followees who published most recently, so all others cost one lookup each.
   const latestFollows = database
     .selectFrom('follows')
     .crossJoinLateral(followeePage.limit(1).as('latestTrack'))

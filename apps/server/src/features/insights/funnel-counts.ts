@@ -11,7 +11,7 @@ interface ListenerScope {
 }
 
 /** Adds `increment` to each count that includes the listener, by their stored history, like and Top 8. */
-export async function countListener(
+export async function adjustFunnelCounts(
   transaction: Database,
   { userId, trackIds }: ListenerScope,
   increment: 1 | -1,
@@ -40,7 +40,7 @@ export async function countListener(
 }
 
 /** Adds `increment` to the funnel's likes if the listener has heard the Burst. */
-export async function countLike(
+export async function adjustFunnelLikeCount(
   transaction: Database,
   { userId, trackId }: { userId: string; trackId: string },
   increment: 1 | -1,

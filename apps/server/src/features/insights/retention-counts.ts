@@ -7,7 +7,7 @@ import type { Tables } from '../../database/tables.ts';
  * If the play is a listener's first Burst, moves it to the bin of its `listenedMs`.
  * `previousListenedMs` is undefined for the play's first report.
  */
-export async function countFirstBurst(
+export async function updateFirstBurstBins(
   transaction: Database,
   { trackId, firstBurstStartMs, listenedMs }: Tables['plays'],
   previousListenedMs: number | undefined,

@@ -2,7 +2,7 @@ import type { Page, PageQuery, Track } from '@music-discovery/contract';
 import type { Database } from '../../database/database.ts';
 import { selectIdPage } from '../../database/pagination.ts';
 import { selectLockedUserId } from '../../database/row-locks.ts';
-import { countLike } from '../insights/funnel-counts.ts';
+import { adjustFunnelLikeCount } from '../insights/funnel-counts.ts';
 import { loadTrack, loadTrackPage, type TrackDependencies } from '../tracks/load-tracks.ts';
 import {
   createTrackNotFoundError,
@@ -32,7 +32,7 @@ async function updateLikeCounts(
     .set('likeCount', (eb) => eb('likeCount', '+', increment))
     .where('id', '=', like.trackId)
     .execute();
-  await countLike(transaction, like, increment);
+  await adjustFunnelLikeCount(transaction, like, increment);
 }
 
 export async function likeTrack(

@@ -81,7 +81,7 @@ async function expireUploads(transaction: Database, now: Date): Promise<void> {
     .updateTable('uploads')
     .set({ expiredAt: now, fileName: '' })
     .where('id', '=', matchAnyId(candidates.map((upload) => upload.id)))
-    // A track can take a candidate just before it is locked, and only a new statement sees that track.
+    // A track can reference a candidate just before it is locked, and only a new snapshot includes that track.
     .where(isUploadUnused)
     .returning('id')
     .execute();
@@ -98,7 +98,7 @@ async function expireUploads(transaction: Database, now: Date): Promise<void> {
 
 /**
  * Rows are expired before their files are deleted, so nothing in use ever lacks a file.
- * If the media store fails, `expiredDirectories` keeps the rest for the next run.
+ * If the media store fails, `expiredDirectories` keeps the remaining keys for the next run.
  */
 export async function deleteExpiredMedia({
   clock,

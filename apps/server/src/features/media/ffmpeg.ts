@@ -4,7 +4,7 @@ import { StartupError } from '../../config.ts';
 
 const defaultTimeoutMs = 180_000;
 const probeTimeoutMs = 20_000;
-/** A damaged file logs one line per frame, and only the last lines say why the program stopped. */
+/** A damaged file logs one line per frame, and only the last lines contain the fatal error. */
 const maxStderrLength = 4000;
 
 const inputErrorPattern =
@@ -26,7 +26,7 @@ interface RunOptions {
   onOutput?: (chunk: Buffer) => void;
 }
 
-/** The program blamed the content of its input. A timeout, a signal or a full disk is a plain `Error`. */
+/** The program reported invalid input data. A timeout, a signal or a full disk is a plain `Error`. */
 export class FfmpegInputError extends Error {}
 
 async function runProgram(

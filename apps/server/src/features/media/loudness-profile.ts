@@ -13,7 +13,7 @@ export interface BlockLevel {
 
 const bytesPerBlock = 8;
 const targetLoudnessLufs = -14;
-/** Leaves the AAC encoder room to overshoot and still stay under -1 dBFS. */
+/** Includes headroom for the AAC encoder's overshoot, so that decoded peaks stay under -1 dBFS. */
 const maxPeakDbfs = -1.5;
 
 // From ITU-R BS.1770.

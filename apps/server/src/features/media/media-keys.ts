@@ -1,4 +1,4 @@
-// Every file is in the directory of one upload or one track, so deleting that directory leaves nothing.
+// Every file is in the directory of one upload or one track, and is deleted with that directory.
 
 export const imageVariants = ['full', 'thumbnail'] as const;
 
@@ -8,7 +8,7 @@ export function buildUploadDirectoryKey(uploadId: string): string {
   return `uploads/${uploadId}`;
 }
 
-/** The whole track as listeners hear it. */
+/** The full-length audio that is served to listeners. */
 export function buildStreamKey(audioUploadId: string): string {
   return `${buildUploadDirectoryKey(audioUploadId)}/stream.m4a`;
 }

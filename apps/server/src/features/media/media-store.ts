@@ -19,7 +19,7 @@ export interface MediaStore {
   deleteDirectory: (directoryKey: string) => Promise<void>;
 }
 
-/** Turns a failure of the store into a 503. An `ApiError` comes from the content, and is rethrown. */
+/** Converts a store failure to a 503. An `ApiError` comes from the `content` stream, and is rethrown. */
 export function throwStoreError(error: unknown): never {
   if (error instanceof ApiError) throw error;
   throw new ApiError('service_unavailable', 'The media store is unavailable', { cause: error });

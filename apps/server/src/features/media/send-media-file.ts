@@ -11,12 +11,15 @@ export interface MediaFile {
   headers?: Record<string, string>;
 }
 
+/** The bit of range-parser's result code that marks a syntax error. */
+const malformedRangeFlag = 1;
+
 /** As RFC 9110 allows, a malformed header or one with several ranges gets the whole file. */
 function parseRangeHeader(reply: FastifyReply, sizeBytes: number): ByteRange | undefined {
   const header = reply.request.headers.range;
   if (header === undefined) return undefined;
   const { code, type, ranges } = parse(sizeBytes, header);
-  const isMalformed = (code & 1) !== 0;
+  const isMalformed = (code & malformedRangeFlag) !== 0;
   if (type !== 'bytes' || isMalformed || ranges.length > 1) return undefined;
   if (ranges.length === 0) {
     reply.header('content-range', `bytes */${sizeBytes}`);
@@ -25,7 +28,7 @@ function parseRangeHeader(reply: FastifyReply, sizeBytes: number): ByteRange | u
   return ranges[0];
 }
 
-/** Answers a GET or HEAD request, with or without `Range`. The caller has checked access. */
+/** Responds to a GET or HEAD request, with or without `Range`. The caller has checked access. */
 export async function sendMediaFile(
   mediaStore: MediaStore,
   reply: FastifyReply,

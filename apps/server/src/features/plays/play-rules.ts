@@ -8,19 +8,19 @@ const countIntervalMinutes = 10;
 
 export type Play = Selectable<Tables['plays']>;
 
-export type History = Omit<Selectable<Tables['listeningHistory']>, 'userId' | 'trackId'>;
+export type ListeningHistory = Omit<Selectable<Tables['listeningHistory']>, 'userId' | 'trackId'>;
 
 /** The stored state before a report. A play without an earlier report has a `listenedMs` of 0. */
 interface PlayContext {
   play: Play;
-  history: History;
+  history: ListeningHistory;
   trackDurationMs: number;
   now: Date;
 }
 
 export interface PlayOutcome {
   play: Play;
-  history: History;
+  history: ListeningHistory;
   /** Raises the track's `playCount`. */
   isCounted: boolean;
   /** Raises the track's `impressionCount`. */

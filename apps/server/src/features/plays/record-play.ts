@@ -2,14 +2,14 @@ import type { PlayReport } from '@music-discovery/contract';
 import type { Database } from '../../database/database.ts';
 import { selectLockedUserId } from '../../database/row-locks.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { countListener } from '../insights/funnel-counts.ts';
-import { countFirstBurst } from '../insights/retention-counts.ts';
+import { adjustFunnelCounts } from '../insights/funnel-counts.ts';
+import { updateFirstBurstBins } from '../insights/retention-counts.ts';
 import { createTrackNotFoundError, selectAvailableTracks } from '../visibility/visibility.ts';
-import { applyPlayReport, type History, type Play, type PlayOutcome } from './play-rules.ts';
+import { applyPlayReport, type ListeningHistory, type Play, type PlayOutcome } from './play-rules.ts';
 
 export type PlayDependencies = Pick<Dependencies, 'clock' | 'database'>;
 
-const emptyHistory: History = {
+const emptyHistory: ListeningHistory = {
   lastCountedAt: null,
   lastBurstAt: null,
   isLastBurstSkipped: false,
@@ -25,7 +25,11 @@ function findPlay(transaction: Database, userId: string, playId: string): Promis
     .executeTakeFirst();
 }
 
-function findHistory(transaction: Database, userId: string, trackId: string): Promise<History | undefined> {
+function findHistory(
+  transaction: Database,
+  userId: string,
+  trackId: string,
+): Promise<ListeningHistory | undefined> {
   return transaction
     .selectFrom('listeningHistory')
     .select(['lastCountedAt', 'lastBurstAt', 'isLastBurstSkipped', 'hasFullPlay'])
@@ -111,9 +115,9 @@ export async function recordPlay(
 
     const listener = { userId, trackIds: [trackId] };
     await updateTrackCounts(transaction, outcome);
-    if (outcome.isFunnelStep && storedHistory) await countListener(transaction, listener, -1);
+    if (outcome.isFunnelStep && storedHistory) await adjustFunnelCounts(transaction, listener, -1);
     await savePlayAndHistory(transaction, outcome);
-    if (outcome.isFunnelStep) await countListener(transaction, listener, 1);
-    await countFirstBurst(transaction, outcome.play, storedPlay?.listenedMs);
+    if (outcome.isFunnelStep) await adjustFunnelCounts(transaction, listener, 1);
+    await updateFirstBurstBins(transaction, outcome.play, storedPlay?.listenedMs);
   });
 }

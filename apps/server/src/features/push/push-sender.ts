@@ -8,7 +8,7 @@ export interface PushNotification {
 
 export type PushResult =
   | { outcome: 'delivered' }
-  /** The app was uninstalled, so the token will never work again. */
+  /** The app was uninstalled, so the token is permanently invalid. */
   | { outcome: 'unregistered' }
   | { outcome: 'retryable'; reason: string; retryAfterSeconds?: number }
   | { outcome: 'rejected'; reason: string };

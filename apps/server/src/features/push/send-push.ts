@@ -8,7 +8,7 @@ import type { PushNotification, PushResult, PushSenders } from './push-sender.ts
 
 type PushDependencies = Pick<Dependencies, 'clock' | 'database' | 'jobQueue' | 'logger' | 'pushSenders'>;
 
-/** The delay before each retry. FCM asks for at least a minute after a 429. */
+/** The delay before each retry. FCM requires at least a minute after a 429. */
 const retryDelaysSeconds = [60, 300, 900];
 
 async function sendToDevice(

@@ -97,7 +97,7 @@ export async function resolveReport(
       await undoReport(transaction, report);
       await updateTargetReports.where('state', '=', 'upheld').execute();
     } else {
-      // Reports with another reason stay open, because the curator has not judged that reason.
+      // Reports with another reason stay open, because the curator has not reviewed that reason.
       await updateTargetReports.where('state', '=', 'open').where('reason', '=', report.reason).execute();
     }
   });

@@ -12,7 +12,7 @@ const maxShortTitleLength = 24;
 
 type FrameText = Pick<VideoContent, 'title' | 'displayName' | 'handle' | 'hostName'>;
 
-/** The cover, blurred and darkened. Blurring a small copy costs far less and looks the same. */
+/** The cover, blurred and darkened. Blurring a small copy is much faster and gives the same result. */
 async function drawBackdrop(cover: Buffer): Promise<Sharp> {
   const [width, height] = [frameSize.width / 10, frameSize.height / 10];
   const gradient = `<svg width="${width}" height="${height}">

@@ -1,8 +1,9 @@
-import { ApiError, endpoints, trackParamsSchema } from '@music-discovery/contract';
+import { endpoints, trackParamsSchema } from '@music-discovery/contract';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../http/router.ts';
+import { createMediaNotFoundError } from '../media/media-access.ts';
 import { sendMediaFile } from '../media/send-media-file.ts';
 import { getShareVideo, requestShareVideo } from './share-videos.ts';
 import { buildVideoKey, findVideoContent } from './video-content.ts';
@@ -24,9 +25,7 @@ export function registerShareVideoRoutes(
     schema: { params: trackParamsSchema.extend({ version: z.string() }) },
     handler: async ({ params }, reply) => {
       const content = await findVideoContent(dependencies, params.trackId);
-      if (content?.version !== params.version) {
-        throw new ApiError('not_found', `Track ${params.trackId} has no share video with this version`);
-      }
+      if (content?.version !== params.version) throw createMediaNotFoundError();
       return sendMediaFile(dependencies.mediaStore, reply, {
         key: buildVideoKey(content),
         contentType: 'video/mp4',

@@ -24,8 +24,7 @@ async function loadShareVideo(
 ): Promise<ShareVideo> {
   const { trackId, version } = video;
   const state = await findVideoState(database, video);
-  if (!state)
-    throw new ApiError('not_found', `No share video was requested for this version of track ${trackId}`);
+  if (!state) throw new ApiError('not_found', `Track ${trackId} has no share video with version ${version}`);
   const videoUrl = `${config.PUBLIC_BASE_URL}/media/tracks/${trackId}/share-videos/${version}.mp4`;
   return { state, videoUrl: state === 'ready' ? videoUrl : null };
 }

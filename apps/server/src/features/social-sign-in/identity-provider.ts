@@ -1,6 +1,6 @@
 import { ApiError, type IdentityProviderName } from '@music-discovery/contract';
 
-/** The values that tie a provider's response to the request that the server made. */
+/** The values that bind a provider's response to the request that the server made. */
 interface AuthorizationRequest {
   callbackUrl: string;
   state: string;

@@ -55,6 +55,6 @@ export function registerSocialSignInRoutes(router: Router, dependencies: Depende
     providers: identityProviderNames.filter((name) => dependencies.socialSignIn.providers[name]),
   }));
   router.addRoute(endpoints.createSocialSession, ({ body }) => createSocialSession(dependencies, body));
-  // The plugin's scope keeps the form parser away from the JSON endpoints.
+  // The plugin's scope limits the form parser to the browser routes.
   router.app.register((scope) => registerBrowserRoutes(scope, dependencies));
 }

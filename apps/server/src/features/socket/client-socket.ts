@@ -3,7 +3,7 @@ import type { WebSocket } from 'ws';
 
 const heartbeatIntervalMs = 30_000;
 
-/** A peer that is this far behind is disconnected, and catches up over HTTP. */
+/** A peer with more unsent bytes than this is disconnected. It then fetches its messages over HTTP. */
 const maxSendBufferBytes = 1024 * 1024;
 
 /** With this many received frames waiting, the socket stops reading until they are handled. */
@@ -29,7 +29,7 @@ export class ClientSocket {
     const heartbeatTimer = setInterval(() => this.#sendHeartbeat(), heartbeatIntervalMs);
     webSocket.on('close', () => clearInterval(heartbeatTimer));
     webSocket.on('pong', () => (this.#isAwaitingPong = false));
-    // `ws` answers each ping itself, and those answers fill the send buffer like any other frame.
+    // `ws` sends a pong for each ping, and pongs fill the send buffer like any other frame.
     webSocket.on('ping', () => this.#enforceSendBufferLimit());
     webSocket.on('message', (data: Buffer) => this.#enqueueFrame(data));
   }

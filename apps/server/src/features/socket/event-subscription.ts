@@ -35,21 +35,21 @@ export class EventSubscription {
     });
     this.#client = client;
     const handleError = (error: unknown): void => this.#handleConnectionLoss(client, error);
-    const listen = (): Promise<unknown> => client.query(`LISTEN ${eventChannel}`);
+    const sendListenCommand = (): Promise<unknown> => client.query(`LISTEN ${eventChannel}`);
     client.on('error', handleError);
     client.on('notification', ({ payload = '' }) =>
       this.#options.onEvent(JSON.parse(payload) as SocketEvent),
     );
     try {
       await client.connect();
-      await listen();
+      await sendListenCommand();
     } catch (error) {
       handleError(error);
     }
     if (client !== this.#client) return;
 
     // Repeating LISTEN changes nothing, and detects a half-open connection.
-    this.#timer = setInterval(() => void listen().catch(handleError), probeIntervalMs);
+    this.#timer = setInterval(() => void sendListenCommand().catch(handleError), probeIntervalMs);
     this.#options.onListening();
   }
 

@@ -20,13 +20,14 @@ export interface MessageStoredEvent extends StoredMessage {
   originId?: string;
 }
 
+/** Closes the open sockets of a session that has ended, or of a suspended or deleted user. */
 export interface RevokedAccess {
   userId: string;
   /** Omitted for all of the user's sessions. */
   sessionId?: string;
 }
 
-/** What API processes tell each other through PostgreSQL. Events carry ids and no content. */
+/** Sent between API processes through PostgreSQL. Events carry ids and no content. */
 export type SocketEvent =
   | MessageStoredEvent
   | { type: 'update'; userIds: string[]; frame: UpdateFrame }
@@ -49,9 +50,4 @@ export async function publishUpdate(
   for (const userIdChunk of chunk(userIds, maxUserIdsPerEvent)) {
     await publishEvent(database, { type: 'update', userIds: userIdChunk, frame });
   }
-}
-
-/** Closes the open sockets of a session that has ended, or of a suspended or deleted user. */
-export function closeSockets(database: Database, { userId, sessionId }: RevokedAccess): Promise<void> {
-  return publishEvent(database, { type: 'access-revoked', userId, sessionId });
 }

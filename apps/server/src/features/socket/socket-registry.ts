@@ -13,7 +13,7 @@ export class SocketRegistry {
     this.#isOpen = true;
   }
 
-  /** Closes every socket, and refuses new ones until `open` is called. */
+  /** Closes every socket, and rejects new ones until `open` is called. */
   close(): void {
     this.#isOpen = false;
     this.closeUserSockets([...this.#socketsByUserId.keys()], socketCloseCodes.tryAgainLater);

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { matchAnyId } from '../../database/id-lists.ts';
 import { lockTracks, selectLockedUserId } from '../../database/row-locks.ts';
-import { countListener } from '../insights/funnel-counts.ts';
+import { adjustFunnelCounts } from '../insights/funnel-counts.ts';
 import { loadTracks, type TrackDependencies } from '../tracks/load-tracks.ts';
 import {
   createUserNotFoundError,
@@ -32,7 +32,7 @@ async function lockTop8(transaction: Database, userId: string): Promise<string[]
   return entries.map((entry) => entry.trackId);
 }
 
-/** The app cannot send entries that it never received, so they keep their positions while there is room. */
+/** The app cannot send entries that it never received, so they keep their positions unless the list is full. */
 function insertHiddenEntries(requestedIds: string[], previousIds: string[], hiddenIds: string[]): string[] {
   const nextIds = [...requestedIds];
   for (const [index, trackId] of previousIds.entries()) {
@@ -84,9 +84,9 @@ export async function setTop8(
 
     const nextIds = insertHiddenEntries(intersection(trackIds, availableIds), previousIds, hiddenIds);
     const listener = { userId: viewerId, trackIds: affectedIds };
-    await countListener(transaction, listener, -1);
+    await adjustFunnelCounts(transaction, listener, -1);
     await saveTop8(transaction, { userId: viewerId, nextIds, now: clock.getNow() });
-    await countListener(transaction, listener, 1);
+    await adjustFunnelCounts(transaction, listener, 1);
     return difference(nextIds, hiddenIds);
   });
   return { items: await loadTracks(dependencies, viewerId, visibleIds), nextCursor: null };

@@ -1,4 +1,5 @@
 import type { Track, TrackChanges } from '@music-discovery/contract';
+import { lockTracks } from '../../database/row-locks.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireReadyUpload } from '../uploads/get-upload.ts';
 import type { ViewerAndTrack } from '../visibility/visibility.ts';
@@ -15,6 +16,7 @@ export async function publishTrack(
 ): Promise<Track> {
   const { database, jobQueue } = dependencies;
   await database.transaction().execute(async (transaction) => {
+    await lockTracks(transaction, [trackId]);
     const { state, burstStartMs } = await requireEditableTrack(transaction, { viewerId, trackId });
     if (state !== 'draft' && state !== 'failed') return;
     await transaction.updateTable('tracks').set({ state: 'processing' }).where('id', '=', trackId).execute();
@@ -29,6 +31,7 @@ export async function updateTrack(
 ): Promise<Track> {
   const { database, jobQueue } = dependencies;
   await database.transaction().execute(async (transaction) => {
+    await lockTracks(transaction, [trackId]);
     const track = await requireEditableTrack(transaction, { viewerId, trackId });
     const burstStartMs = changes.burstStartMs ?? track.burstStartMs;
     requireValidBurstStart(burstStartMs, track.durationMs);

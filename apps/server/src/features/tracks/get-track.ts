@@ -7,9 +7,8 @@ import {
   selectAvailableTracks,
   type ViewerAndTrack,
 } from '../visibility/visibility.ts';
-import { selectOwnTracks } from './list-own-tracks.ts';
 import { loadTrack, type TrackDependencies } from './load-tracks.ts';
-import { requireEditableTrack } from './own-track.ts';
+import { requireEditableTrack, selectOwnTracks } from './own-track.ts';
 
 export async function getTrack(
   dependencies: TrackDependencies,
@@ -26,17 +25,17 @@ export async function getTrack(
 
 export async function getTrackAudio(
   dependencies: TrackDependencies,
-  ids: ViewerAndTrack,
+  request: ViewerAndTrack,
 ): Promise<UploadAudio> {
-  const track = await requireEditableTrack(dependencies.database, ids);
+  const track = await requireEditableTrack(dependencies.database, request);
   return loadUploadAudio(dependencies, track.audioUploadId);
 }
 
 export async function getTrackOriginal(
   dependencies: TrackDependencies,
-  ids: ViewerAndTrack,
+  request: ViewerAndTrack,
 ): Promise<TrackOriginal> {
-  const track = await requireEditableTrack(dependencies.database, ids);
+  const track = await requireEditableTrack(dependencies.database, request);
   const { fileName } = await requireServedOriginal(dependencies.database, track.id);
   return { fileName, downloadUrl: buildOriginalUrl(dependencies, track.id) };
 }

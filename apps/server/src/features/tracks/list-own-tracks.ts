@@ -1,10 +1,10 @@
 import { idSchema, type Page, type PageQuery, type Track, type TrackTotals } from '@music-discovery/contract';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database.ts';
 import { buildIdPage, cursorTimeSchema, decodeCursor } from '../../database/pagination.ts';
-import type { Tables } from '../../database/tables.ts';
 import { loadTrackPage, type TrackDependencies } from './load-tracks.ts';
+import { selectOwnTracks } from './own-track.ts';
 
 const isUnpublished = sql<boolean>`(published_at IS NULL)`;
 
@@ -13,14 +13,6 @@ const positionSchema = z.object({
   createdAt: cursorTimeSchema,
   id: idSchema,
 });
-
-/** The viewer's tracks in any state, without those that the viewer deleted. */
-export function selectOwnTracks(
-  database: Database,
-  viewerId: string,
-): SelectQueryBuilder<Tables, 'tracks', object> {
-  return database.selectFrom('tracks').where('artistId', '=', viewerId).where('deletedAt', 'is', null);
-}
 
 export async function listOwnTracks(
   dependencies: TrackDependencies,

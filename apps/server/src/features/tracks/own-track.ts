@@ -1,5 +1,7 @@
 import { ApiError } from '@music-discovery/contract';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import type { Tables } from '../../database/tables.ts';
 import type { TrackRow } from '../../database/tables/tracks.ts';
 import {
   createTrackNotFoundError,
@@ -11,8 +13,16 @@ const ownTrackColumns = ['id', 'state', 'audioUploadId', 'durationMs', 'burstSta
 
 type OwnTrack = Pick<TrackRow, (typeof ownTrackColumns)[number]>;
 
+/** The viewer's tracks in any state, without those that the viewer deleted. */
+export function selectOwnTracks(
+  database: Database,
+  viewerId: string,
+): SelectQueryBuilder<Tables, 'tracks', object> {
+  return database.selectFrom('tracks').where('artistId', '=', viewerId).where('deletedAt', 'is', null);
+}
+
 /**
- * Returns the viewer's track in any state, locked if `database` is a transaction.
+ * Returns the viewer's track in any state.
  * Another artist's track is `forbidden` if the viewer can see it, and `not_found` otherwise.
  */
 export async function requireOwnTrack(
@@ -24,7 +34,6 @@ export async function requireOwnTrack(
     .select(ownTrackColumns)
     .where('id', '=', trackId)
     .where('artistId', '=', viewerId)
-    .$if(database.isTransaction, (query) => query.forNoKeyUpdate())
     .executeTakeFirst();
   if (track) return track;
   await requireAvailableTrack(database, { viewerId, trackId });
@@ -32,8 +41,8 @@ export async function requireOwnTrack(
 }
 
 /** `requireOwnTrack` for a track that is neither deleted nor removed by a curator. */
-export async function requireEditableTrack(database: Database, ids: ViewerAndTrack): Promise<OwnTrack> {
-  const track = await requireOwnTrack(database, ids);
+export async function requireEditableTrack(database: Database, request: ViewerAndTrack): Promise<OwnTrack> {
+  const track = await requireOwnTrack(database, request);
   if (track.deletedAt !== null) throw createTrackNotFoundError(track.id);
   if (track.state === 'removed') throw new ApiError('track_removed', `A curator removed track ${track.id}`);
   return track;

@@ -6,10 +6,10 @@ import { InvalidFileError } from './invalid-file-error.ts';
 /** A smaller image is enlarged, because link previews show one under 900 px as an icon. */
 const sizesPx: Record<ImageVariant, number> = { full: 1080, thumbnail: 320 };
 const jpegQuality = 85;
-/** SVG is left out, because a small file can take unbounded time to render. `heif` covers AVIF. */
+/** SVG is excluded, because a small file can take unbounded time to render. `heif` covers AVIF. */
 const acceptedFormats = ['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif'];
 
-/** sharp works on buffers here, so any failure but a lack of memory is a fault of the file. */
+/** sharp works on buffers here, so any error other than out-of-memory means an invalid file. */
 function throwDecodingError(error: Error): never {
   if (/memory/i.test(error.message)) throw error;
   throw new InvalidFileError('image_unreadable', error.message);

@@ -1,6 +1,6 @@
 import type { UploadErrorCode } from '@music-discovery/contract';
 
-/** The uploaded file is at fault, so the upload is rejected. Any other error makes the job retry. */
+/** Rejects the upload with `code`. Any other error makes the job retry. */
 export class InvalidFileError extends Error {
   readonly code: UploadErrorCode;
 

@@ -92,7 +92,7 @@ export async function processUpload(dependencies: ProcessingDependencies, upload
   }
 }
 
-/** Runs when `processUpload` has used all its retries. */
+/** Runs when `processUpload` has exhausted its retries. */
 export async function failUpload(database: Database, uploadId: string): Promise<void> {
   await setUploadOutcome(database, uploadId, { state: 'rejected', errorCode: 'processing_failed' });
 }

@@ -36,7 +36,7 @@ async function* readExactSize(body: Readable, sizeBytes: number): AsyncGenerator
       yield chunk;
     }
   } catch (error) {
-    // A lost connection is a short body, and no fault of the server.
+    // A lost connection is reported below as a short body (400), not as a server error.
     if (error !== body.errored) throw error;
   }
   if (receivedBytes !== sizeBytes) throw createSizeError(sizeBytes, receivedBytes);

@@ -15,7 +15,7 @@ type UploadDependencies = UrlDependencies &
 function registerUploadUrlRoute(scope: FastifyInstance, dependencies: UploadDependencies): void {
   scope.addContentTypeParser('*', (_request, _body, done) => done(null));
   scope.addHook('onRequest', (request, _reply, done) => {
-    // Phones send whatever type the file's provider reports, and Fastify refuses a malformed one.
+    // Phones send the type that the file's provider reports, and Fastify rejects a malformed one.
     delete request.raw.headers['content-type'];
     done();
   });
@@ -29,7 +29,7 @@ function registerUploadUrlRoute(scope: FastifyInstance, dependencies: UploadDepe
       try {
         await receiveUpload(dependencies, { uploadId, body, contentLength: headers['content-length'] });
       } finally {
-        // Discards what a failure left unread. Some clients read the response only after sending it all.
+        // Discards the unread part of `body`. Some clients read the response only after sending all of it.
         body.resume();
       }
       return reply.status(204).send();

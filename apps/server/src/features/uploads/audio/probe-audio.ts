@@ -24,7 +24,7 @@ const streamSchema = z.object({
 
 type Stream = z.output<typeof streamSchema>;
 
-const reportSchema = z.object({
+const probeOutputSchema = z.object({
   streams: z.array(streamSchema),
   format: z.object({ format_name: z.string() }),
 });
@@ -36,7 +36,7 @@ export interface AudioProbe {
   streamSampleRate: StreamSampleRate;
   /** The silence that the codec puts before the first sample and that ffmpeg does not remove. */
   codecDelayMs: number;
-  /** What the file's header states. Null if there is only an estimate. */
+  /** The duration in the file's header. Null if there is only an estimate. */
   declaredDurationMs: number | null;
 }
 
@@ -46,7 +46,7 @@ function calculateAacFramesMs({ codec_name, profile, nb_frames, sample_rate }: S
   return (1000 * nb_frames * samplesPerAacFrame) / sample_rate;
 }
 
-/** False if an edit list or a gap trims or delays the frames, since players disagree about those. */
+/** False if an edit list or a gap trims or delays the frames, which players apply inconsistently. */
 function isContinuousAac(stream: Stream): boolean {
   const framesMs = calculateAacFramesMs(stream);
   if (framesMs === null || stream.duration === undefined) return false;
@@ -69,7 +69,7 @@ export async function probeAudio(filePath: string): Promise<AudioProbe> {
     ...['-show_entries', `format=format_name:stream=${Object.keys(streamSchema.shape).join(',')}`],
     ...buildAudioInputArguments(filePath),
   ]);
-  const { streams, format } = reportSchema.parse(JSON.parse(stdout.toString()));
+  const { streams, format } = probeOutputSchema.parse(JSON.parse(stdout.toString()));
   const [stream] = streams;
   if (!stream || stream.sample_rate < minSampleRate) {
     throw new InvalidFileError('audio_unreadable', `No audio stream has at least ${minSampleRate} Hz`);

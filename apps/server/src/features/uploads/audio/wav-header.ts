@@ -7,7 +7,7 @@ const minPlaceholderBytes = 0x7ff0_0000;
 
 /**
  * The duration that the header of a WAV or RF64 file declares, or null if it declares none.
- * ffprobe cannot tell, because it replaces a size that exceeds the file's.
+ * ffprobe cannot report it, because it replaces a size that exceeds the file's.
  */
 export function readDeclaredWavDurationMs(file: Buffer): number | null {
   let bytesPerSecond = 0;
