@@ -39,7 +39,7 @@ export function PublishStatus({ track }: { track: SongDetails }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1 },
+  area: { marginBottom: 'auto' },
   card: {
     gap: spacing.md,
     padding: spacing.gutter,

@@ -13,6 +13,7 @@ import { InlineError } from '../../ui/inline-error.tsx';
 import { RowLabel } from '../../ui/row-label.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, radius, size, spacing } from '../../ui/tokens.ts';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 import { Waveform } from '../../ui/waveform.tsx';
 import { useBurstPreview } from '../playback/use-burst-preview.ts';
 import { BurstWindow } from './burst-window.tsx';
@@ -28,6 +29,8 @@ interface BurstPickerProps {
 
 export function BurstPicker({ audio, title, coverUrl, burstStartMs, onChange }: BurstPickerProps): ReactNode {
   const { profile } = useCurrentUser();
+  // On the smallest phones, a full-size card would push the window below the footer.
+  const isNarrow = useIsNarrowWindow();
   const preview = useBurstPreview(audio.previewUrl);
   const isPlaying = preview.status === 'playing';
   const [draggedStartMs, setDraggedStartMs] = useState<number | null>(null);
@@ -50,7 +53,7 @@ export function BurstPicker({ audio, title, coverUrl, burstStartMs, onChange }: 
     <>
       <View style={styles.card}>
         <View style={styles.row}>
-          <CoverArt url={coverUrl} size={size.thumbnail} />
+          <CoverArt url={coverUrl} size={isNarrow ? size.touchTarget : size.thumbnail} />
           <RowLabel label={title} description={profile?.displayName} numberOfLines={1} />
           <Button
             label={isPlaying ? 'Stop' : 'Preview'}
@@ -62,7 +65,7 @@ export function BurstPicker({ audio, title, coverUrl, burstStartMs, onChange }: 
         </View>
         <Waveform
           peaks={audio.waveformPeaks.slice(startMs / waveformIntervalMs, endMs / waveformIntervalMs)}
-          height={80}
+          height={isNarrow ? 32 : 80}
           barWidth={5}
           barColor={isPlaying ? 'waveformInactive' : 'accent'}
           progress={preview.progress}
