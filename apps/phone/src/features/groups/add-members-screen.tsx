@@ -2,9 +2,9 @@ import { endpoints } from '@music-discovery/contract';
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { describeError } from '../../api/describe-error.ts';
+import { StackHeader } from '../../navigation/stack-header.tsx';
 import { Button } from '../../ui/button.tsx';
 import { InlineError } from '../../ui/inline-error.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { ConversationLoader, type ConversationProps } from '../chat/conversation-loader.tsx';
 import { useChatMutation } from '../chat/use-chat-mutation.ts';
@@ -26,7 +26,7 @@ function AddMembers({ conversation }: ConversationProps): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title="Add people" variant="compact" onBack={router.back} />
+      <StackHeader title="Add people" variant="compact" offlineMessage="Go online to add people." />
       <MemberPicker
         currentIds={conversation.memberIds}
         selectedIds={memberIds}

@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
+import { StackHeader } from '../../navigation/stack-header.tsx';
 import { Button } from '../../ui/button.tsx';
 import { FormScreen } from '../../ui/form-screen.tsx';
 import { InlineError } from '../../ui/inline-error.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
 import { UnsavedChangesGuard } from '../../ui/unsaved-changes-guard.tsx';
 import { ProfileBackdrop } from './profile-backdrop.tsx';
@@ -25,7 +25,9 @@ export function EditProfileScreen(): ReactNode {
     <>
       <FormScreen
         backdrop={<ProfileBackdrop control={control} />}
-        header={<ScreenHeader title="Edit profile" variant="compact" onBack={router.back} />}
+        header={
+          <StackHeader title="Edit profile" variant="compact" offlineMessage="Saving needs a connection." />
+        }
         footer={
           <>
             <InlineError message={saveErrorMessage} />
