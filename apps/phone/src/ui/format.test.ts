@@ -2,6 +2,7 @@ import {
   formatCount,
   formatDuration,
   formatFileSize,
+  formatInlineName,
   formatRelativeTime,
   formatShortRelativeTime,
 } from './format.ts';
@@ -49,4 +50,12 @@ test.each([
   ['2027-02-20T12:00:00Z', '2 w'],
 ])('formats the short relative time of %s as %s', (time, expectedText) => {
   expect(formatShortRelativeTime(time, now)).toBe(expectedText);
+});
+
+test.each([
+  ['Odile', 'Odile'],
+  ['نور', '\u200Eنور\u200E'],
+  ['נועה', '\u200Eנועה\u200E'],
+])('adds left-to-right marks around %s only if it is right-to-left', (name, expectedText) => {
+  expect(formatInlineName(name)).toBe(expectedText);
 });

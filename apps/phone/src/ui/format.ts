@@ -1,5 +1,9 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
+const leftToRightMark = '\u200E';
+/** The Unicode blocks from Hebrew to Arabic Extended-A. */
+const rightToLeftPattern = /[\u0590-\u08FF]/;
+
 const minuteMs = 60_000;
 const hourMs = 60 * minuteMs;
 const dayMs = 24 * hourMs;
@@ -63,4 +67,9 @@ export function formatShortRelativeTime(time: Date | string, now: Date = new Dat
   const elapsedMs = now.getTime() - new Date(time).getTime();
   const unit = timeUnits.find(({ durationMs }) => elapsedMs >= durationMs);
   return unit ? `${Math.floor(elapsedMs / unit.durationMs)} ${unit.suffix}` : 'now';
+}
+
+/** A name for use in a sentence. Without the marks, a right-to-left name would reverse the sentence's word order. */
+export function formatInlineName(name: string): string {
+  return rightToLeftPattern.test(name) ? `${leftToRightMark}${name}${leftToRightMark}` : name;
 }

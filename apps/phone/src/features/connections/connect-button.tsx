@@ -9,6 +9,7 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useUserServices } from '../../session/session-context.tsx';
 import { ActionSheet, type SheetAction } from '../../ui/action-sheet.tsx';
 import { Button } from '../../ui/button.tsx';
+import { formatInlineName } from '../../ui/format.ts';
 import { chatKeys } from '../chat/chat-keys.ts';
 import { ConnectSheet } from './connect-sheet.tsx';
 import { useResolveRequest } from './use-connections.ts';
@@ -112,7 +113,11 @@ function PendingRequestButton({
       <ActionSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        title={isIncoming ? `${user.displayName} wants to connect` : `Waiting for ${user.displayName}`}
+        title={
+          isIncoming
+            ? `${formatInlineName(user.displayName)} wants to connect`
+            : `Waiting for ${user.displayName}`
+        }
         actions={actions}
       />
     </>

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useErrorToast } from '../../api/use-error-toast.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { ActionSheet } from '../../ui/action-sheet.tsx';
+import { formatInlineName } from '../../ui/format.ts';
 import { useShowToast } from '../../ui/toast.tsx';
 
 interface Feedback {
@@ -37,7 +38,7 @@ export function FeedbackSheet({ track, isOpen, onClose }: FeedbackSheetProps): R
     sendFeedback: () => api.callEndpoint(endpoints.hideArtist, artistInput),
     undoFeedback: () => api.callEndpoint(endpoints.unhideArtist, artistInput),
     appliesTo: ({ artist }) => artist.id === track.artist.id,
-    confirmation: `${track.artist.displayName} is hidden from Discover`,
+    confirmation: `${formatInlineName(track.artist.displayName)} is hidden from Discover`,
   };
 
   async function submitFeedback({

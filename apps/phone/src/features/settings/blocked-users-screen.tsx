@@ -4,6 +4,7 @@ import { usePagedList } from '../../lists/use-paged-list.ts';
 import { StackHeader } from '../../navigation/stack-header.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { formatInlineName } from '../../ui/format.ts';
 import { Screen } from '../../ui/screen.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
 import { UserActionList } from './user-action-list.tsx';
@@ -17,7 +18,7 @@ export function BlockedUsersScreen(): ReactNode {
 
   async function unblockUser(user: UserSummary): Promise<void> {
     await api.callEndpoint(endpoints.unblockUser, { params: { userId: user.id } });
-    showToast({ message: `${user.displayName} is unblocked` });
+    showToast({ message: `${formatInlineName(user.displayName)} is unblocked` });
     // A block affects every list.
     await queryClient.invalidateQueries();
   }

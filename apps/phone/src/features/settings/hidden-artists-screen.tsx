@@ -4,6 +4,7 @@ import { usePagedList } from '../../lists/use-paged-list.ts';
 import { StackHeader } from '../../navigation/stack-header.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { formatInlineName } from '../../ui/format.ts';
 import { Screen } from '../../ui/screen.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
 import { UserActionList } from './user-action-list.tsx';
@@ -17,7 +18,7 @@ export function HiddenArtistsScreen(): ReactNode {
 
   async function unhideArtist(artist: UserSummary): Promise<void> {
     await api.callEndpoint(endpoints.unhideArtist, { params: { userId: artist.id } });
-    showToast({ message: `${artist.displayName} is back in Discover` });
+    showToast({ message: `${formatInlineName(artist.displayName)} is back in Discover` });
     await hiddenArtists.refetch();
   }
 

@@ -6,6 +6,7 @@ import { describeError } from '../../api/describe-error.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { Button } from '../../ui/button.tsx';
 import { ErrorState } from '../../ui/error-state.tsx';
+import { formatInlineName } from '../../ui/format.ts';
 import { SectionHeader } from '../../ui/section-header.tsx';
 import { StarBadge } from '../../ui/star-badge.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -30,7 +31,9 @@ export function Top8Section({ owner, top8: { trackIds, error, refetch } }: Top8S
   if (isEmpty && !isOwn) return null;
 
   const otherUserTitle =
-    owner.displayName.length <= maxTitleNameLength ? `${owner.displayName}’s Top${noBreakSpace}8` : 'Top 8';
+    owner.displayName.length <= maxTitleNameLength
+      ? `${formatInlineName(owner.displayName)}’s Top${noBreakSpace}8`
+      : 'Top 8';
 
   return (
     <View style={styles.section}>

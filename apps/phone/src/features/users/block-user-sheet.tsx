@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useErrorToast } from '../../api/use-error-toast.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { ConfirmationSheet } from '../../ui/confirmation-sheet.tsx';
+import { formatInlineName } from '../../ui/format.ts';
 import { useShowToast } from '../../ui/toast.tsx';
 import { removeUserFromCaches } from './remove-user-from-caches.ts';
 
@@ -18,7 +19,7 @@ interface BlockUserSheetProps {
 export function BlockUserSheet({ user, isOpen, onClose, onBlocked }: BlockUserSheetProps): ReactNode {
   const services = useUserServices();
   const showToast = useShowToast();
-  const showErrorToast = useErrorToast(`${user.displayName} wasn't blocked.`);
+  const showErrorToast = useErrorToast(`${formatInlineName(user.displayName)} wasn't blocked.`);
   const { mutate: blockUser } = useMutation({
     mutationFn: async () => {
       // A pending like or follow of this user would be rejected after the block.
