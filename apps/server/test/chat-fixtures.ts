@@ -51,8 +51,6 @@ export async function openSocket(baseUrl, user, options) {
 }
 
 export const test = baseTest.extend({
-  baseUrl: async ({ app }, use) => use(await app.listen({ host: '127.0.0.1', port: 0 })),
-
   /** Another API instance, with its own sockets and LISTEN connection. */
   otherBaseUrl: async ({ dependencies }, use) => {
     const app = await createApp(dependencies);

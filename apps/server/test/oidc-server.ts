@@ -125,8 +125,9 @@ export async function visitProvider(authorizationUrl, account) {
     const headers = { cookie: [...cookies.values()].join('; '), 'x-account': JSON.stringify(account) };
     const response = await fetch(url, { headers, redirect: 'manual' });
     const html = await response.text();
-    for (const cookie of response.headers.getSetCookie())
+    for (const cookie of response.headers.getSetCookie()) {
       cookies.set(cookie.split('=')[0], cookie.split(';')[0]);
+    }
     if (!response.headers.has('location')) return parseForm(html);
     url = new URL(response.headers.get('location'), url);
   }

@@ -7,8 +7,6 @@ export const getDefaultAudio = once(() => generateToneM4a(32));
 
 /** Adds fixtures that take real files through the HTTP API and the jobs, as `artist`. */
 export const test = baseTest.extend({
-  artist: async ({ createSignedInUser }, use) => use(await createSignedInUser()),
-
   /** Returns the `Upload` after processing. */
   uploadFile: ({ artist, fetch, runJobs }, use) =>
     use(async (kind, bytes, fileName = 'file') => {

@@ -39,7 +39,7 @@ export async function createStoredUpload({ database, mediaStore }, overrides) {
   return { ...upload, fileKey };
 }
 
-function insertAudioAnalysis(database, uploadId) {
+export function insertAudioAnalysis(database, uploadId) {
   const analysis = {
     durationMs: 180_000,
     suggestedBurstStartMs: 42_000,

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { vi } from 'vitest';
 
 export async function listQueuedJobs(database) {
   const { rows } = await sql`SELECT id, name, data FROM pgboss.job ORDER BY created_on`.execute(database);
@@ -13,4 +14,14 @@ export async function runQueuedJobs(database, jobHandlers) {
     await jobHandlers[job.name](job.data);
     [job] = await listQueuedJobs(database);
   }
+}
+
+/** Has pg-boss run the failing job of `queueName` with no retries left, then runs its dead letter job. */
+export async function runFinalAttempt({ database, jobHandlers, workerQueue }, queueName) {
+  await sql`UPDATE pgboss.job SET retry_limit = 0`.execute(database);
+  await workerQueue.startWorkers({ [queueName]: jobHandlers[queueName] });
+  const findDeadLetterJob = async () =>
+    (await listQueuedJobs(database)).find((job) => job.name !== queueName);
+  const deadLetterJob = await vi.waitUntil(findDeadLetterJob, { timeout: 30_000 });
+  await jobHandlers[deadLetterJob.name](deadLetterJob.data);
 }

@@ -50,8 +50,6 @@ export const test = chatTest.extend({
   },
   fetch: ({ api }, use) => use((url, options) => fetch(resolveUrl(api, url), options)),
 
-  artist: async ({ createSignedInUser }, use) => use(await createSignedInUser()),
-
   /** Creates a pending upload for `bytes`. */
   createUpload: ({ artist, fetch }, use) =>
     use(async (kind, bytes) => {

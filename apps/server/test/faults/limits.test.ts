@@ -49,8 +49,9 @@ describe('refuses before its end', () => {
     const chunk = Buffer.alloc(mebibyte);
 
     const request = openRequest(api, uploadUrl, { method: 'PUT' });
-    for (let index = 0; index < 400; index++)
+    for (let index = 0; index < 400; index++) {
       await new Promise((resolve) => request.body.write(chunk, resolve));
+    }
 
     expect(await request.status).toBe(413);
     expect(await api.readMetric('process_resident_memory_bytes')).toBeLessThan(initialBytes + 100 * mebibyte);

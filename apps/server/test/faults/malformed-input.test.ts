@@ -7,6 +7,7 @@ import { createFileMediaStore } from '../../src/adapters/file-media-store.ts';
 import { buildBurstKey } from '../../src/features/media/media-keys.ts';
 import { connectUsers, insertConnections, openSocket, postMessage, sendRequest } from '../chat-fixtures.ts';
 import { createTrack, createUpload } from '../factories.ts';
+import { insertAudioAnalysis } from '../stored-tracks.ts';
 import { test as faultTest } from './fixtures.ts';
 import { createRequest, createValue } from './malformed-requests.ts';
 
@@ -15,19 +16,6 @@ const seed = 1;
 /** An operation with more inputs gets more requests. */
 function calculateRequestCount({ parameters = [], requestBody }) {
   return 5 + 5 * parameters.length + (requestBody ? 30 : 0);
-}
-
-function insertAudioAnalysis(database, { audioUploadId: uploadId, durationMs, waveformPeaks }) {
-  return database
-    .insertInto('audioAnalyses')
-    .values({
-      uploadId,
-      durationMs,
-      waveformPeaks,
-      suggestedBurstStartMs: 0,
-      loudnessProfile: Buffer.alloc(0),
-    })
-    .execute();
 }
 
 const test = faultTest.extend({
@@ -40,7 +28,7 @@ const test = faultTest.extend({
       const requester = await createSignedInUser();
       const ownTrack = await createTrack(database, { artistId: user.id });
       const peerTrack = await createTrack(database, { artistId: peer.id });
-      await insertAudioAnalysis(database, ownTrack);
+      await insertAudioAnalysis(database, ownTrack.audioUploadId);
       const avatar = await createUpload(database, { ownerId: user.id, kind: 'avatar' });
       const conversationId = await connectUsers(user, peer);
       await insertConnections(database, user, [member]);

@@ -1,13 +1,8 @@
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { createBlock, createUser } from '../../../test/factories.ts';
-import { test as baseTest } from '../../../test/fixtures.ts';
+import { test } from '../../../test/fixtures.ts';
 import { listAllIds } from '../../../test/pages.ts';
-
-const test = baseTest.extend({
-  viewer: async ({ createSignedInUser }, use) => use(await createSignedInUser()),
-  otherUser: async ({ createSignedInUser }, use) => use(await createSignedInUser()),
-});
 
 test('ends both follows, and unblocking restores neither', async ({ viewer, otherUser }) => {
   const params = { userId: otherUser.id };

@@ -3,8 +3,7 @@ import { createTrack } from '../../../test/factories.ts';
 import { test } from '../../../test/fixtures.ts';
 import { listAllIds } from '../../../test/pages.ts';
 
-test("lists other artists' tracks that are looking for a role", async ({ createSignedInUser, database }) => {
-  const viewer = await createSignedInUser();
+test("lists other artists' tracks that are looking for a role", async ({ database, viewer }) => {
   const openCall = await createTrack(database, { lookingFor: 'vocalist' });
   await createTrack(database, { lookingFor: 'vocalist', artistId: viewer.id });
   await createTrack(database);

@@ -64,8 +64,9 @@ describe('searchTracks', () => {
     dependencies,
   }) => {
     const expectedTitles = ['Tide', 'Tides Turn', 'Low Tide', 'Riptide'];
-    for (const [playCount, title] of expectedTitles.entries())
+    for (const [playCount, title] of expectedTitles.entries()) {
       await createTrack(database, { title, playCount });
+    }
 
     expect(await searchTitles(dependencies, 'tide')).toEqual(expectedTitles);
   });

@@ -4,16 +4,14 @@ import { createBlock, createPushToken, createTrack } from '../../../test/factori
 import { test as baseTest } from '../../../test/fixtures.ts';
 
 const test = baseTest.extend({
-  curator: async ({ createSignedInUser }, use) => use((await createSignedInUser({ isCurator: true })).client),
-  listener: async ({ createSignedInUser }, use) => use(await createSignedInUser()),
   track: async ({ database }, use) => use(await createTrack(database, { title: 'Night Bus' })),
   /** Returns the playlist's id. */
   createPlaylist: ({ clock, curator }, use) =>
     use(async ({ active, tracks = [] }) => {
-      const { id } = await curator.createFeaturedPlaylist({ body: { title: 'Finalists', active } });
+      const { id } = await curator.client.createFeaturedPlaylist({ body: { title: 'Finalists', active } });
       for (const track of tracks) {
         clock.advanceTime({ seconds: 1 });
-        await curator.addFeaturedTrack({ params: { playlistId: id, trackId: track.id } });
+        await curator.client.addFeaturedTrack({ params: { playlistId: id, trackId: track.id } });
       }
       return id;
     }),
@@ -35,18 +33,18 @@ test.for([true, false])(
 test('a removed entry is no longer featured', async ({ createPlaylist, curator, listener, track }) => {
   const playlistId = await createPlaylist({ active: true, tracks: [track] });
 
-  await curator.removeFeaturedTrack({ params: { playlistId, trackId: track.id } });
+  await curator.client.removeFeaturedTrack({ params: { playlistId, trackId: track.id } });
 
   expect(await isFeatured(listener, track)).toBe(false);
 });
 
 test('keeps one playlist, with the later title, when its creation is repeated', async ({ curator }) => {
   const id = randomUUID();
-  await curator.createFeaturedPlaylist({ body: { id, title: 'Finalist', active: false } });
+  await curator.client.createFeaturedPlaylist({ body: { id, title: 'Finalist', active: false } });
 
-  await curator.createFeaturedPlaylist({ body: { id, title: 'Finalists', active: false } });
+  await curator.client.createFeaturedPlaylist({ body: { id, title: 'Finalists', active: false } });
 
-  expect((await curator.listFeaturedPlaylists()).items).toMatchObject([{ id, title: 'Finalists' }]);
+  expect((await curator.client.listFeaturedPlaylists()).items).toMatchObject([{ id, title: 'Finalists' }]);
 });
 
 test('returns null when no playlist is active', async ({ createPlaylist, listener }) => {
@@ -84,14 +82,14 @@ test("omits a blocked artist's track from the list, the count and the covers", a
 test('shows an inactive playlist only to curators', async ({ createPlaylist, curator, listener, track }) => {
   const params = { playlistId: await createPlaylist({ active: false, tracks: [track] }) };
 
-  expect((await curator.listFeaturedTracks({ params })).items).toHaveLength(1);
+  expect((await curator.client.listFeaturedTracks({ params })).items).toHaveLength(1);
   await expect(listener.client.listFeaturedTracks({ params })).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('keeps one playlist active under concurrent activations', async ({ createPlaylist, curator }) => {
   await Promise.all([1, 2, 3, 4].map(() => createPlaylist({ active: true })));
 
-  const { items } = await curator.listFeaturedPlaylists();
+  const { items } = await curator.client.listFeaturedPlaylists();
 
   expect(items.filter(({ active }) => active)).toHaveLength(1);
 });
@@ -102,13 +100,13 @@ test('keeps the active playlist when the one to activate does not exist', async 
 }) => {
   const playlistId = await createPlaylist({ active: true });
 
-  const update = curator.updateFeaturedPlaylist({
+  const update = curator.client.updateFeaturedPlaylist({
     params: { playlistId: randomUUID() },
     body: { active: true },
   });
 
   await expect(update).rejects.toMatchObject({ code: 'not_found' });
-  expect((await curator.getActiveFeaturedPlaylist()).playlist.id).toBe(playlistId);
+  expect((await curator.client.getActiveFeaturedPlaylist()).playlist.id).toBe(playlistId);
 });
 
 test('rejects a track that is not published', async ({ createPlaylist, database }) => {
@@ -149,7 +147,7 @@ test('notifies the artists of an inactive playlist only on its activation', asyn
   await runJobs();
   expect(pushSender.sentPushes).toEqual([]);
 
-  await curator.updateFeaturedPlaylist({ params: { playlistId }, body: { active: true } });
+  await curator.client.updateFeaturedPlaylist({ params: { playlistId }, body: { active: true } });
   await runJobs();
 
   expect(pushSender.sentPushes).toHaveLength(1);

@@ -9,11 +9,7 @@ async function listHiddenArtistIds(viewer) {
   return getIds((await viewer.client.listHiddenArtists({ query: {} })).items);
 }
 
-test('never serves a hidden artist, whether followed, new or heard', async ({
-  database,
-  createSignedInUser,
-}) => {
-  const viewer = await createSignedInUser();
+test('never serves a hidden artist, whether followed, new or heard', async ({ database, viewer }) => {
   const { id: artistId } = await createUser(database);
   const eligibleTrack = await createTrack(database);
   const [heardTrack] = await createOldTracks(database, 2, { artistId });
@@ -31,8 +27,7 @@ test.for([
   { endpoint: 'dislikeTrack', getParams: (track) => ({ trackId: track.id }) },
 ])(
   "does not change another listener's feed after $endpoint",
-  async ({ endpoint, getParams }, { database, createSignedInUser }) => {
-    const viewer = await createSignedInUser();
+  async ({ endpoint, getParams }, { database, createSignedInUser, viewer }) => {
     const track = await createTrack(database);
 
     await viewer.client[endpoint]({ params: getParams(track) });
@@ -41,8 +36,7 @@ test.for([
   },
 );
 
-test('serves an artist again after unhideArtist', async ({ database, createSignedInUser }) => {
-  const viewer = await createSignedInUser();
+test('serves an artist again after unhideArtist', async ({ database, viewer }) => {
   const track = await createTrack(database);
   await viewer.client.hideArtist({ params: { userId: track.artistId } });
 
@@ -51,8 +45,7 @@ test('serves an artist again after unhideArtist', async ({ database, createSigne
   expect(await getFeedTrackIds(viewer)).toEqual([track.id]);
 });
 
-test('lists each hidden artist once, most recent first', async ({ clock, database, createSignedInUser }) => {
-  const viewer = await createSignedInUser();
+test('lists each hidden artist once, most recent first', async ({ clock, database, viewer }) => {
   const [firstArtist, secondArtist] = await createUsers(database, 2);
 
   for (const artist of [firstArtist, secondArtist, secondArtist]) {
@@ -63,11 +56,7 @@ test('lists each hidden artist once, most recent first', async ({ clock, databas
   expect(await listHiddenArtistIds(viewer)).toEqual([secondArtist.id, firstArtist.id]);
 });
 
-test('omits a hidden artist who blocked the viewer from the list', async ({
-  database,
-  createSignedInUser,
-}) => {
-  const viewer = await createSignedInUser();
+test('omits a hidden artist who blocked the viewer from the list', async ({ database, viewer }) => {
   const [visibleArtist, blockingArtist] = await createUsers(database, 2);
   await viewer.client.hideArtist({ params: { userId: visibleArtist.id } });
   await viewer.client.hideArtist({ params: { userId: blockingArtist.id } });
@@ -91,8 +80,7 @@ test('returns 404 when the artist to hide does not exist', async ({ createSigned
   });
 });
 
-test('excludes a disliked track', async ({ database, createSignedInUser }) => {
-  const viewer = await createSignedInUser();
+test('excludes a disliked track', async ({ database, viewer }) => {
   const [dislikedTrack, eligibleTrack] = await createOldTracks(database, 2);
 
   await viewer.client.dislikeTrack({ params: { trackId: dislikedTrack.id } });
@@ -100,8 +88,7 @@ test('excludes a disliked track', async ({ database, createSignedInUser }) => {
   expect(await getFeedTrackIds(viewer)).toEqual([eligibleTrack.id]);
 });
 
-test("lowers the other tracks of a disliked track's artist", async ({ database, createSignedInUser }) => {
-  const viewer = await createSignedInUser();
+test("lowers the other tracks of a disliked track's artist", async ({ database, viewer }) => {
   const [dislikedTrack, otherTrack] = await createOldTracks(database, 2);
   const [sameArtistTrack] = await createOldTracks(database, 1, {
     artistId: dislikedTrack.artistId,
@@ -113,8 +100,7 @@ test("lowers the other tracks of a disliked track's artist", async ({ database, 
   expect(await getFeedTrackIds(viewer)).toEqual([otherTrack.id, sameArtistTrack.id]);
 });
 
-test('serves a track again after undoTrackDislike', async ({ database, createSignedInUser }) => {
-  const viewer = await createSignedInUser();
+test('serves a track again after undoTrackDislike', async ({ database, viewer }) => {
   const { id: trackId } = await createTrack(database);
   await viewer.client.dislikeTrack({ params: { trackId } });
 

@@ -14,22 +14,18 @@ import { createNewTracks, createOldTracks } from '../../../test/feed-factories.t
 import { test } from '../../../test/fixtures.ts';
 
 describe('exclusions', () => {
-  test('returns an empty last page when no track is eligible', async ({ createSignedInUser }) => {
-    const viewer = await createSignedInUser();
-
+  test('returns an empty last page when no track is eligible', async ({ viewer }) => {
     expect(await viewer.client.getFeed({ query: {} })).toEqual({ items: [], nextCursor: null });
   });
 
-  test("excludes the viewer's own tracks", async ({ database, createSignedInUser }) => {
-    const viewer = await createSignedInUser();
+  test("excludes the viewer's own tracks", async ({ database, viewer }) => {
     const eligibleTrack = await createTrack(database);
     await createTrack(database, { artistId: viewer.id });
 
     expect(await getFeedTrackIds(viewer)).toEqual([eligibleTrack.id]);
   });
 
-  test('excludes tracks by an artist who blocked the viewer', async ({ database, createSignedInUser }) => {
-    const viewer = await createSignedInUser();
+  test('excludes tracks by an artist who blocked the viewer', async ({ database, viewer }) => {
     const [eligibleTrack, blockedTrack] = await createNewTracks(database, 2);
     await createBlock(database, { blockerId: blockedTrack.artistId, blockedId: viewer.id });
 
@@ -44,11 +40,7 @@ describe('exclusions', () => {
     expect(await getFeedTrackIds(viewer)).toEqual([eligibleTrack.id]);
   });
 
-  test('excludes a track that was removed after the previous page', async ({
-    database,
-    createSignedInUser,
-  }) => {
-    const viewer = await createSignedInUser();
+  test('excludes a track that was removed after the previous page', async ({ database, viewer }) => {
     const [eligibleTrack, removedTrack] = await createOldTracks(database, 2);
     const { nextCursor } = await viewer.client.getFeed({ query: {} });
     await database
@@ -65,8 +57,7 @@ describe('exclusions', () => {
     { days: 30, state: 'unheard', expectedKind: 'popular_in_genre' },
   ])(
     'treats a track as $state $days days after its Burst',
-    async ({ days, expectedKind }, { clock, database, createSignedInUser }) => {
-      const viewer = await createSignedInUser();
+    async ({ days, expectedKind }, { clock, database, viewer }) => {
       const [track] = await createOldTracks(database, 1);
       const lastBurstAt = subHours(clock.getNow(), 24 * days);
       await database
@@ -91,8 +82,7 @@ describe('exclusions', () => {
 describe('slots', () => {
   test.for([1, 3, 20])(
     'gives every fifth card to a new track with pages of %i',
-    async (limit, { database, createSignedInUser }) => {
-      const viewer = await createSignedInUser();
+    async (limit, { database, viewer }) => {
       await createOldTracks(database, 30);
       await createNewTracks(database, 10);
 
@@ -210,9 +200,8 @@ describe('paging', () => {
 
   test('does not repeat the previous card when the only other track was skipped', async ({
     database,
-    createSignedInUser,
+    viewer,
   }) => {
-    const viewer = await createSignedInUser();
     await createOldTracks(database, 2, { artistId: (await createUser(database)).id });
     const { items: cards, nextCursor } = await viewer.client.getFeed({ query: {} });
     await reportBursts(viewer, [cards[0].track], { skipped: true });
@@ -222,9 +211,8 @@ describe('paging', () => {
 
   test('gives heard_before to a repeated card only if its Burst was reported', async ({
     database,
-    createSignedInUser,
+    viewer,
   }) => {
-    const viewer = await createSignedInUser();
     await createOldTracks(database, 2);
     const { items: cards, nextCursor } = await viewer.client.getFeed({ query: {} });
     await reportBursts(viewer, [cards[0].track]);
@@ -234,8 +222,7 @@ describe('paging', () => {
     expect(repeatedCards.map((card) => card.reason.kind)).toEqual(['heard_before', 'popular_in_genre']);
   });
 
-  test('keeps the cursor under 2,000 characters', async ({ database, createSignedInUser }) => {
-    const viewer = await createSignedInUser();
+  test('keeps the cursor under 2,000 characters', async ({ database, viewer }) => {
     await createOldTracks(database, 100);
 
     const { nextCursor } = await viewer.client.getFeed({ query: { limit: 100 } });
@@ -243,9 +230,7 @@ describe('paging', () => {
     expect(nextCursor.length).toBeLessThan(2000);
   });
 
-  test('returns invalid_input for a malformed cursor', async ({ createSignedInUser }) => {
-    const viewer = await createSignedInUser();
-
+  test('returns invalid_input for a malformed cursor', async ({ viewer }) => {
     await expect(getFeedCards(viewer, { cursor: 'abc' })).rejects.toMatchObject({ code: 'invalid_input' });
   });
 });
@@ -260,8 +245,7 @@ describe('recycling', () => {
     expect(await getFeedTrackIds(viewer)).toEqual([unheardTrack.id, heardTrack.id]);
   });
 
-  test('recycles the least recently heard track first', async ({ clock, database, createSignedInUser }) => {
-    const viewer = await createSignedInUser();
+  test('recycles the least recently heard track first', async ({ clock, database, viewer }) => {
     const tracks = await createOldTracks(database, 4);
     for (const track of tracks) {
       await reportBursts(viewer, [track]);
@@ -271,8 +255,7 @@ describe('recycling', () => {
     expect(await getFeedTrackIds(viewer)).toEqual(getIds(tracks));
   });
 
-  test('recycles skipped tracks last', async ({ clock, database, createSignedInUser }) => {
-    const viewer = await createSignedInUser();
+  test('recycles skipped tracks last', async ({ clock, database, viewer }) => {
     const [skippedTrack, heardTrack] = await createOldTracks(database, 2);
     await reportBursts(viewer, [skippedTrack], { skipped: true });
     clock.advanceTime({ hours: 1 });
@@ -281,16 +264,14 @@ describe('recycling', () => {
     expect(await getFeedTrackIds(viewer)).toEqual([heardTrack.id, skippedTrack.id]);
   });
 
-  test('treats a liked track as heard', async ({ database, createSignedInUser }) => {
-    const viewer = await createSignedInUser();
+  test('treats a liked track as heard', async ({ database, viewer }) => {
     const track = await createTrack(database);
     await createLike(database, { userId: viewer.id, trackId: track.id });
 
     expect(await getFeedCards(viewer)).toMatchObject([{ reason: { kind: 'heard_before' } }]);
   });
 
-  test('treats a Top 8 entry as heard', async ({ database, createSignedInUser }) => {
-    const viewer = await createSignedInUser();
+  test('treats a Top 8 entry as heard', async ({ database, viewer }) => {
     const track = await createTrack(database);
     await viewer.client.setTop8({ body: { trackIds: [track.id] } });
 

@@ -13,8 +13,7 @@ import { initialTime } from '../../../test/fake-clock.ts';
 import { test } from '../../../test/fixtures.ts';
 import { listAllIds } from '../../../test/pages.ts';
 
-test('counts concurrent duplicate follows once on both sides', async ({ createSignedInUser, database }) => {
-  const viewer = await createSignedInUser();
+test('counts concurrent duplicate follows once on both sides', async ({ database, viewer }) => {
   const params = { userId: (await createUser(database)).id };
 
   const profiles = await Promise.all(range(8).map(() => viewer.client.followUser({ params })));
@@ -23,8 +22,7 @@ test('counts concurrent duplicate follows once on both sides', async ({ createSi
   expect(await getRow(database, 'users', viewer.id)).toMatchObject({ followerCount: 0, followingCount: 1 });
 });
 
-test('keeps the opposite follow after an unfollow', async ({ createSignedInUser }) => {
-  const viewer = await createSignedInUser();
+test('keeps the opposite follow after an unfollow', async ({ createSignedInUser, viewer }) => {
   const artist = await createSignedInUser();
   await viewer.client.followUser({ params: { userId: artist.id } });
   await artist.client.followUser({ params: { userId: viewer.id } });
@@ -40,8 +38,7 @@ test('returns 400 when a user follows themselves', async ({ createSignedInUser }
   await expect(client.followUser({ params: { userId: id } })).rejects.toMatchObject({ status: 400 });
 });
 
-test('ends the follow of a suspended user', async ({ createSignedInUser, database }) => {
-  const viewer = await createSignedInUser();
+test('ends the follow of a suspended user', async ({ database, viewer }) => {
   const params = { userId: (await createUser(database)).id };
   await viewer.client.followUser({ params });
   await suspendUser(database, params.userId);
@@ -51,8 +48,7 @@ test('ends the follow of a suspended user', async ({ createSignedInUser, databas
   expect(await getRow(database, 'users', viewer.id)).toMatchObject({ followingCount: 0 });
 });
 
-test('sends a push for a new follow', async ({ createSignedInUser, database, pushSender, runJobs }) => {
-  const viewer = await createSignedInUser();
+test('sends a push for a new follow', async ({ database, pushSender, runJobs, viewer }) => {
   const artist = await createUser(database);
   await createPushToken(database, artist.id);
 
@@ -84,11 +80,11 @@ test.for([
   },
 );
 
-test("merges the followed artists' tracks, newest first", async ({ createSignedInUser, database }) => {
-  const viewer = await createSignedInUser();
+test("merges the followed artists' tracks, newest first", async ({ database, viewer }) => {
   const artists = [await createUser(database), await createUser(database)];
-  for (const artist of artists)
+  for (const artist of artists) {
     await createFollow(database, { followerId: viewer.id, followeeId: artist.id });
+  }
   const expectedTracks = await Promise.all(
     [0, 1, 0, 0, 0, 0, 1].map((artistIndex, ageDays) =>
       createTrack(database, {

@@ -1,11 +1,11 @@
 import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
-import { describe, expect, onTestFinished, vi } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { createTrack, createTrackIds, getRow } from '../../../test/factories.ts';
 import { initialTime } from '../../../test/fake-clock.ts';
 import { test } from '../../../test/fixtures.ts';
 import { listAllIds } from '../../../test/pages.ts';
-import { JobQueue } from '../../jobs/job-queue.ts';
+import { listQueuedJobs } from '../../../test/test-jobs.ts';
 import { updateGenreScores } from './update-genre-scores.ts';
 
 describe('listGenreTracks', () => {
@@ -57,33 +57,26 @@ describe('updateGenreScores', () => {
 
     expect(await database.selectFrom('tracks').select('score').distinct().execute()).toEqual([{ score: 7 }]);
   });
+});
 
-  test('runs once when two workers create the same occurrence', async ({
-    database,
-    databaseUrl,
-    dependencies,
-  }) => {
-    const queueName = 'update-genre-scores';
-    const handleJob = vi.fn(() => updateGenreScores(dependencies));
-    const workers = [1, 2].map(
-      () => new JobQueue('worker', databaseUrl, dependencies.logger, dependencies.metrics),
-    );
-    const stopWorkers = () => Promise.all(workers.map((worker) => worker.stop()));
-    onTestFinished(stopWorkers);
-    for (const worker of workers) {
-      await worker.start();
-      await worker.enqueueJob(database, queueName, {});
-    }
+describe('the update-genre-scores queue', () => {
+  const queueName = 'update-genre-scores';
 
-    await Promise.all(workers.map((worker) => worker.startWorkers({ [queueName]: handleJob })));
-    // Deleting the schedule stops it from firing if this test runs on the hour.
-    const schedules = await sql`DELETE FROM pgboss.schedule WHERE name = ${queueName} RETURNING cron`.execute(
-      database,
-    );
-    await vi.waitFor(() => expect(handleJob).toHaveResolved(), { timeout: 30_000 });
-    await stopWorkers();
+  /** Returns the deleted schedules. A remaining one would fire if a test ran on the hour. */
+  async function deleteSchedules(database) {
+    return (await sql`DELETE FROM pgboss.schedule RETURNING name, cron`.execute(database)).rows;
+  }
 
-    expect(schedules.rows).toEqual([{ cron: '0 * * * *' }]);
-    expect(handleJob).toHaveBeenCalledOnce();
+  test('is scheduled hourly', async ({ database, workerQueue }) => {
+    await workerQueue.startWorkers({ [queueName]: vi.fn() });
+
+    expect(await deleteSchedules(database)).toContainEqual({ name: queueName, cron: '0 * * * *' });
+  });
+
+  test('holds one job when an occurrence is enqueued twice', async ({ database, dependencies }) => {
+    await dependencies.jobQueue.enqueueJob(database, queueName, {});
+    await dependencies.jobQueue.enqueueJob(database, queueName, {});
+
+    expect(await listQueuedJobs(database)).toHaveLength(1);
   });
 });

@@ -8,7 +8,6 @@ import { recordPlay } from '../plays/record-play.ts';
 import { setTop8 } from '../top8/set-top8.ts';
 
 const test = baseTest.extend({
-  artist: async ({ createSignedInUser }, use) => use(await createSignedInUser()),
   track: async ({ artist, database }, use) => use(await createTrack(database, { artistId: artist.id })),
   getInsights: ({ artist, track }, use) =>
     use(() => artist.client.getTrackInsights({ params: { trackId: track.id } })),

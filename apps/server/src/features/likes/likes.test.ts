@@ -35,8 +35,7 @@ test.for(['likeTrack', 'unlikeTrack'])(
   },
 );
 
-test('removes the like of a track that has become hidden', async ({ createSignedInUser, database }) => {
-  const viewer = await createSignedInUser();
+test('removes the like of a track that has become hidden', async ({ database, viewer }) => {
   const track = await createTrack(database);
   const params = { trackId: track.id };
   await viewer.client.likeTrack({ params });
@@ -47,8 +46,7 @@ test('removes the like of a track that has become hidden', async ({ createSigned
   expect(await getRow(database, 'tracks', track.id)).toMatchObject({ likeCount: 0 });
 });
 
-test("pages another user's likes, newest first", async ({ clock, createSignedInUser, database }) => {
-  const viewer = await createSignedInUser();
+test("pages another user's likes, newest first", async ({ clock, createSignedInUser, database, viewer }) => {
   const listener = await createSignedInUser();
   const tracks = await Promise.all(range(3).map(() => createTrack(database)));
   for (const track of tracks) {

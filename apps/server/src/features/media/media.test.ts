@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { initialTime } from '../../../test/fake-clock.ts';
-import { test as baseTest } from '../../../test/publishing-fixtures.ts';
+import { test as baseTest } from '../../../test/fixtures.ts';
 import { createStoredTrack, createStoredUpload } from '../../../test/stored-tracks.ts';
 
 const test = baseTest.extend({
@@ -43,10 +43,10 @@ test('refuses expired URLs', async ({ clock, getDistinctStatuses, signedUrls }) 
   expect(await getDistinctStatuses(signedUrls)).toEqual([403]);
 });
 
-test('refuses URLs with an altered expiry', async ({ getDistinctStatuses, signedUrls }) => {
-  expect(await getDistinctStatuses(signedUrls.map((url) => url.replace('expires=', 'expires=9')))).toEqual([
-    403,
-  ]);
+test('rejects URLs with an altered expiry', async ({ getDistinctStatuses, signedUrls }) => {
+  const alteredUrls = signedUrls.map((url) => url.replace('expires=', 'expires=9'));
+
+  expect(await getDistinctStatuses(alteredUrls)).toEqual([403]);
 });
 
 test("serves a draft's cover only with its signature", async ({

@@ -4,7 +4,6 @@ import { createBlock, createTrack, getRow } from '../../../test/factories.ts';
 import { test as baseTest } from '../../../test/fixtures.ts';
 
 const test = baseTest.extend({
-  listener: async ({ createSignedInUser }, use) => use(await createSignedInUser()),
   track: async ({ database }, use) => use(await createTrack(database)),
 });
 

@@ -4,8 +4,6 @@ import { openSocket, postMessage, readMessages, test as chatTest } from '../../.
 import { createBlock, createTrack } from '../../../test/factories.ts';
 
 const test = chatTest.extend({
-  curator: async ({ createSignedInUser }, use) => use(await createSignedInUser({ isCurator: true })),
-  artist: async ({ createSignedInUser }, use) => use(await createSignedInUser()),
   reporter: async ({ createSignedInUser }, use) => use(await createSignedInUser()),
   trackId: async ({ artist, database }, use) =>
     use((await createTrack(database, { artistId: artist.id })).id),
@@ -49,8 +47,9 @@ test('returns not_found for a message that the reporter cannot read', async ({
 });
 
 test('rejects the 51st report of a day', async ({ dependencies, reporter, trackId }) => {
-  for (let index = 0; index < 49; index++)
+  for (let index = 0; index < 49; index++) {
     await dependencies.rateLimiter.consumeLimit('reports', reporter.id);
+  }
   await sendReport(reporter, { trackId });
 
   await expect(sendReport(reporter, { trackId })).rejects.toMatchObject({ code: 'rate_limited' });

@@ -16,8 +16,6 @@ import { setVideoState } from './video-state.ts';
 let renderedVideoBytes;
 
 const test = baseTest.extend({
-  listener: async ({ createSignedInUser }, use) => use(await createSignedInUser()),
-
   /** The params of a track by `artist` that has no media files, so its render fails. */
   params: async ({ artist, database }, use) =>
     use({ trackId: (await createTrack(database, { artistId: artist.id })).id }),

@@ -2,7 +2,8 @@ import { addDays } from 'date-fns/addDays';
 import { expect } from 'vitest';
 import { createBlock, createTrack } from '../../../test/factories.ts';
 import { initialTime } from '../../../test/fake-clock.ts';
-import { test as baseTest } from '../../../test/publishing-fixtures.ts';
+import { test as baseTest } from '../../../test/fixtures.ts';
+import { listAllIds } from '../../../test/pages.ts';
 import { createStoredUpload } from '../../../test/stored-tracks.ts';
 import { listQueuedJobs } from '../../../test/test-jobs.ts';
 
@@ -113,8 +114,7 @@ test.for(['getTrack', 'updateTrack'])(
   },
 );
 
-test('hides the track of an artist who blocked the viewer', async ({ createSignedInUser, database }) => {
-  const viewer = await createSignedInUser();
+test('hides the track of an artist who blocked the viewer', async ({ database, viewer }) => {
   const track = await createTrack(database);
   await createBlock(database, { blockerId: track.artistId, blockedId: viewer.id });
 
@@ -164,4 +164,16 @@ test("sums the counts of the owner's published tracks", async ({ artist, databas
   await createTrack(database, { ...fields, ...curatorRemovalFields });
 
   expect(await artist.client.getOwnTrackTotals()).toEqual({ playCount: 20, likeCount: 6, top8Count: 2 });
+});
+
+test("lists an artist's published tracks, newest first", async ({ database, viewer }) => {
+  const olderTrack = await createTrack(database);
+  const { artistId } = olderTrack;
+  const newerTrack = await createTrack(database, { artistId, publishedAt: addDays(initialTime, 1) });
+  await createTrack(database, { artistId, state: 'draft' });
+  await createTrack(database);
+
+  const trackIds = await listAllIds(viewer.client.listUserTracks, { params: { userId: artistId } });
+
+  expect(trackIds).toEqual([newerTrack.id, olderTrack.id]);
 });

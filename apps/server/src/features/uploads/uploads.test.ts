@@ -2,9 +2,10 @@ import { limits } from '@music-discovery/contract';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { PassThrough, Readable } from 'node:stream';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { generateImage } from '../../../test/media-generators.ts';
 import { test } from '../../../test/publishing-fixtures.ts';
+import { runFinalAttempt } from '../../../test/test-jobs.ts';
 
 const bytes = Buffer.from('0123456789');
 
@@ -48,11 +49,16 @@ test.for([
   expect([response.status, mediaStore.files.size]).toEqual([status, 0]);
 });
 
-test('accepts a retry after the connection is cut halfway', async ({ app, artist, fetch, mediaStore }) => {
+test('accepts a retry after the connection is cut halfway', async ({
+  app,
+  artist,
+  baseUrl,
+  fetch,
+  mediaStore,
+}) => {
   const { uploadUrl } = await createPendingUpload(artist);
   const { pathname, search } = new URL(uploadUrl);
-  const origin = await app.listen({ host: '127.0.0.1', port: 0 });
-  const cutRequest = request(origin + pathname + search, {
+  const cutRequest = request(baseUrl + pathname + search, {
     method: 'PUT',
     headers: { 'content-length': bytes.length },
   });
@@ -86,7 +92,9 @@ test('refuses a second PUT', async ({ artist, fetch, mediaStore }) => {
 test('keeps only the file of the concurrent PUT that ends first', async ({ artist, fetch, mediaStore }) => {
   const { uploadUrl } = await createPendingUpload(artist);
   const slowBody = new PassThrough();
+  const writeFile = vi.spyOn(mediaStore, 'writeFile');
   const slowResponse = fetch(uploadUrl, { method: 'PUT', body: slowBody });
+  await vi.waitFor(() => expect(writeFile).toHaveBeenCalled(), { timeout: 30_000 });
   await fetch(uploadUrl, { method: 'PUT', body: bytes });
 
   slowBody.end(Buffer.alloc(bytes.length));
@@ -133,6 +141,23 @@ test('fails the job, and not the upload, when the store cannot be read', async (
   await expect(runJobs()).rejects.toThrow('unreachable');
 
   expect((await getUpload()).state).toBe('processing');
+});
+
+test('rejects an upload once its job has exhausted its retries', async ({
+  artist,
+  database,
+  fetch,
+  jobHandlers,
+  mediaStore,
+  workerQueue,
+}) => {
+  const { uploadUrl, getUpload } = await createPendingUpload(artist);
+  await fetch(uploadUrl, { method: 'PUT', body: bytes });
+  mediaStore.readFile = () => Promise.reject(new Error('The store is unreachable'));
+
+  await runFinalAttempt({ database, jobHandlers, workerQueue }, 'process-audio');
+
+  expect(await getUpload()).toMatchObject({ state: 'rejected', errorCode: 'processing_failed' });
 });
 
 test('keeps a ready upload when an earlier run of its job is given up', async ({

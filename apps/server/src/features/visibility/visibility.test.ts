@@ -50,11 +50,7 @@ test('includes explicit tracks by default', async ({ database }) => {
   expect(await listVisibleTrackIds(database, viewer.id)).toEqual([explicitTrack.id]);
 });
 
-test("excludes other artists' explicit tracks when the viewer hides them", async ({
-  createSignedInUser,
-  database,
-}) => {
-  const viewer = await createSignedInUser();
+test("excludes other artists' explicit tracks when the viewer hides them", async ({ database, viewer }) => {
   const ownTrack = await createTrack(database, { artistId: viewer.id, explicit: true });
   await createTrack(database, { explicit: true });
 

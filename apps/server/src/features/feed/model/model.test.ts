@@ -35,8 +35,9 @@ test('keeps the current model if saving the next one fails', async ({ database }
 });
 
 test('stores only the current model and the one before it', async ({ database }) => {
-  for (const genre of ['jazz', 'rock', 'pop'])
+  for (const genre of ['jazz', 'rock', 'pop']) {
     await saveModel(database, { ...emptyModel, meanGenreShares: { [genre]: 1 } });
+  }
 
   const models = await database.selectFrom('feedModels').select('meanGenreShares').orderBy('id').execute();
 

@@ -68,8 +68,7 @@ describe('without a model', () => {
     });
   });
 
-  test("ranks a followee's like above a more popular track", async ({ database, createSignedInUser }) => {
-    const viewer = await createSignedInUser();
+  test("ranks a followee's like above a more popular track", async ({ database, viewer }) => {
     const followee = await createUser(database);
     await createOldTracks(database, 30, { score: 10 });
     const [likedTrack] = await createOldTracks(database, 1);
@@ -82,8 +81,7 @@ describe('without a model', () => {
     });
   });
 
-  test("ignores a suspended followee's likes", async ({ clock, database, createSignedInUser }) => {
-    const viewer = await createSignedInUser();
+  test("ignores a suspended followee's likes", async ({ clock, database, viewer }) => {
     const followee = await createUser(database, { suspendedAt: clock.getNow() });
     await createFollow(database, { followerId: viewer.id, followeeId: followee.id });
     await createLikes(database, [followee], await createOldTracks(database, 1));
@@ -91,8 +89,7 @@ describe('without a model', () => {
     expect((await getFirstCard(viewer)).reason.kind).toBe('popular_in_genre');
   });
 
-  test("ranks a liked track's genre first on the next page", async ({ database, createSignedInUser }) => {
-    const viewer = await createSignedInUser();
+  test("ranks a liked track's genre first on the next page", async ({ database, viewer }) => {
     await createOldTracks(database, 30, { genre: 'pop', score: 10 });
     const [jazzTrack] = await createOldTracks(database, 30, { genre: 'jazz' });
 
@@ -147,9 +144,8 @@ describe('with a model', () => {
 
   test('starts the page after a like with a similar track, and names the liked one', async ({
     database,
-    createSignedInUser,
+    viewer,
   }) => {
-    const viewer = await createSignedInUser();
     const [[likedTrack, similarTrack]] = await createSimilarPairs(database, 2);
 
     const { id, title, thumbnailUrl } = await viewer.client.likeTrack({ params: { trackId: likedTrack.id } });
@@ -160,8 +156,7 @@ describe('with a model', () => {
     });
   });
 
-  test('counts a Top 8 entry as a like', async ({ database, createSignedInUser }) => {
-    const viewer = await createSignedInUser();
+  test('counts a Top 8 entry as a like', async ({ database, viewer }) => {
     const [[top8Track, similarTrack]] = await createSimilarPairs(database, 2);
 
     await viewer.client.setTop8({ body: { trackIds: [top8Track.id] } });
@@ -169,8 +164,7 @@ describe('with a model', () => {
     expect(await getFeedTrackIds(viewer, { limit: 1 })).toEqual([similarTrack.id]);
   });
 
-  test('never names a liked track that the viewer cannot see', async ({ database, createSignedInUser }) => {
-    const viewer = await createSignedInUser();
+  test('never names a liked track that the viewer cannot see', async ({ database, viewer }) => {
     const [[likedTrack, similarTrack]] = await createSimilarPairs(database, 1);
     await createLikes(database, [viewer], [likedTrack]);
 
@@ -188,20 +182,16 @@ describe('with a model', () => {
       kind: 'disliked',
       rejectTrack: (viewer, track) => viewer.client.dislikeTrack({ params: { trackId: track.id } }),
     },
-  ])(
-    'lowers a track that is similar to a $kind one',
-    async ({ rejectTrack }, { database, createSignedInUser }) => {
-      const viewer = await createSignedInUser();
-      const [[rejectedTrack, similarTrack], [otherTrack]] = await createSimilarPairs(database, 2);
-      const followee = await createUser(database);
-      await createFollow(database, { followerId: viewer.id, followeeId: followee.id });
-      await createLikes(database, [followee], [similarTrack, otherTrack]);
-      await database.updateTable('tracks').set({ score: 20 }).where('id', '=', similarTrack.id).execute();
-      expect(await getFeedTrackIds(viewer, { limit: 2 })).toEqual(getIds([similarTrack, otherTrack]));
+  ])('lowers a track that is similar to a $kind one', async ({ rejectTrack }, { database, viewer }) => {
+    const [[rejectedTrack, similarTrack], [otherTrack]] = await createSimilarPairs(database, 2);
+    const followee = await createUser(database);
+    await createFollow(database, { followerId: viewer.id, followeeId: followee.id });
+    await createLikes(database, [followee], [similarTrack, otherTrack]);
+    await database.updateTable('tracks').set({ score: 20 }).where('id', '=', similarTrack.id).execute();
+    expect(await getFeedTrackIds(viewer, { limit: 2 })).toEqual(getIds([similarTrack, otherTrack]));
 
-      await rejectTrack(viewer, rejectedTrack);
+    await rejectTrack(viewer, rejectedTrack);
 
-      expect(await getFeedTrackIds(viewer, { limit: 2 })).toEqual(getIds([otherTrack, similarTrack]));
-    },
-  );
+    expect(await getFeedTrackIds(viewer, { limit: 2 })).toEqual(getIds([otherTrack, similarTrack]));
+  });
 });
