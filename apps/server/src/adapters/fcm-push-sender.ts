@@ -49,8 +49,9 @@ async function readPushResult(response: Response): Promise<PushResult> {
 
   const error = errorResponseSchema.safeParse(responseBody).data?.error;
   // The status alone is not enough: a wrong project id is also a 404.
-  if (error?.details.some((detail) => detail.errorCode === 'UNREGISTERED'))
+  if (error?.details.some((detail) => detail.errorCode === 'UNREGISTERED')) {
     return { outcome: 'unregistered' };
+  }
 
   const reason = `FCM returned ${response.status} ${error?.status ?? response.statusText}`;
   if (response.status !== 429 && response.status < 500) return { outcome: 'rejected', reason };

@@ -4,7 +4,7 @@ import type { Database } from './database.ts';
 import { matchAnyId } from './id-lists.ts';
 import type { Tables } from './tables.ts';
 
-// To avoid deadlocks, every transaction locks user rows first, then track rows, each in id order.
+// To avoid deadlocks, every transaction locks users, then tracks, then conversations, each in id order.
 // Unlike FOR UPDATE, FOR NO KEY UPDATE does not block the foreign-key checks of other transactions.
 
 async function lockRows(

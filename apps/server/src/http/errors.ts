@@ -12,8 +12,9 @@ export function convertServerError(error: unknown): ApiError {
 function convertToApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
   if (error.statusCode === 413) return new ApiError('body_too_large', error.message);
-  if (error.statusCode !== undefined && error.statusCode < 500)
+  if (error.statusCode !== undefined && error.statusCode < 500) {
     return new ApiError('invalid_input', error.message);
+  }
   return convertServerError(error);
 }
 

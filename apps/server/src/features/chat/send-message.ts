@@ -65,8 +65,9 @@ export async function sendMessage(dependencies: ChatDependencies, request: SendR
 
   const trackId = message.trackId ?? null;
   const track = (await loadAttachedTracks(dependencies, viewerId, [{ trackId }])).get(trackId) ?? null;
-  if (trackId && !track)
+  if (trackId && !track) {
     return resolveRefusedMessage(dependencies, request, createTrackNotFoundError(trackId));
+  }
 
   const appendedMessage = await appendMessage(database, {
     id: message.id,
@@ -76,8 +77,9 @@ export async function sendMessage(dependencies: ChatDependencies, request: SendR
     trackId,
     sentAt: clock.getNow(),
   });
-  if (!appendedMessage)
+  if (!appendedMessage) {
     return resolveRefusedMessage(dependencies, request, createNotConnectedError(viewerId));
+  }
 
   await dispatcher.broadcastMessage(
     pick(appendedMessage, ['conversationId', 'sequenceNumber', 'memberIds']),

@@ -94,8 +94,9 @@ export class SocketSession {
     if (this.#viewer) throw new ApiError('invalid_input', 'The socket is already authenticated');
     const viewer = await this.#requireViewer(accessToken);
     if (this.#webSocket.readyState !== this.#webSocket.OPEN) return;
-    if (!this.#registry.addSocket(viewer, this.#socket))
+    if (!this.#registry.addSocket(viewer, this.#socket)) {
       return this.#socket.close(socketCloseCodes.tryAgainLater);
+    }
 
     this.#viewer = viewer;
     clearTimeout(this.#authenticationTimer);

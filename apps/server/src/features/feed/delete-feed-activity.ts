@@ -1,6 +1,6 @@
 import type { Database } from '../../database/database.ts';
 
-/** Erases what the feed stores about an account that is being deleted. */
+/** The part of account deletion that concerns the feed. */
 export async function deleteFeedActivity(transaction: Database, userId: string): Promise<void> {
   await transaction.deleteFrom('dislikes').where('userId', '=', userId).execute();
   await transaction

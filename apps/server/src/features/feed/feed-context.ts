@@ -2,7 +2,7 @@ import type { Database } from '../../database/database.ts';
 import { calculateSignals, type Signals } from './ranking/signals.ts';
 import { loadViewerActivity } from './viewer-activity.ts';
 
-/** What the steps of one feed request share. */
+/** The state shared by the stages of one feed request. */
 export interface FeedContext {
   viewerId: string;
   now: Date;

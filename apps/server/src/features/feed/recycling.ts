@@ -11,7 +11,7 @@ import { chooseReason } from './ranking/reasons.ts';
 import { rankCandidates } from './ranking/scoring.ts';
 
 /** Tracks beyond the page size, so that the page can alternate between artists. */
-const spareTrackCount = 20;
+const extraTrackCount = 20;
 
 interface HeardTrack {
   id: string;
@@ -38,7 +38,7 @@ export async function listHeardEntries(
   const eligibleTracks = selectEligibleTracks(database, viewerId)
     .select(['tracks.id', 'tracks.artistId'])
     .where(isNotExcluded(context, sql.ref('tracks.id')))
-    .limit(pageSize + spareTrackCount);
+    .limit(pageSize + extraTrackCount);
 
   const tracksWithBurst = eligibleTracks
     .innerJoin('listeningHistory as history', 'history.trackId', 'tracks.id')

@@ -4,10 +4,10 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { selectVisibleTracks, selectVisibleUsers } from '../visibility/visibility.ts';
 import type { GenreValues } from './genre-shares.ts';
-import { currentModelId } from './model/storage.ts';
 import { decodeColumn, decodeNeighbours } from './model/encoding.ts';
 import type { Column } from './model/factorization.ts';
 import type { Neighbours } from './model/neighbours.ts';
+import { currentModelId } from './model/storage.ts';
 import { selectRecentLikeIds, selectRecentLikes } from './recent-likes.ts';
 
 // These limits keep the cost of a request independent of the size of the account.
@@ -38,7 +38,7 @@ export interface Followee {
   column: Column | null;
 }
 
-/** What the viewer has done lately, with the parts of the current model that it refers to. */
+/** The viewer's recent activity, with the parts of the current model that it refers to. */
 export interface ViewerActivity {
   modelId: number | null;
   meanGenreShares: GenreValues | null;

@@ -52,8 +52,9 @@ async function enforceReport(
   } else if (messageId !== null) {
     await eraseMessage(transaction, messageId);
   } else {
-    if (userId === curatorId)
+    if (userId === curatorId) {
       throw new ApiError('forbidden', `Curator ${curatorId} cannot suspend their own account`);
+    }
     await transaction.updateTable('users').set({ suspendedAt: now }).where('id', '=', userId).execute();
     await deleteUserSessions(transaction, userId);
   }

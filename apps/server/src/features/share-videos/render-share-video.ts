@@ -38,8 +38,9 @@ async function deleteOutdatedVideos(dependencies: RenderDependencies, trackId: s
     .where('version', 'is distinct from', content?.version ?? null)
     .returning(['trackId', 'version'])
     .execute();
-  for (const video of outdatedVideos)
+  for (const video of outdatedVideos) {
     await dependencies.mediaStore.deleteDirectory(buildVideoDirectoryKey(video));
+  }
 }
 
 export async function renderShareVideo(dependencies: RenderDependencies, video: VideoVersion): Promise<void> {

@@ -54,8 +54,9 @@ export class SocketRegistry {
 
   #forEachSocket(userIds: string[], visitSocket: (socket: ClientSocket, sessionId: string) => void): void {
     for (const userId of userIds) {
-      for (const [socket, sessionId] of this.#socketsByUserId.get(userId) ?? [])
+      for (const [socket, sessionId] of this.#socketsByUserId.get(userId) ?? []) {
         visitSocket(socket, sessionId);
+      }
     }
   }
 }

@@ -6,8 +6,7 @@ import type { Dependencies } from '../../../dependencies.ts';
 export async function runFeedModelJob({ config }: Pick<Dependencies, 'config'>): Promise<void> {
   const thread = new Worker(new URL('./build-model-thread.ts', import.meta.url), {
     workerData: { databaseUrl: config.DATABASE_URL },
-    // Each solve leaves a few typed arrays behind. With the default size, hundreds of MB of them await
-    // collection.
+    // Each solve allocates temporary typed arrays. The default size lets hundreds of MB of them accumulate.
     resourceLimits: { maxYoungGenerationSizeMb: 16 },
   });
   // `once` rejects if the thread emits `error`.

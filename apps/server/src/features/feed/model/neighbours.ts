@@ -1,12 +1,12 @@
-// The neighbour model: two tracks are similar if the same people like both.
+// The neighbour model: two tracks are similar if the same users like both.
 
-import { selectTopItems } from '../top-items.ts';
+import { listTopItems } from '../top-items.ts';
 import { normalizeVector } from './vectors.ts';
 
 const maxNeighbourCount = 100;
 /** A shared like counts less from a user who likes many tracks. */
 const userActivityExponent = 0.5;
-/** A hit shares likers with almost every track, so it counts less as a neighbour. */
+/** A popular track shares likers with almost every track, so it counts less as a neighbour. */
 const popularityExponent = 0.3;
 
 /** A track's most similar tracks, in descending order of weight. */
@@ -44,7 +44,7 @@ export function createNeighbourFinder(
       }
     }
 
-    const indexes = selectTopItems(relatedIndexes, getWeight, maxNeighbourCount);
+    const indexes = listTopItems(relatedIndexes, getWeight, maxNeighbourCount);
     const weights = new Float32Array(indexes.map(getWeight));
     for (const index of relatedIndexes) sharedLikes[index] = 0;
     return { indexes: new Int32Array(indexes), weights: normalizeVector(weights) ?? weights };

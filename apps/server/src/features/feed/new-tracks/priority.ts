@@ -39,9 +39,7 @@ function getTier({ ageHours, artistImpressionCount }: NewTrack): number {
   return artistImpressionCount < Math.max(scheduledCount, 1) ? tiers.behindSchedule : tiers.onSchedule;
 }
 
-/**
- * Once a track has likes, it goes to listeners who resemble its likers and leaves the rest to other tracks.
- */
+/** From 0 to `maxLikerLift`, by the similarity of `viewerTaste` to `likerTastes`. 1 without likers. */
 function calculateLikerLift({ likerTastes = [] }: NewTrack, viewerTaste: Float32Array): number {
   if (likerTastes.length === 0) return 1;
   const similarities = likerTastes.map((taste) => Math.max(0, calculateDotProduct(taste, viewerTaste)));

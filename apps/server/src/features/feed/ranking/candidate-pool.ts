@@ -15,7 +15,7 @@ import {
 import { selectEligibleTracks } from '../eligibility.ts';
 import type { FeedContext } from '../feed-context.ts';
 import { isNewTrack } from '../new-tracks/new-track-period.ts';
-import { selectTopItems } from '../top-items.ts';
+import { listTopItems } from '../top-items.ts';
 
 /** How many tracks each source examines at most, and how many unheard ones it returns. */
 const sourceLimits = {
@@ -27,10 +27,10 @@ const sourceLimits = {
 };
 
 /** The charts supply this many tracks beyond the page size, shared between the genres by weight. */
-const spareChartTrackCount = 10;
+const extraChartTrackCount = 10;
 
 function listTopKeys<Key>(scores: Map<Key, number>, limit: number): Key[] {
-  return selectTopItems([...scores], ([, score]) => score, limit).map(([key]) => key);
+  return listTopItems([...scores], ([, score]) => score, limit).map(([key]) => key);
 }
 
 function selectTrackIdsByModelIndex(modelId: number | null, modelIndexes: number[]): CandidateSource {
@@ -96,9 +96,7 @@ function canFillPage(pool: Candidate[], pageSize: number): boolean {
   return new Set(pool.map((candidate) => candidate.artistId)).size > pageSize;
 }
 
-/**
- * Stage 1 of the ranking: collects the few hundred tracks that are worth scoring. A track can appear twice.
- */
+/** Stage 1 of the ranking: retrieves a few hundred candidates. A track can appear twice. */
 export async function loadCandidatePool(
   database: Database,
   context: FeedContext,
@@ -109,7 +107,7 @@ export async function loadCandidatePool(
   const loadSource = (source: CandidateSource, limits: { candidateCount: number }): Promise<Candidate[]> =>
     loadCandidates(database, context, source, limits.candidateCount);
 
-  const chartQuotas = calculateChartQuotas(context, pageSize + spareChartTrackCount);
+  const chartQuotas = calculateChartQuotas(context, pageSize + extraChartTrackCount);
   const queries = [loadChartCandidates(database, context, chartQuotas)];
   if (signals.followeeIds.size > 0) {
     queries.push(loadSource(selectLatestTrackIds([...signals.followeeIds]), followedArtists));
@@ -125,7 +123,7 @@ export async function loadCandidatePool(
   const pool = (await Promise.all(queries)).flat();
 
   if (!canFillPage(pool, pageSize)) {
-    const fullPageQuotas = genres.map(() => pageSize + spareChartTrackCount);
+    const fullPageQuotas = genres.map(() => pageSize + extraChartTrackCount);
     pool.push(...(await loadChartCandidates(database, context, fullPageQuotas)));
   }
   if (!canFillPage(pool, pageSize)) {

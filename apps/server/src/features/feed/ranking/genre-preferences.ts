@@ -3,16 +3,16 @@ import { sumBy, takeWhile, zipObject } from 'es-toolkit';
 import { calculateGenreShares, countGenreLikes, likesPerFavouriteGenre } from '../genre-shares.ts';
 import type { Reaction, ViewerActivity } from '../viewer-activity.ts';
 
-/** Every genre has some weight, so that the feed has tracks to turn to when the viewer skips their own. */
+/** Every genre has some weight, so that the feed has fallback tracks when the viewer skips their favourites. */
 const minGenreWeight = 0.005;
-/** A like that the model has neighbours for finds better tracks through those than through its genre. */
+/** A like that has neighbours in the model adds little to its genre, because neighbours predict better. */
 const modelledLikeWeight = 0.05;
 /** Skips further back than this many reactions no longer count against their genre. */
 const skipWindowLength = 40;
 const skipFactorBase = 0.95;
 /** A genre's lift is calculated as if the viewer also had this many likes of an average user. */
 const averageUserLikeCount = 10;
-/** Added to a genre's mean share, to limit the lift of a genre that almost nobody likes. */
+/** Added to a genre's mean share, to limit the lift of a rarely liked genre. */
 const meanShareOffset = 0.02;
 
 export interface GenrePreference {
@@ -26,7 +26,7 @@ export interface GenrePreference {
   skipFactor: number;
 }
 
-/** About 1 for a new user's favourite genre. It falls as the viewer likes tracks that the model knows. */
+/** About 1 for a new user's favourite genre. It falls as the viewer likes tracks that are in the model. */
 function calculateGenreWeight(genre: Genre, likes: Reaction[], favouriteGenres: Genre[]): number {
   const likeWeight = sumBy(
     likes.filter((like) => like.genre === genre),
@@ -43,7 +43,7 @@ function calculateGenreLift(likeCount: number, totalLikeCount: number, meanShare
   );
 }
 
-/** Drops the Bursts of liked and disliked tracks, because the explicit reaction says more. */
+/** Drops the Bursts of liked and disliked tracks, because an explicit reaction takes precedence. */
 export function removeOverriddenBursts(reactions: Reaction[]): Reaction[] {
   const isExplicit = ({ kind }: Reaction): boolean => kind === 'like' || kind === 'dislike';
   const explicitTrackIds = new Set(reactions.filter(isExplicit).map((reaction) => reaction.trackId));

@@ -6,7 +6,7 @@ import type { Candidate } from '../candidates.ts';
 import { calculateDotProduct } from '../model/vectors.ts';
 import type { Signals } from './signals.ts';
 
-/** What the best candidate for each model signal gets from it, relative to the other two. */
+/** The relative weights of the three model signals, after each is scaled to a maximum of 1. */
 const tasteWeight = 1;
 const similarityWeight = 0.25;
 const followeeLikeWeight = 0.2;
@@ -51,19 +51,19 @@ export function calculateModelScores({ id, factors, modelIndex }: Candidate, sig
 }
 
 /**
- * Returns what to multiply each model score by. The three have different units, so each is divided by its
+ * Returns the multiplier of each model score. The three have different units, so each is divided by its
  * best value among the candidates. They are then scaled together so that the best sum is 1, even if a signal
  * is absent.
  */
 function calculateModelScales(candidateScores: ModelScores[]): ModelScores {
-  const findBest = (getValue: (scores: ModelScores) => number): number =>
+  const findMaxValue = (getValue: (scores: ModelScores) => number): number =>
     Math.max(Number.EPSILON, ...candidateScores.map(getValue));
 
-  const bestTaste = findBest((scores) => scores.taste);
+  const bestTaste = findMaxValue((scores) => scores.taste);
   const taste = tasteWeight / Math.max(minBestTastePrediction, bestTaste);
-  const similarity = similarityWeight / findBest((scores) => scores.similarity);
-  const followeeLikes = followeeLikeWeight / findBest((scores) => scores.followeeLikes);
-  const bestSum = findBest(
+  const similarity = similarityWeight / findMaxValue((scores) => scores.similarity);
+  const followeeLikes = followeeLikeWeight / findMaxValue((scores) => scores.followeeLikes);
+  const bestSum = findMaxValue(
     (scores) => taste * scores.taste + similarity * scores.similarity + followeeLikes * scores.followeeLikes,
   );
   // A sum below the smallest weight is made of near-zero taste predictions alone.

@@ -19,7 +19,7 @@ export interface Signals {
    * Its dot product with a track's factors predicts, from about 0 to 1, whether the viewer likes the track.
    */
   tasteVector: Float32Array;
-  /** `tasteVector` scaled to length 1. Null if the model knows none of the viewer's likes and follows. */
+  /** `tasteVector` scaled to length 1. Null if the model contains none of the viewer's likes and follows. */
   tasteDirection: Float32Array | null;
   /** By model index. */
   similarityScores: Map<number, number>;
