@@ -31,6 +31,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
       kind text NOT NULL CHECK (kind IN ('direct', 'group')),
       name text,
+      last_sequence_number integer NOT NULL DEFAULT 0,
+      group_version integer NOT NULL DEFAULT 0,
       created_at timestamptz(3) NOT NULL
     );
 

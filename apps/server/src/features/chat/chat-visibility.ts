@@ -36,6 +36,11 @@ export function selectMemberships(
     .where((eb) => eb('members.peerId', 'is', null).or(isUserVisible(database, viewerId, 'members.peerId')));
 }
 
+/** A condition on `members`: the conversation is direct, and its pair is no longer connected. */
+export const isReadOnly = sql<boolean>`members.peer_id IS NOT NULL AND NOT EXISTS (
+  SELECT FROM connections WHERE user_id = members.user_id AND peer_id = members.peer_id
+)`;
+
 interface MembershipScope {
   conversationId: string | Expression<string>;
   joinedSequenceNumber: number | Expression<number>;

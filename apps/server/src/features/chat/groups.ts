@@ -16,16 +16,15 @@ import {
 
 type GroupDependencies = Pick<Dependencies, 'clock' | 'database'>;
 
-/** Locks a group that `viewerId` is a member of. */
+/** Locks a group that `viewerId` is a member of, and increments its version. */
 async function lockGroup(
   transaction: Database,
   { viewerId, conversationId }: ViewerAndConversation,
 ): Promise<void> {
   await transaction
-    .selectFrom('conversations')
-    .select('id')
+    .updateTable('conversations')
+    .set('groupVersion', (eb) => eb('groupVersion', '+', 1))
     .where('id', '=', conversationId)
-    .forNoKeyUpdate()
     .execute();
   const { peerId } = await requireMembership(transaction, { viewerId, conversationId });
   if (peerId !== null) throw new ApiError('forbidden', `Conversation ${conversationId} is not a group`);

@@ -16,6 +16,7 @@ import { loadUserSummaries } from '../profiles/load-users.ts';
 import type { TrackDependencies } from '../tracks/load-tracks.ts';
 import {
   createConversationNotFoundError,
+  isReadOnly,
   isUserVisible,
   outerMembership,
   selectMemberships,
@@ -28,10 +29,6 @@ import { findGroupOwnerId, listMemberIds } from './members.ts';
 const previewMemberCount = 2;
 
 // The fragments below belong inside `selectMemberships`.
-
-const isReadOnly = sql<boolean>`members.peer_id IS NOT NULL AND NOT EXISTS (
-  SELECT FROM connections WHERE user_id = members.user_id AND peer_id = members.peer_id
-)`;
 
 const lastActivityAt = sql<Date>`coalesce(last_message.sent_at, members.created_at)`;
 

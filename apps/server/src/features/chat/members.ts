@@ -3,11 +3,8 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { publishUpdate } from '../socket/events.ts';
 
-/** Zero for a conversation without messages. */
 export function selectLastSequenceNumber(conversationId: string): RawBuilder<number> {
-  return sql<number>`(
-    SELECT coalesce(max(sequence_number), 0) FROM messages WHERE conversation_id = ${conversationId}
-  )`;
+  return sql<number>`(SELECT last_sequence_number FROM conversations WHERE id = ${conversationId})`;
 }
 
 /** Longest-standing first. */

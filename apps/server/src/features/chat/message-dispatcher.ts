@@ -1,14 +1,13 @@
 import { socketCloseCodes } from '@music-discovery/contract';
 import { max } from 'date-fns/max';
 import { subSeconds } from 'date-fns/subSeconds';
-import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../../dependencies.ts';
 import { publishEvent, type MessageStoredEvent, type StoredMessage } from '../socket/events.ts';
 import type { SocketRegistry } from '../socket/socket-registry.ts';
-import { selectBlockedUserIds } from '../visibility/visibility.ts';
 import { messageWithSenderColumns } from './load-messages.ts';
+import { recipientIds } from './message-audience.ts';
 import { buildMessageFrames, type MessageDelivery } from './message-frames.ts';
 
 const maxTrackedConversationCount = 50_000;
@@ -24,13 +23,6 @@ interface DeliveryQueue {
   lastSequenceNumber: number | undefined;
   tail: Promise<void>;
 }
-
-const recipientIds = sql<string[]>`ARRAY(
-  SELECT user_id FROM members
-  WHERE conversation_id = messages.conversation_id
-    AND joined_sequence_number < messages.sequence_number
-    AND user_id NOT IN ${selectBlockedUserIds(sql.ref('messages.senderId'))}
-)`;
 
 /**
  * Sends stored messages to this process's sockets, in sequence order within each conversation.

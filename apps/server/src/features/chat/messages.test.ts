@@ -47,6 +47,13 @@ describe('sending', () => {
     expect(messages.map((message) => message.sequenceNumber)).toEqual(range(1, 13));
   });
 
+  test('uses no sequence number for a repeat', async ({ sender, directId }) => {
+    const { id } = await postMessage(sender, directId);
+    await postMessage(sender, directId, { id });
+
+    expect(await postMessage(sender, directId)).toMatchObject({ sequenceNumber: 2 });
+  });
+
   test('returns 429 after 120 messages in a minute', async ({ dependencies, sender, directId }) => {
     await Promise.all(range(119).map(() => dependencies.rateLimiter.consumeLimit('messages', sender.id)));
     await postMessage(sender, directId);

@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { expect, vi } from 'vitest';
+import { waitForBlockedQueries } from '../../../test/blocked-queries.ts';
 import { connectUsers, openSocket, postMessage, sendRequest, test } from '../../../test/chat-fixtures.ts';
 import { createBlock, createLike, createTrack } from '../../../test/factories.ts';
 import { appendMessage } from './append-message.ts';
@@ -73,6 +74,32 @@ test('delivers a room that was joined after the socket opened', async ({
   const message = await postMessage(sender, await connectUsers(sender, recipient));
 
   expect(await socket.waitForMessage(message.id)).toEqual(message);
+});
+
+test('delivers to a member who joins while the message waits for the lock', async ({
+  baseUrl,
+  createSignedInUser,
+  database,
+  sender,
+  groupId,
+}) => {
+  const newMember = await createSignedInUser();
+  await connectUsers(sender, newMember);
+  const socket = await openSocket(baseUrl, newMember);
+  const transaction = await database.startTransaction().execute();
+  await transaction.selectFrom('conversations').select('id').forUpdate().execute();
+
+  const addition = sender.client.addGroupMembers({
+    params: { conversationId: groupId },
+    body: { memberIds: [newMember.id] },
+  });
+  await waitForBlockedQueries(database, 1);
+  const post = postMessage(sender, groupId);
+  await waitForBlockedQueries(database, 2);
+  const [message] = await Promise.all([post, addition, transaction.commit().execute()]);
+  await socket.exchangePing();
+
+  expect(socket.messages).toEqual([message]);
 });
 
 test('announces a connection request', async ({ otherBaseUrl, sender, recipient }) => {

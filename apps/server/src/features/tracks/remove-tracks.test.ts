@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import * as fc from 'fast-check';
-import { sql } from 'kysely';
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
+import { waitForBlockedQueries } from '../../../test/blocked-queries.ts';
 import { listCounterMismatches } from '../../../test/counters.ts';
 import { createTrack, createTrackIds } from '../../../test/factories.ts';
 import { initialTime } from '../../../test/fake-clock.ts';
@@ -12,15 +12,6 @@ import { removeTracks, restoreTrack } from './remove-tracks.ts';
 function removeTrack(database, trackId) {
   const removal = { trackIds: [trackId], removedAt: initialTime, removalReason: 'spam' };
   return database.transaction().execute((transaction) => removeTracks(transaction, removal));
-}
-
-function waitForBlockedQuery(database) {
-  const blockedQueries = sql`
-    SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
-  `;
-  return vi.waitUntil(async () => (await blockedQueries.execute(database)).rows.length > 0, {
-    timeout: 30_000,
-  });
 }
 
 test('keeps Top 8 positions contiguous', async ({ createSignedInUser, database }) => {
@@ -74,7 +65,7 @@ test('counts a Top 8 entry whose track is removed and restored during the write'
   const transaction = await database.startTransaction().execute();
   await lockTracks(transaction, trackIds);
   const pendingWrite = client.setTop8({ body: { trackIds } });
-  await waitForBlockedQuery(database);
+  await waitForBlockedQueries(database);
 
   await removeTracks(transaction, { trackIds, removedAt: initialTime, removalReason: 'spam' });
   await restoreTrack(transaction, trackIds[0]);
