@@ -1,3 +1,4 @@
+import { retry } from 'es-toolkit';
 import { sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
 import { runWithDatabase, type Database } from '../src/database/database.ts';
@@ -39,5 +40,7 @@ export async function deleteAllRows(database: Database): Promise<void> {
   const deletions = rows.map(
     ({ name }) => sql`${sql.id(`deleted_${name}`)} AS (DELETE FROM ${sql.id(name)})`,
   );
-  await sql`WITH ${sql.join(deletions)} DELETE FROM pgboss.job`.execute(database);
+  const statement = sql`WITH ${sql.join(deletions)} DELETE FROM pgboss.job`;
+  // A job of the previous test can commit a row meanwhile, which fails that check.
+  await retry(() => statement.execute(database), { retries: 3 });
 }
