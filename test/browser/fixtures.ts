@@ -30,8 +30,8 @@ export const test = baseTest.extend({
   openApp: async ({ phoneBrowser, session }, use) => {
     await using pages = new AsyncDisposableStack();
     const pageErrors = [];
-    await use(async (path, { isSignedIn = true } = {}) => {
-      const { page } = await phoneBrowser.createPhone({ session: isSignedIn ? session : null });
+    await use(async (path) => {
+      const { page } = await phoneBrowser.createPhone({ session });
       pages.use(page);
       page.on('pageerror', (error) => pageErrors.push(error));
       await page.goto(path);
