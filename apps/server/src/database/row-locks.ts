@@ -29,6 +29,10 @@ export function lockTracks(transaction: Database, trackIds: readonly string[]): 
   return lockRows(transaction, 'tracks', trackIds);
 }
 
+function createInactiveViewerError(viewerId: string): ApiError {
+  return new ApiError('unauthenticated', `User ${viewerId} is deleted or suspended`);
+}
+
 /** Locks both rows. Throws if the viewer's account was deleted or suspended after the session check. */
 export async function lockViewerAndUser(
   transaction: Database,
@@ -42,7 +46,7 @@ export async function lockViewerAndUser(
     .forNoKeyUpdate()
     .execute();
   const viewer = users.find((user) => user.id === viewerId);
-  if (!viewer?.isActive) throw new ApiError('unauthenticated', `User ${viewerId} is deleted or suspended`);
+  if (!viewer?.isActive) throw createInactiveViewerError(viewerId);
 }
 
 /**
@@ -59,4 +63,11 @@ export function selectLockedUserId(
     .where('users.id', '=', userId)
     .where('users.isActive', '=', true)
     .forNoKeyUpdate();
+}
+
+/** Throws if the viewer's account was deleted or suspended after the session check. */
+export async function lockViewer(transaction: Database, viewerId: string): Promise<void> {
+  await selectLockedUserId(transaction, viewerId).executeTakeFirstOrThrow(() =>
+    createInactiveViewerError(viewerId),
+  );
 }

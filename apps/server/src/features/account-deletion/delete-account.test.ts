@@ -9,9 +9,12 @@ import { test } from '../../../test/publishing-fixtures.ts';
 import { queueNames, queues } from '../../jobs/queues.ts';
 import { blockUser } from '../blocks/blocks.ts';
 import { createConnectionRequest } from '../connection-requests/create-request.ts';
+import { dislikeTrack } from '../feed/dislikes.ts';
+import { hideArtist } from '../feed/hidden-artists.ts';
 import { followUser } from '../follows/follows.ts';
 import { createReport } from '../reports/create-report.ts';
 import { saveIdentity } from '../social-sign-in/identities.ts';
+import { setTop8 } from '../top8/set-top8.ts';
 
 /** Searches every column of every table, so that a table added later is covered too. */
 async function listTablesContaining(database, text) {
@@ -118,6 +121,12 @@ test("takes the account's tracks out of other users' Top 8s", async ({ artist, d
 test.for([
   ['follow', followUser],
   ['block', blockUser],
+  ['hidden artist', hideArtist],
+  ['dislike', dislikeTrack],
+  [
+    'Top 8',
+    (dependencies, { viewerId, trackId }) => setTop8(dependencies, { viewerId, trackIds: [trackId] }),
+  ],
   [
     'connection request',
     (dependencies, { viewerId, userId }) => createConnectionRequest(dependencies, { viewerId, toId: userId }),
@@ -128,10 +137,11 @@ test.for([
   ],
 ])(
   'refuses a %s whose session was checked before the deletion',
-  async ([, runWrite], { artist, dependencies, otherUser }) => {
+  async ([, runWrite], { artist, database, dependencies, otherUser }) => {
+    const track = await createTrack(database);
     await artist.client.deleteAccount();
 
-    const write = runWrite(dependencies, { viewerId: artist.id, userId: otherUser.id });
+    const write = runWrite(dependencies, { viewerId: artist.id, userId: otherUser.id, trackId: track.id });
 
     await expect(write).rejects.toMatchObject({ code: 'unauthenticated' });
   },

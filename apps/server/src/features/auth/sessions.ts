@@ -92,7 +92,7 @@ export async function deleteUserSessions(transaction: Database, userId: string):
   await publishEvent(transaction, { type: 'access-revoked', userId });
 }
 
-/** Reads the session and user rows, so that sign-out, suspension and deletion take effect at once. */
+/** Reads the session and user rows, so that sign-out, suspension and deletion take effect immediately. */
 export async function findViewer(
   dependencies: SessionDependencies,
   accessToken: string,

@@ -29,7 +29,7 @@ export function selectIds(trackIds: string[]): CandidateSource {
 
 /**
  * Selects the first `limit` tracks of `source` that are eligible and unheard. The inner `LIMIT 1` makes the
- * join a nested loop whatever the statistics, so PostgreSQL reads `source` in order and stops at `limit`.
+ * join a nested loop for any statistics, so PostgreSQL reads `source` in order and stops at `limit`.
  */
 export function selectCandidates(
   database: Database,

@@ -1,4 +1,5 @@
 import type { Database } from '../../database/database.ts';
+import { lockViewer } from '../../database/row-locks.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireAvailableTrack, type ViewerAndTrack } from '../visibility/visibility.ts';
 
@@ -6,12 +7,15 @@ export async function dislikeTrack(
   { clock, database }: Pick<Dependencies, 'clock' | 'database'>,
   { viewerId, trackId }: ViewerAndTrack,
 ): Promise<void> {
-  await requireAvailableTrack(database, { viewerId, trackId });
-  await database
-    .insertInto('dislikes')
-    .values({ userId: viewerId, trackId, createdAt: clock.getNow() })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await database.transaction().execute(async (transaction) => {
+    await lockViewer(transaction, viewerId);
+    await requireAvailableTrack(transaction, { viewerId, trackId });
+    await transaction
+      .insertInto('dislikes')
+      .values({ userId: viewerId, trackId, createdAt: clock.getNow() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  });
 }
 
 export async function undoTrackDislike(

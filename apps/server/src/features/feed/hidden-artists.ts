@@ -1,6 +1,7 @@
 import type { Page, PageQuery, UserSummary } from '@music-discovery/contract';
 import type { Database } from '../../database/database.ts';
 import { selectIdPage } from '../../database/pagination.ts';
+import { lockViewerAndUser } from '../../database/row-locks.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { loadUserPage, type UserDependencies } from '../profiles/load-users.ts';
 import {
@@ -15,12 +16,15 @@ export async function hideArtist(
   { viewerId, userId }: ViewerAndUser,
 ): Promise<void> {
   requireOtherUser({ viewerId, userId });
-  await requireVisibleUser(database, { viewerId, userId });
-  await database
-    .insertInto('hiddenArtists')
-    .values({ userId: viewerId, artistId: userId, createdAt: clock.getNow() })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await database.transaction().execute(async (transaction) => {
+    await lockViewerAndUser(transaction, { viewerId, userId });
+    await requireVisibleUser(transaction, { viewerId, userId });
+    await transaction
+      .insertInto('hiddenArtists')
+      .values({ userId: viewerId, artistId: userId, createdAt: clock.getNow() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  });
 }
 
 export async function unhideArtist(database: Database, { viewerId, userId }: ViewerAndUser): Promise<void> {

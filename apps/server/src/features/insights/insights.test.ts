@@ -153,3 +153,9 @@ test('refuses a user who is not the artist', async ({ createSignedInUser, track 
     status: 403,
   });
 });
+
+test('returns 404 for a deleted track', async ({ artist, getInsights, track }) => {
+  await artist.client.deleteTrack({ params: { trackId: track.id } });
+
+  await expect(getInsights()).rejects.toMatchObject({ status: 404 });
+});

@@ -4,7 +4,7 @@ import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireOwnTrack } from '../tracks/own-track.ts';
-import type { ViewerAndTrack } from '../visibility/visibility.ts';
+import { createTrackNotFoundError, type ViewerAndTrack } from '../visibility/visibility.ts';
 
 export type InsightDependencies = Pick<Dependencies, 'database'>;
 
@@ -60,7 +60,9 @@ export async function getTrackInsights(
   { database }: InsightDependencies,
   { viewerId, trackId }: ViewerAndTrack,
 ): Promise<TrackInsights> {
-  const { burstStartMs } = await requireOwnTrack(database, { viewerId, trackId });
+  const { burstStartMs, deletedAt } = await requireOwnTrack(database, { viewerId, trackId });
+  if (deletedAt !== null) throw createTrackNotFoundError(trackId);
+
   const [totals, histogram] = await Promise.all([
     getTotals(database, trackId),
     getFirstBurstHistogram(database, trackId, burstStartMs),

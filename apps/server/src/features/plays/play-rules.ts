@@ -3,7 +3,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import type { Selectable } from 'kysely';
 import type { Tables } from '../../database/tables.ts';
 
-/** One play is counted per user and track in this interval, whatever its kind. */
+/** One play is counted per user and track in this interval, regardless of `kind`. */
 const countIntervalMinutes = 10;
 
 export type Play = Selectable<Tables['plays']>;

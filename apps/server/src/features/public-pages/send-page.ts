@@ -40,7 +40,7 @@ export function sendPage(reply: FastifyReply, page: PublicPage, publicBaseUrl: s
   return reply
     .status(status)
     .headers({
-      // A removed track or account must disappear at once.
+      // No cache may serve the page of a removed track or account.
       'cache-control': 'no-cache',
       'content-security-policy': buildContentSecurityPolicy(publicBaseUrl),
       'content-type': 'text/html; charset=utf-8',

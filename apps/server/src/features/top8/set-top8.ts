@@ -3,14 +3,10 @@ import { difference, intersection } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { matchAnyId } from '../../database/id-lists.ts';
-import { lockTracks, selectLockedUserId } from '../../database/row-locks.ts';
+import { lockTracks, lockViewer } from '../../database/row-locks.ts';
 import { adjustFunnelCounts } from '../insights/funnel-counts.ts';
 import { loadTracks, type TrackDependencies } from '../tracks/load-tracks.ts';
-import {
-  createUserNotFoundError,
-  isAllowedByExplicitSetting,
-  selectAvailableTracks,
-} from '../visibility/visibility.ts';
+import { isAllowedByExplicitSetting, selectAvailableTracks } from '../visibility/visibility.ts';
 
 interface Top8Change {
   userId: string;
@@ -20,9 +16,7 @@ interface Top8Change {
 
 /** Locks the user's row, which serializes their Top 8 writes, and returns the track ids in order. */
 async function lockTop8(transaction: Database, userId: string): Promise<string[]> {
-  await selectLockedUserId(transaction, userId).executeTakeFirstOrThrow(() =>
-    createUserNotFoundError(userId),
-  );
+  await lockViewer(transaction, userId);
   const entries = await transaction
     .selectFrom('top8Entries')
     .select('trackId')

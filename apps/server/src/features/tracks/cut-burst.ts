@@ -95,7 +95,7 @@ export async function cutBurst(
 }
 
 /**
- * Runs when `cutBurst` has used all its retries. A track that is `processing` becomes `failed`, and one
+ * Runs when `cutBurst` has exhausted its retries. A track that is `processing` becomes `failed`, and one
  * that was published returns to the Burst that listeners hear.
  */
 export async function failBurst(database: Database, job: BurstJob): Promise<void> {

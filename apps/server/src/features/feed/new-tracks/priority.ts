@@ -29,13 +29,13 @@ export interface NewTrack {
   likerTastes?: Float32Array[];
 }
 
-/** A track of a lower tier goes before every track of a higher one, whatever their priorities. */
+/** A track of a lower tier precedes every track of a higher one, regardless of priority. */
 const tiers = { behindSchedule: 0, onSchedule: 1, overQuota: 2 };
 
 function getTier({ ageHours, artistImpressionCount }: NewTrack): number {
   if (artistImpressionCount >= maxImpressionCount) return tiers.overQuota;
   const scheduledCount = Math.floor(guaranteedImpressionCount * Math.min(ageHours / scheduleHours, 1));
-  // The first impression is due at once.
+  // The first impression is due immediately.
   return artistImpressionCount < Math.max(scheduledCount, 1) ? tiers.behindSchedule : tiers.onSchedule;
 }
 

@@ -58,7 +58,7 @@ function calculateRejectionFactors(reactions: Reaction[]): Map<number, number> {
   return factors;
 }
 
-/** A like counts less from a followee who likes many tracks, or whom many people follow. */
+/** A like counts less from a followee who likes many tracks, or who has many followers. */
 function calculateFolloweeLikeScores(followees: Followee[]): Map<string, number> {
   const scores = new Map<string, number>();
   for (const { likedTrackIds, followerCount } of followees) {
