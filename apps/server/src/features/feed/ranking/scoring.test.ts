@@ -30,3 +30,19 @@ test('gives the scores of the example in docs/feed.md', () => {
     { id: 'popHit', score: expect.closeTo(0.005, 3) },
   ]);
 });
+
+test('starts with the most popular track for a viewer without genres or activity', () => {
+  const signals = calculateSignals({
+    favouriteGenres: [],
+    followees: [],
+    reactions: [],
+    ownColumn: null,
+    meanGenreShares: null,
+  });
+  const candidates = [
+    createCandidate({ id: 'unplayed', genre: 'pop' }),
+    createCandidate({ id: 'jazzHit', genre: 'jazz', chartScore: 10 }),
+  ];
+
+  expect(rankCandidates(candidates, signals)).toMatchObject([{ id: 'jazzHit' }, { id: 'unplayed' }]);
+});

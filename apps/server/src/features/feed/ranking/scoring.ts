@@ -141,5 +141,7 @@ export function rankCandidates(candidates: Candidate[], signals: Signals): Score
       calculateFeedbackFactor(candidate, signals);
     return { contributions, score, ...candidate };
   });
-  return scoredCandidates.sort((first, second) => second.score - first.score);
+  return scoredCandidates.sort(
+    (first, second) => second.score - first.score || second.chartScore - first.chartScore,
+  );
 }
