@@ -34,7 +34,7 @@ test('does not restore a connection after an unblock', async ({ sender, recipien
   expect(await getConnectionStatus(sender, recipient)).toEqual({ state: 'none' });
 });
 
-test('does not restore a pending request after an unblock', async ({ sender, recipient }) => {
+test('cancels a pending request on a block, even after an unblock', async ({ sender, recipient }) => {
   await sendRequest(sender, recipient);
 
   await recipient.client.blockUser({ params: { userId: sender.id } });

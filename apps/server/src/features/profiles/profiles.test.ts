@@ -29,7 +29,7 @@ test('lower-cases the handle and drops a leading @', async ({ createSignedInUser
   });
 });
 
-test.for(['ab', 'a'.repeat(25), 'mika orrel', 'mïka'])(
+test.for(['ab', 'a'.repeat(25), 'mika orrel', 'mika.orrel', 'mika-orrel', 'mïka'])(
   'rejects the handle "%s"',
   async (handle, { createSignedInUser }) => {
     const { client } = await createSignedInUser();

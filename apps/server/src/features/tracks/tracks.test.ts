@@ -53,6 +53,18 @@ test('refuses a Burst that ends after the track', async ({ artist, body }) => {
   );
 });
 
+test('accepts a title of 80 characters', async ({ artist, body }) => {
+  const title = '🎵'.repeat(80);
+
+  expect(await artist.client.createTrack({ body: { ...body, title } })).toMatchObject({ title });
+});
+
+test.for([0, 81])('refuses a title of %i characters', async (length, { artist, body }) => {
+  await expect(
+    artist.client.createTrack({ body: { ...body, title: 'a'.repeat(length) } }),
+  ).rejects.toMatchObject({ code: 'invalid_input' });
+});
+
 test('refuses an upload that is still processing', async ({ artist, body, database }) => {
   await database.updateTable('uploads').set({ state: 'processing' }).where('kind', '=', 'cover').execute();
 
