@@ -13,13 +13,12 @@ export async function findCardTitle() {
   return (await findCardCover()).props.accessibilityLabel.slice(coverLabelPrefix.length);
 }
 
-export function swipeDiscover(direction = 'up') {
-  const translationY = direction === 'up' ? -300 : 300;
+export function swipeDiscover() {
   return act(() =>
     fireGestureHandler(getByGestureTestId('vertical-pager'), [
       { state: State.BEGAN },
       { state: State.ACTIVE },
-      { state: State.END, translationY, velocityY: 0 },
+      { state: State.END, translationY: -300, velocityY: 0 },
     ]),
   );
 }

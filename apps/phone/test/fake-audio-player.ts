@@ -128,11 +128,6 @@ class FakePreviewPlayer implements PreviewPlayer {
     this.isReleased = true;
   }
 
-  failSource() {
-    this.isPlaying = false;
-    this.onEvent({ type: 'error' });
-  }
-
   advanceOneInterval() {
     this.positionMs += statusIntervalMs;
     this.onEvent({ type: 'status', positionMs: this.positionMs, state: 'playing' });

@@ -10,7 +10,9 @@ export class FakeNetwork {
 
   constructor(deviceStatus) {
     this.#deviceStatus = deviceStatus;
-    deviceStatus.subscribe(({ isOnline }) => isOnline || this.closeSockets());
+    deviceStatus.subscribe(({ isOnline }) => {
+      if (!isOnline) this.#closeSockets();
+    });
   }
 
   fetch = async (url, init) => {
@@ -39,7 +41,7 @@ export class FakeNetwork {
     return socket;
   };
 
-  closeSockets() {
+  #closeSockets() {
     for (const socket of this.#sockets.splice(0)) socket.close();
   }
 

@@ -3,6 +3,7 @@ import { setImmediate as waitForEventLoop } from 'node:timers/promises';
 import type { PageQuery, PlayReport, Track } from '@music-discovery/contract';
 import { DiscoverFeed } from '../src/features/playback/discover-feed.ts';
 import { BurstCache } from '../src/features/playback/burst-cache.ts';
+import { createListQueue } from '../src/features/playback/list-queue.ts';
 import { PlaybackController } from '../src/features/playback/playback-controller.ts';
 import { FakeAudioPlayer } from './fake-audio-player.ts';
 import { InMemoryBurstDirectory } from './in-memory-burst-directory.ts';
@@ -137,4 +138,17 @@ export function createPlaybackHarness({ catalogueSize = Infinity } = {}) {
     skipCards,
     startDiscover,
   };
+}
+
+export async function startDiscoverHarness(options?: Parameters<typeof createPlaybackHarness>[0]) {
+  const harness = createPlaybackHarness(options);
+  await harness.startDiscover();
+  return harness;
+}
+
+export function startListHarness(options: Partial<Parameters<typeof createListQueue>[0]> = {}) {
+  const harness = createPlaybackHarness();
+  const tracks = [1, 2, 3, 4, 5].map((trackNumber) => buildTrack(trackNumber));
+  harness.controller.playQueue(createListQueue({ tracks, index: 0, kind: 'full', ...options }));
+  return harness;
 }

@@ -144,7 +144,7 @@ describe('a list on a failing network', () => {
 });
 
 describe('Genres', () => {
-  test("starts on the user's favourite genre, with its best track as No. 1", async () => {
+  test("opens on the ranked chart of the user's first genre", async () => {
     await createTrack({ title: 'Second', genre: 'jazz', score: 10 });
     await createTrack({ title: 'First', genre: 'jazz', score: 6842.4 });
 
@@ -206,7 +206,7 @@ describe('Genres', () => {
 });
 
 describe('Explore', () => {
-  test('finds people and songs with one query', async () => {
+  test('finds users and tracks with one query', async () => {
     await runServerCommand('createUser', { displayName: 'Tidewater' });
     await createTrack({ title: 'Low Tide Radio' });
     await renderApp({ user: await createSignedInUser(), url: '/explore' });
@@ -226,7 +226,7 @@ describe('Explore', () => {
     expect(await screen.findByText('Nothing matches “%”')).toBeOnTheScreen();
   });
 
-  test('filters the people that it finds by role', async () => {
+  test('filters the user results by role', async () => {
     await runServerCommand('createUser', { handle: 'sam_sings', roles: ['producer', 'vocalist'] });
     await runServerCommand('createUser', { handle: 'sam_mixes', roles: ['engineer'] });
     await renderApp({ user: await createSignedInUser(), url: '/explore' });
@@ -253,7 +253,7 @@ describe('Explore', () => {
     expect(screen.queryByText('Looking for an engineer')).toBeNull();
   });
 
-  test('gives the reason for a suggestion', async () => {
+  test('shows the reason for a suggestion', async () => {
     const user = await createSignedInUser();
     const otherUser = await createSignedInUser({ displayName: 'Ilse', roles: ['songwriter'] });
     const trackIds = [(await createTrack()).id, (await createTrack()).id];

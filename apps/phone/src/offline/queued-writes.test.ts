@@ -76,7 +76,7 @@ async function readServerState(tracks, user) {
   };
 }
 
-test("leaves the server with the user's last intent after any edits, restarts and lost responses", async () => {
+test('converges to the last queued state after any edits, restarts and lost responses', async () => {
   const tracks = [await createTrack(), await createTrack(), await createTrack()];
   // The first retry can join an attempt that started on the faulty network.
   const recoverySteps = [

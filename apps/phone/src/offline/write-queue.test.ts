@@ -93,7 +93,7 @@ test('sends nothing before Retry-After has passed', async () => {
 
 test.each([400, 403, 404, 409])('drops and reports a write that gets status %i', async (status) => {
   const { queue, sendWrite } = await startQueue();
-  const error = new ApiError('invalid_input', 'Refused', { status });
+  const error = new ApiError('invalid_input', 'Rejected', { status });
   sendWrite.mockRejectedValue(error);
 
   queue.enqueueWrite({ key: 'a' });

@@ -23,6 +23,12 @@ async function signInNewUser() {
   return user;
 }
 
+function waitForPushToken(token) {
+  return waitFor(async () =>
+    expect(await runServerCommand('selectRows', 'pushTokens')).toMatchObject([{ token }]),
+  );
+}
+
 beforeEach(async () => {
   device = createTestDevice();
   await restartSession();
@@ -108,16 +114,24 @@ test('restores cached queries after a restart', async () => {
   expect(getServices().queryClient.getQueryData(['greeting'])).toBe('hello');
 });
 
-test('deletes cached queries and queued writes at sign-out', async () => {
+test('deletes cached queries at sign-out', async () => {
   const user = await signInNewUser();
-  device.deviceStatus.setState({ isOnline: false });
   getServices().queryClient.setQueryData(['greeting'], 'hello');
-  getServices().writeQueue.enqueueWrite({ kind: 'top8', trackIds: [] });
 
   await session.signOut();
   await session.signIn(user.session);
 
   expect(getServices().queryClient.getQueryData(['greeting'])).toBeUndefined();
+});
+
+test('deletes queued writes at sign-out', async () => {
+  const user = await signInNewUser();
+  device.deviceStatus.setState({ isOnline: false });
+  getServices().writeQueue.enqueueWrite({ kind: 'top8', trackIds: [] });
+
+  await session.signOut();
+  await session.signIn(user.session);
+
   expect(getServices().writeQueue.store.getState().writes).toEqual([]);
 });
 
@@ -131,4 +145,25 @@ test('retries an offline sign-out after a restart', async () => {
   device.deviceStatus.setState({ isOnline: true });
 
   await waitFor(async () => expect(await runServerCommand('selectRows', 'sessions')).toEqual([]));
+});
+
+test('dismisses the shown notifications at sign-out', async () => {
+  await signInNewUser();
+  device.pushNotifications.receiveNotification({ type: 'message.new' });
+
+  await session.signOut();
+
+  expect(device.pushNotifications.shownNotifications).toEqual([]);
+});
+
+test('registers a push token that changed while the app was in the background', async () => {
+  await device.pushNotifications.requestPermission();
+  await signInNewUser();
+  await waitForPushToken(device.pushNotifications.token);
+
+  device.deviceStatus.setState({ isForeground: false });
+  device.pushNotifications.token = 'abcdef';
+  device.deviceStatus.setState({ isForeground: true });
+
+  await waitForPushToken('abcdef');
 });

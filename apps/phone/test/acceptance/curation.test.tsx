@@ -60,7 +60,7 @@ test('opens Discover when a listener follows a link to Curation', async () => {
   expect(await screen.findByText('No new songs yet')).toBeVisible();
 });
 
-test('reports a song from its screen', async () => {
+test('reports a track from the Song screen', async () => {
   const curator = await createSignedInUser({ isCurator: true });
   const track = await createTrack({ title: 'Night Bus' });
   await renderApp({ user: await createSignedInUser(), url: `/tracks/${track.id}` });
@@ -75,7 +75,7 @@ test('reports a song from its screen', async () => {
   ]);
 });
 
-test('plays a reported song in place', async () => {
+test('plays a reported track from its card', async () => {
   const { track } = await createReportedTrack();
   const { device } = await renderApp({
     user: await createSignedInUser({ isCurator: true }),
@@ -87,7 +87,7 @@ test('plays a reported song in place', async () => {
   await waitFor(() => expect(device.audioPlayer.getPlayingUri()).toContain(`${track.id}/audio`));
 });
 
-test('removes a reported song', async () => {
+test('removes a reported track', async () => {
   const { getTrack } = await createReportedTrack();
   await renderApp({ user: await createSignedInUser({ isCurator: true }), url: '/curation' });
 

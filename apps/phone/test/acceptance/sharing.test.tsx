@@ -17,7 +17,7 @@ function respondWithReadyVideo(request, send) {
   return { ok: true, json: async () => ({ state: 'ready', videoUrl: serverUrl }) };
 }
 
-describe('sharing a song', () => {
+describe('sharing a track', () => {
   test('check 10: Share produces a video and opens the system share sheet', async () => {
     const artist = await createSignedInUser({ displayName: 'Odile Varn' });
     const track = await runServerCommand('createRenderableTrack', {
@@ -36,7 +36,7 @@ describe('sharing a song', () => {
   });
 
   test('check 10: with the renderer down, the link is offered instead', async () => {
-    await runServerCommand('setQueueFault', 'render-share-video', 'drop');
+    await runServerCommand('dropJobs', 'render-share-video');
     const expireTimeout = installFakeTimeout(45_000);
     const track = await createTrack();
     const { sharing } = await renderSongScreen(track);
@@ -75,7 +75,7 @@ describe('sharing a song', () => {
 
     await pressControl('Retry');
 
-    expect(network.requests).toContain(`POST /v1/tracks/${track.id}/share-video`);
+    await waitFor(() => expect(network.requests).toContain(`POST /v1/tracks/${track.id}/share-video`));
   });
 
   test('does not open the system share sheet after the user has closed the sheet', async () => {
@@ -140,7 +140,7 @@ describe('opening a shared link', () => {
     return { user, track: await createTrack({ artistId: user.id, title: 'Night Bus' }) };
   }
 
-  test('opens the song when the link launches the app', async () => {
+  test('opens the track when the link launches the app', async () => {
     const { user, track } = await createUserWithTrack();
 
     await renderApp({ user, url: `/t/${track.id}` });
@@ -148,7 +148,7 @@ describe('opening a shared link', () => {
     expect(await screen.findByText('Night Bus')).toBeOnTheScreen();
   });
 
-  test('opens the song after sign-in and Profile setup', async () => {
+  test('opens the track after sign-in and Profile setup', async () => {
     const track = await createTrack();
     const newUser = await createSignedInUser({ handle: null });
     const { session } = await renderApp({ url: `/t/${track.id}` });
@@ -162,7 +162,7 @@ describe('opening a shared link', () => {
     expect(await screen.findByRole('adjustable')).toBeOnTheScreen();
   });
 
-  test('opens the profile while a song covers the tabs', async () => {
+  test('opens the profile while the Song screen covers the tabs', async () => {
     await runServerCommand('createUser', { handle: 'odilevarn', bio: 'Tape loops' });
     await renderSongScreen(await createTrack());
 
@@ -185,7 +185,7 @@ describe('opening a shared link', () => {
   });
 
   test('shows an error when the profile does not exist', async () => {
-    await renderApp({ user: await createSignedInUser(), url: '/u/nobody' });
+    await renderApp({ user: await createSignedInUser(), url: '/u/unknown_handle' });
 
     expect(await screen.findByText(/Can't open this profile/)).toBeOnTheScreen();
   });

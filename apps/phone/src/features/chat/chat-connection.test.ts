@@ -64,7 +64,7 @@ test('polls every 10 s while the socket is down', () => {
   expect(onStale).toHaveBeenCalledTimes(6);
 });
 
-test('catches up once after a reconnect, and stops polling', () => {
+test('replaces polling with one refetch after a reconnect', () => {
   const { onStale, sockets } = startConnection();
   sockets[0].onclose();
 
@@ -75,7 +75,7 @@ test('catches up once after a reconnect, and stops polling', () => {
   expect(onStale).toHaveBeenCalledTimes(1);
 });
 
-test('replaces a socket that does not answer the heartbeat', () => {
+test('replaces a socket that sends no pong', () => {
   const { sockets } = startConnection();
   sockets[0].completeHandshake();
 
@@ -84,7 +84,7 @@ test('replaces a socket that does not answer the heartbeat', () => {
   expect(sockets).toMatchObject([{ isClosed: true }, { isClosed: false }]);
 });
 
-test('keeps a socket that answers the heartbeat', () => {
+test('keeps a socket that sends a pong', () => {
   const { sockets } = startConnection();
   sockets[0].completeHandshake();
 
@@ -127,7 +127,7 @@ test('sends over HTTP while the socket is down', async () => {
   });
 });
 
-test('repeats an unacknowledged message over HTTP', async () => {
+test('retries an unacknowledged message over HTTP', async () => {
   const { api, connection, sockets } = startConnection();
   sockets[0].completeHandshake();
 

@@ -54,3 +54,35 @@ test('drops a card whose track was deleted while the app was suspended for a day
 
   await waitFor(() => expect(queue.getCurrentItem()).toBeNull());
 });
+
+test('sends play reports while the app is in the background', async () => {
+  const { controller, queue } = await loadDiscover();
+  controller.playQueue(queue);
+  device.deviceStatus.setState({ isForeground: false });
+
+  device.audioPlayer.advanceTime(5000);
+
+  await waitFor(async () =>
+    expect(await runServerCommand('selectRows', 'plays')).toMatchObject([{ listenedMs: 5000 }]),
+  );
+});
+
+test('stops the audio at sign-out', async () => {
+  const { controller, queue } = await loadDiscover();
+  controller.playQueue(queue);
+  expect(device.audioPlayer.getPlayingUri()).not.toBeNull();
+
+  await session.signOut();
+
+  expect(device.audioPlayer.getPlayingUri()).toBeNull();
+});
+
+test('deletes the cached Bursts at sign-out', async () => {
+  const { controller, queue } = await loadDiscover();
+  controller.playQueue(queue);
+  await waitFor(() => expect(device.burstDirectory.files).toHaveLength(1));
+
+  await session.signOut();
+
+  expect(device.burstDirectory.files).toEqual([]);
+});
