@@ -1,11 +1,5 @@
-import {
-  countCodePoints,
-  type ConversationSummary,
-  type ErrorCode,
-  type Message,
-} from '@music-discovery/contract';
+import type { ConversationSummary, ErrorCode, Message } from '@music-discovery/contract';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { formatCount, pluralizeNoun } from '../../ui/format.ts';
 
 // The clock follows the phone's 12- or 24-hour setting. Words stay in the app's language.
 const clockFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
@@ -74,11 +68,4 @@ const sendFailureMessages: Partial<Record<ErrorCode, string>> = {
 
 export function formatSendFailure(errorCode: ErrorCode): string {
   return sendFailureMessages[errorCode] ?? 'Not sent.';
-}
-
-/** Undefined if `text` fits in `maxLength` code points. */
-export function formatLengthError(text: string, maxLength: number): string | undefined {
-  const excessLength = countCodePoints(text.trim()) - maxLength;
-  if (excessLength <= 0) return undefined;
-  return `Too long by ${formatCount(excessLength)} ${pluralizeNoun(excessLength, 'character')}.`;
 }

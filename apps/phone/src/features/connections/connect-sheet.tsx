@@ -1,12 +1,13 @@
 import { countCodePoints, endpoints, limits, type UserSummary } from '@music-discovery/contract';
 import { useState, type ReactNode } from 'react';
 import { describeError } from '../../api/describe-error.ts';
+import { formatLengthError } from '../../forms/format-length-error.ts';
 import { BottomSheet } from '../../ui/bottom-sheet.tsx';
 import { Button } from '../../ui/button.tsx';
 import { InlineError } from '../../ui/inline-error.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
-import { formatLengthError, formatShortName } from '../chat/chat-format.ts';
+import { formatShortName } from '../chat/chat-format.ts';
 import { useChatMutation } from '../chat/use-chat-mutation.ts';
 import { OwnTrackPicker } from './own-track-picker.tsx';
 

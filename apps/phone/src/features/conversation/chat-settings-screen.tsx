@@ -1,10 +1,11 @@
-import { endpoints } from '@music-discovery/contract';
+import { endpoints, limits } from '@music-discovery/contract';
 import { useRouter } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { NameSheet } from '../../forms/name-sheet.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { ConfirmationSheet } from '../../ui/confirmation-sheet.tsx';
 import { pluralizeNoun } from '../../ui/format.ts';
@@ -21,7 +22,6 @@ import { formatConversationTitle } from '../chat/chat-format.ts';
 import { ConversationLoader, type ConversationProps } from '../chat/conversation-loader.tsx';
 import { useChatMutation } from '../chat/use-chat-mutation.ts';
 import { MemberRow } from '../groups/member-row.tsx';
-import { RenameGroupSheet } from '../groups/rename-group-sheet.tsx';
 
 export function ChatSettingsScreen(): ReactNode {
   return <ConversationLoader content={ChatSettings} />;
@@ -74,6 +74,9 @@ function GroupActions({ conversation }: ConversationProps): ReactNode {
   const { viewerId } = useUserServices();
   const [openSheet, setOpenSheet] = useState<'rename' | 'leave'>();
   const closeSheet = (): void => setOpenSheet(undefined);
+  const renameMutation = useChatMutation((api, name: string) =>
+    api.callEndpoint(endpoints.renameGroup, { params: { conversationId: conversation.id }, body: { name } }),
+  );
   const leaveMutation = useChatMutation(
     (api) =>
       api.callEndpoint(endpoints.removeGroupMember, {
@@ -102,7 +105,15 @@ function GroupActions({ conversation }: ConversationProps): ReactNode {
           onPress={() => setOpenSheet('leave')}
         />
       </RowGroup>
-      <RenameGroupSheet conversation={conversation} isOpen={openSheet === 'rename'} onClose={closeSheet} />
+      <NameSheet
+        isOpen={openSheet === 'rename'}
+        onClose={closeSheet}
+        title="Rename group"
+        label="Group name"
+        maxLength={limits.maxGroupNameLength}
+        savedName={formatConversationTitle(conversation)}
+        saveName={renameMutation.mutateAsync}
+      />
       <ConfirmationSheet
         isOpen={openSheet === 'leave'}
         onClose={closeSheet}

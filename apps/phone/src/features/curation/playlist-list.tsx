@@ -1,10 +1,11 @@
-import { endpoints, type FeaturedPlaylist } from '@music-discovery/contract';
+import { endpoints, limits, type FeaturedPlaylist } from '@music-discovery/contract';
 import { useRouter } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../dependencies.ts';
+import { NameSheet } from '../../forms/name-sheet.tsx';
 import { PagedListView } from '../../lists/paged-list-view.tsx';
 import { usePagedList } from '../../lists/use-paged-list.ts';
 import { useUserServices } from '../../session/session-context.tsx';
@@ -16,7 +17,6 @@ import { Pressable } from '../../ui/pressable.tsx';
 import { RowLabel } from '../../ui/row-label.tsx';
 import { StatusTag } from '../../ui/status-tag.tsx';
 import { size, spacing } from '../../ui/tokens.ts';
-import { PlaylistTitleSheet } from './playlist-title-sheet.tsx';
 import { playlistsQueryKey } from './use-playlist-mutation.ts';
 
 export function PlaylistList(): ReactNode {
@@ -54,10 +54,14 @@ export function PlaylistList(): ReactNode {
           <EmptyState title="No playlists yet" message="Create one, add songs, then make it active." />
         }
       />
-      <PlaylistTitleSheet
+      <NameSheet
         isOpen={isCreating}
         onClose={() => setIsCreating(false)}
-        saveTitle={createPlaylist}
+        title="Name the playlist"
+        label="Title"
+        placeholder="Spring Showcase Finalists"
+        maxLength={limits.maxTitleLength}
+        saveName={createPlaylist}
       />
     </>
   );

@@ -1,14 +1,14 @@
-import { endpoints, type FeaturedPlaylist } from '@music-discovery/contract';
+import { endpoints, limits, type FeaturedPlaylist } from '@music-discovery/contract';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { NameSheet } from '../../forms/name-sheet.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { ConfirmationSheet } from '../../ui/confirmation-sheet.tsx';
 import { MenuRow } from '../../ui/menu-row.tsx';
 import { RowGroup } from '../../ui/row-group.tsx';
 import { SwitchRow } from '../../ui/switch-row.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import { PlaylistTitleSheet } from './playlist-title-sheet.tsx';
 import { playlistsQueryKey, usePlaylistMutation } from './use-playlist-mutation.ts';
 
 export function PlaylistSettings({ playlist }: { playlist: FeaturedPlaylist }): ReactNode {
@@ -43,11 +43,14 @@ export function PlaylistSettings({ playlist }: { playlist: FeaturedPlaylist }): 
           onValueChange={(active) => (active ? setOpenSheet('activate') : setActive(false))}
         />
       </RowGroup>
-      <PlaylistTitleSheet
-        currentTitle={playlist.title}
+      <NameSheet
         isOpen={openSheet === 'rename'}
         onClose={() => setOpenSheet(null)}
-        saveTitle={renamePlaylist}
+        title="Rename playlist"
+        label="Title"
+        maxLength={limits.maxTitleLength}
+        savedName={playlist.title}
+        saveName={renamePlaylist}
       />
       <ConfirmationSheet
         isOpen={openSheet === 'activate'}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toggleItem } from '../../forms/toggle-item.ts';
 import { PagedListView } from '../../lists/paged-list-view.tsx';
 import { useOpenInTab } from '../../navigation/use-open-in-tab.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
@@ -41,14 +42,13 @@ export function MemberPicker({
   function renderOption(userId: string): ReactElement {
     const isMember = currentIds.includes(userId);
     const isSelected = selectedIds.includes(userId);
-    const toggledIds = isSelected ? selectedIds.filter((id) => id !== userId) : [...selectedIds, userId];
     return (
       <MemberOption
         userId={userId}
         detail={isMember ? 'In this group' : undefined}
         isChecked={isMember || isSelected}
         isDisabled={isMember || (isFull && !isSelected)}
-        onPress={() => onSelectedIdsChange(toggledIds)}
+        onPress={() => onSelectedIdsChange(toggleItem(selectedIds, userId))}
       />
     );
   }

@@ -1,9 +1,13 @@
-import { endpoints, limits } from '@music-discovery/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { endpoints, groupNameSchema, idSchema, limits } from '@music-discovery/contract';
 import { Redirect, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
 import { describeError } from '../../api/describe-error.ts';
 import { useDependencies } from '../../dependencies.ts';
+import { NameField } from '../../forms/name-field.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { Button } from '../../ui/button.tsx';
 import { FieldLabel } from '../../ui/field-label.tsx';
@@ -13,76 +17,67 @@ import { Screen } from '../../ui/screen.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { UnsavedChangesGuard } from '../../ui/unsaved-changes-guard.tsx';
 import { useChatMutation } from '../chat/use-chat-mutation.ts';
-import { GroupNameField, isGroupNameValid } from './group-name-field.tsx';
 import { MemberPicker } from './member-picker.tsx';
 
 const minSelectedCount = limits.minGroupMemberCount - 1;
 
-interface NewGroup {
-  id: string;
-  name: string;
-  memberIds: string[];
-}
+const formSchema = z.object({ name: groupNameSchema, memberIds: z.array(idSchema).min(minSelectedCount) });
 
 export function NewGroupScreen(): ReactNode {
   const router = useRouter();
   const { viewerId } = useUserServices();
   const { createUuid } = useDependencies();
-  const [group, setGroup] = useState<NewGroup>(() => ({ id: createUuid(), name: '', memberIds: [] }));
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const createMutation = useChatMutation((api) =>
-    api.callEndpoint(endpoints.createConversation, { body: { kind: 'group', ...group } }),
+  const {
+    control,
+    handleSubmit,
+    formState: { errors, isDirty },
+  } = useForm({ resolver: zodResolver(formSchema), defaultValues: { name: '', memberIds: [] } });
+  // A retry keeps the id. An edit replaces it, or the server would return the group of the first request.
+  const [groupId, setGroupId] = useState(() => createUuid());
+  const rules = { onChange: () => setGroupId(createUuid()) };
+  const { field: nameField } = useController({ control, rules, name: 'name' });
+  const { field: membersField } = useController({ control, rules, name: 'memberIds' });
+  const createMutation = useChatMutation((api, values: z.output<typeof formSchema>) =>
+    api.callEndpoint(endpoints.createConversation, { body: { kind: 'group', id: groupId, ...values } }),
   );
+  const submitForm = handleSubmit((values) => createMutation.mutate(values));
   if (createMutation.data) return <Redirect href={`/conversations/${createMutation.data.id}`} />;
-
-  const { name, memberIds } = group;
-  const hasEnoughMembers = memberIds.length >= minSelectedCount;
-
-  /** A retry keeps the id. An edit replaces it, or the server would answer with the group as first sent. */
-  function updateGroup(changes: Partial<NewGroup>): void {
-    setGroup({ ...group, ...changes, id: createUuid() });
-  }
-
-  function submitGroup(): void {
-    setIsSubmitted(true);
-    if (hasEnoughMembers && isGroupNameValid(name)) createMutation.mutate();
-  }
 
   return (
     <Screen>
       <ScreenHeader title="New group" variant="compact" onBack={router.back} />
       <View style={styles.name}>
-        <GroupNameField
-          name={name}
-          onNameChange={(text) => updateGroup({ name: text })}
-          isSubmitted={isSubmitted}
+        <NameField
+          label="Group name"
+          maxLength={limits.maxGroupNameLength}
+          value={nameField.value}
+          onChangeText={nameField.onChange}
+          isInvalid={errors.name !== undefined}
         />
       </View>
       <MemberPicker
         currentIds={[viewerId]}
-        selectedIds={memberIds}
-        onSelectedIdsChange={(selectedIds) => updateGroup({ memberIds: selectedIds })}
+        selectedIds={membersField.value}
+        onSelectedIdsChange={membersField.onChange}
         header={
           <View style={styles.membersLabel}>
-            <FieldLabel label="Members" hint={`${memberIds.length} selected`} />
+            <FieldLabel label="Members" hint={`${membersField.value.length} selected`} />
           </View>
         }
         footer={
           <>
-            {isSubmitted && !hasEnoughMembers && (
-              <InlineError message={`Pick at least ${minSelectedCount} people.`} />
-            )}
+            {errors.memberIds && <InlineError message={`Pick at least ${minSelectedCount} people.`} />}
             {createMutation.error && <InlineError message={describeError(createMutation.error)} />}
             <Button
               label="Create group"
               size="large"
               isLoading={createMutation.isPending}
-              onPress={submitGroup}
+              onPress={() => void submitForm()}
             />
           </>
         }
       />
-      <UnsavedChangesGuard hasUnsavedChanges={name !== '' || memberIds.length > 0} />
+      <UnsavedChangesGuard hasUnsavedChanges={isDirty} />
     </Screen>
   );
 }

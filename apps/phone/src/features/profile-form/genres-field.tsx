@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { toggleItem } from '../../forms/toggle-item.ts';
 import { FieldLabel } from '../../ui/field-label.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -11,7 +12,6 @@ import { useShowToast } from '../../ui/toast.tsx';
 import { color, radius, spacing } from '../../ui/tokens.ts';
 import { genreArtwork } from './genre-artwork.ts';
 import type { ProfileFieldProps } from './profile-form-values.ts';
-import { toggleItem } from './toggle-item.ts';
 
 const artworkSize = 48;
 

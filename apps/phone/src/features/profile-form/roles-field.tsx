@@ -1,10 +1,10 @@
 import { roleLabels, roles } from '@music-discovery/contract';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { toggleItem } from '../../forms/toggle-item.ts';
 import { ChipGroup } from '../../ui/chip-group.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import type { ProfileFieldProps } from './profile-form-values.ts';
-import { toggleItem } from './toggle-item.ts';
 
 /** A listener is a user without roles. */
 export function RolesField({ control }: ProfileFieldProps): ReactNode {
