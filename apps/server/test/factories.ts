@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { addDays } from 'date-fns/addDays';
 import { randomBytes } from 'node:crypto';
+import { selectSearchArtist } from '../src/features/explore/search-artist.ts';
 import { initialTime } from './fake-clock.ts';
 
 // Factories insert rows directly, so they leave counters such as `likeCount` unchanged.
@@ -42,6 +43,7 @@ export async function createTrack(database, overrides = {}) {
   const coverUpload = await createUpload(database, { ownerId: artistId, kind: 'cover' });
   return insertRow(database, 'tracks', {
     artistId,
+    searchArtist: selectSearchArtist(artistId),
     title: 'Untitled',
     genre: 'pop',
     explicit: false,

@@ -38,23 +38,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE INDEX ON tracks USING gin ((search_title || ' ' || search_artist) gin_trgm_ops)
       WITH (fastupdate = off) WHERE state = 'published';
 
-    CREATE FUNCTION set_search_artist() RETURNS trigger LANGUAGE plpgsql AS $$
-    BEGIN
-      -- Without the lock, a concurrent change of the name would miss this track.
-      NEW.search_artist := (SELECT search_text FROM users WHERE id = NEW.artist_id FOR SHARE);
-      RETURN NEW;
-    END $$;
-    CREATE TRIGGER set_search_artist BEFORE INSERT ON tracks FOR EACH ROW EXECUTE FUNCTION set_search_artist();
-
-    CREATE FUNCTION update_search_artist() RETURNS trigger LANGUAGE plpgsql AS $$
-    BEGIN
-      PERFORM FROM tracks WHERE artist_id = NEW.id ORDER BY id FOR NO KEY UPDATE;
-      UPDATE tracks SET search_artist = NEW.search_text WHERE artist_id = NEW.id;
-      RETURN NULL;
-    END $$;
-    CREATE TRIGGER update_search_artist AFTER UPDATE OF handle, display_name ON users
-      FOR EACH ROW WHEN (OLD.search_text IS DISTINCT FROM NEW.search_text) EXECUTE FUNCTION update_search_artist();
-
     -- For suggested users and open calls.
     CREATE INDEX ON users (created_at, id);
     CREATE INDEX ON users USING gin (roles) WITH (fastupdate = off);

@@ -35,6 +35,8 @@ export interface TrackTables {
   tracks: {
     id: Generated<string>;
     artistId: string;
+    /** A copy of the artist's normalized handle and display name, for search. */
+    searchArtist: string | null;
     title: string;
     genre: Genre;
     explicit: boolean;

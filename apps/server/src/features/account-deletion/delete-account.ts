@@ -2,6 +2,7 @@ import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { deleteUserSessions } from '../auth/sessions.ts';
 import { deleteChatActivity } from '../chat/delete-chat-activity.ts';
+import { updateSearchArtist } from '../explore/search-artist.ts';
 import { deleteFeedActivity } from '../feed/delete-feed-activity.ts';
 import { deleteIdentities } from '../social-sign-in/identities.ts';
 import { selectOwnTracks } from '../tracks/own-track.ts';
@@ -10,6 +11,7 @@ import { deleteSocialActivity } from './delete-social-activity.ts';
 
 async function deleteOwnTracks(transaction: Database, userId: string, now: Date): Promise<void> {
   const tracks = await selectOwnTracks(transaction, userId).select('id').execute();
+  if (tracks.length === 0) return;
   await deleteTracks(transaction, { trackIds: tracks.map((track) => track.id), deletedAt: now });
 }
 
@@ -35,6 +37,7 @@ async function eraseUser(transaction: Database, userId: string, now: Date): Prom
     })
     .where('id', '=', userId)
     .execute();
+  await updateSearchArtist(transaction, userId);
 }
 
 /** `deleteExpiredMedia` later deletes the files, file names and track titles. */

@@ -2,6 +2,7 @@ import { describe, expect } from 'vitest';
 import { createTrack, createTrackIds, createUser } from '../../../test/factories.ts';
 import { test } from '../../../test/fixtures.ts';
 import { listAllIds } from '../../../test/pages.ts';
+import { setProfile } from '../profiles/set-profile.ts';
 import { searchTracks } from './search.ts';
 
 async function searchTitles(dependencies, query) {
@@ -53,7 +54,7 @@ describe('searchTracks', () => {
     const artist = await createUser(database, { displayName: 'Odile Varn' });
     await createTrack(database, { artistId: artist.id, title: 'Low Tide Radio' });
 
-    await database.updateTable('users').set({ displayName: 'Wren Talo' }).execute();
+    await setProfile(dependencies, { viewerId: artist.id, profile: { displayName: 'Wren Talo' } });
 
     expect(await searchTitles(dependencies, 'wren tide')).toEqual(['Low Tide Radio']);
     expect(await searchTitles(dependencies, 'odile tide')).toEqual([]);

@@ -1,5 +1,6 @@
 import { ApiError, type Profile, type ProfileInput } from '@music-discovery/contract';
 import { isUniqueViolation, type Database } from '../../database/database.ts';
+import { updateSearchArtist } from '../explore/search-artist.ts';
 import { requireReadyUpload } from '../uploads/get-upload.ts';
 import { getProfile, type UserDependencies } from './load-users.ts';
 
@@ -19,6 +20,7 @@ async function updateUser(transaction: Database, { viewerId, profile }: ProfileU
     // The account can be deleted between the session check and this statement.
     .where('deletedAt', 'is', null)
     .execute();
+  await updateSearchArtist(transaction, viewerId);
 }
 
 export async function setProfile(

@@ -1,4 +1,5 @@
 import { getDefaultBurstStartMs, type Track, type TrackInput } from '@music-discovery/contract';
+import { selectSearchArtist } from '../explore/search-artist.ts';
 import { calculateBurstPeaks, calculateOverviewPeaks } from '../media/waveform.ts';
 import { requireReadyUpload } from '../uploads/get-upload.ts';
 import { createTrackNotFoundError } from '../visibility/visibility.ts';
@@ -27,6 +28,7 @@ export async function createTrack(
         .values({
           ...input,
           artistId: viewerId,
+          searchArtist: selectSearchArtist(viewerId),
           state: 'draft',
           durationMs,
           burstStartMs,
