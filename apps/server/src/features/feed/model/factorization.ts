@@ -43,25 +43,28 @@ export function calculateConfidences(counts: number[], typicalConfidence: number
   return counts.map((count) => 1 + (typicalConfidence - 1) * (typicalCount / count) ** popularityExponent);
 }
 
-/**
- * Returns the vector x that best predicts 1 for `columns` and 0 for all others. The factors y must be
- * whitened. It solves (I + Σ (confidence - 1) y yᵀ) x = Σ confidence × y by the conjugate gradient method.
- */
-export function solveVector(columns: Column[]): Float32Array {
-  const columnFactors = columns.map((column) => column.factors);
-  const confidences = columns.map((column) => column.confidence);
+/** Up to `cachedVectorCount` columns, so that a solver step reads each vector from memory only once. */
+interface ColumnBatch {
+  vectors: Float32Array[];
+  confidences: number[];
+}
+
+/** Solves (I + Σ (confidence - 1) y yᵀ) x = Σ confidence × y for x by the conjugate gradient method. */
+function solveLeastSquares(batches: ColumnBatch[]): Float32Array {
   const solution = new Float32Array(factorCount);
   const residual = new Float32Array(factorCount);
-  addScaledRows(residual, columnFactors, confidences);
+  for (const { vectors, confidences } of batches) addScaledRows(residual, vectors, confidences);
   const direction = residual.slice();
   const product = new Float32Array(factorCount);
   let squaredError = calculateDotProduct(residual, residual);
 
   for (let step = 0; step < solverStepCount && squaredError > Number.EPSILON; step++) {
     product.set(direction);
-    const projections = calculateDotProducts(columnFactors, direction);
-    const scales = projections.map((projection, index) => ((confidences[index] ?? 1) - 1) * projection);
-    addScaledRows(product, columnFactors, scales);
+    for (const { vectors, confidences } of batches) {
+      const projections = calculateDotProducts(vectors, direction);
+      const scales = projections.map((projection, index) => ((confidences[index] ?? 1) - 1) * projection);
+      addScaledRows(product, vectors, scales);
+    }
     const stepSize = squaredError / calculateDotProduct(direction, product);
     addScaledVector(solution, direction, stepSize);
     addScaledVector(residual, product, -stepSize);
@@ -73,6 +76,15 @@ export function solveVector(columns: Column[]): Float32Array {
     squaredError = nextSquaredError;
   }
   return solution;
+}
+
+/** Returns the vector that best predicts 1 for `columns` and 0 for all others. Their factors must be whitened. */
+export function solveVector(columns: Column[]): Float32Array {
+  const batches = chunk(columns, cachedVectorCount).map((batch) => ({
+    vectors: batch.map((column) => column.factors),
+    confidences: batch.map((column) => column.confidence),
+  }));
+  return solveLeastSquares(batches);
 }
 
 /**
@@ -107,6 +119,7 @@ function calculateWhiteningMatrix(vectors: Float32Array[]): Float32Array[] {
     );
   });
   gramMatrix.add(Matrix.eye(factorCount, factorCount, regularization));
+  // Each row ends at the diagonal, rounded up so that the rows of a block have the same length.
   return inverse(new CholeskyDecomposition(gramMatrix).lowerTriangularMatrix)
     .to2DArray()
     .map((row, rowIndex) =>
@@ -176,9 +189,11 @@ export function trainColumns({
 
     const rowWhitening = whitenVectors(rowVectors);
     columns.forEach(({ factors, confidence }, columnIndex) => {
-      const columnRows = at(rowVectors, rowIndexesByColumn[columnIndex] ?? []);
-      const solution = solveVector(columnRows.map((vector) => ({ confidence, factors: vector })));
-      restoreCoordinates(factors, solution, rowWhitening);
+      const batches = chunk(rowIndexesByColumn[columnIndex] ?? [], cachedVectorCount).map((rowIndexes) => ({
+        vectors: at(rowVectors, rowIndexes),
+        confidences: rowIndexes.map(() => confidence),
+      }));
+      restoreCoordinates(factors, solveLeastSquares(batches), rowWhitening);
     });
   }
   whitenVectors(columnVectors);

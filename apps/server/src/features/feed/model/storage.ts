@@ -3,7 +3,7 @@ import type { Database } from '../../../database/database.ts';
 import type { Tables } from '../../../database/tables.ts';
 import type { GenreValues } from '../genre-shares.ts';
 
-const insertBatchSize = 500;
+const insertBatchSize = 50;
 
 /** A subquery for the model that requests use. It is null until the first build completes. */
 export const currentModelId = sql<number>`(SELECT max(id) FROM feed_models WHERE is_complete)`;
