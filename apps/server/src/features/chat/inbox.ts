@@ -117,15 +117,17 @@ export async function getConversation(
   dependencies: TrackDependencies,
   { viewerId, conversationId }: ViewerAndConversation,
 ): Promise<Conversation> {
-  const [summary] = await loadConversationSummaries(dependencies, viewerId, [conversationId]);
+  const { database } = dependencies;
+  const [[summary], memberIds] = await Promise.all([
+    loadConversationSummaries(dependencies, viewerId, [conversationId]),
+    listMemberIds(database, conversationId),
+  ]);
   if (!summary) throw createConversationNotFoundError(conversationId);
-  const memberIds = await listMemberIds(dependencies.database, conversationId);
-  return {
-    ...summary,
-    ownerId: summary.kind === 'group' ? await findGroupOwnerId(dependencies.database, conversationId) : null,
-    memberIds,
-    members: await loadUserSummaries(dependencies, viewerId, memberIds),
-  };
+  const [ownerId, members] = await Promise.all([
+    summary.kind === 'group' ? findGroupOwnerId(database, conversationId) : null,
+    loadUserSummaries(dependencies, viewerId, memberIds),
+  ]);
+  return { ...summary, ownerId, memberIds, members };
 }
 
 export function getInboxCounts(

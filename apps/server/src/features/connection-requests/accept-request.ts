@@ -7,7 +7,10 @@ import { appendMessage } from '../chat/append-message.ts';
 import { enqueuePush } from '../push/enqueue-push.ts';
 import { publishEvent } from '../socket/events.ts';
 
-type RequestRow = Selectable<Tables['connectionRequests']>;
+type RequestRow = Pick<
+  Selectable<Tables['connectionRequests']>,
+  'id' | 'fromId' | 'toId' | 'note' | 'trackId'
+>;
 
 /** A pair keeps its conversation when the connection is removed and made again. */
 async function findOrCreateDirectConversationId(

@@ -27,7 +27,7 @@ export function resolveConnectionRequest(
   return database.transaction().execute(async (transaction) => {
     const requestQuery = transaction
       .selectFrom('connectionRequests')
-      .selectAll()
+      .select(['id', 'fromId', 'toId', 'state', 'note', 'trackId'])
       .where('id', '=', requestId)
       .where((eb) => eb.or({ fromId: viewerId, toId: viewerId }));
     const { fromId, toId } = await requestQuery.executeTakeFirstOrThrow(createNotFoundError);

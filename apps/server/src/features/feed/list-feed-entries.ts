@@ -4,7 +4,7 @@ import type { FeedPosition } from './cursor.ts';
 import { loadFeedContext } from './feed-context.ts';
 import type { FeedEntry } from './feed-entry.ts';
 import { fillSlots } from './fill-slots.ts';
-import { listNewTracks } from './new-tracks/list-new-tracks.ts';
+import { listNewTracks, sampleNewTracks } from './new-tracks/list-new-tracks.ts';
 import { loadCandidatePool } from './ranking/candidate-pool.ts';
 import { chooseReason } from './ranking/reasons.ts';
 import { rankCandidates, type ScoredCandidate } from './ranking/scoring.ts';
@@ -22,16 +22,15 @@ export async function listFeedEntries(
   database: Database,
   { viewerId, now, position, limit }: FeedRequest,
 ): Promise<FeedEntry[]> {
-  const context = await loadFeedContext(database, {
-    viewerId,
-    now,
-    excludedTrackIds: position.recentTrackIds,
-  });
+  const [context, newTrackSample] = await Promise.all([
+    loadFeedContext(database, { viewerId, now, excludedTrackIds: position.recentTrackIds }),
+    sampleNewTracks(database, now),
+  ]);
   const { signals } = context;
 
   const [candidates, newTracks] = await Promise.all([
     loadCandidatePool(database, context, limit),
-    listNewTracks(database, context, limit),
+    listNewTracks(database, context, newTrackSample, limit),
   ]);
   // A new track can also win a ranked slot.
   const rankedTracks = rankCandidates(

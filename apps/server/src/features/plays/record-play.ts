@@ -43,9 +43,11 @@ async function buildNewPlay(
   transaction: Database,
   fields: Pick<Play, 'userId' | 'id' | 'trackId' | 'kind' | 'createdAt'>,
   burstStartMs: number | null,
+  history: ListeningHistory,
 ): Promise<Play> {
   const play = { ...fields, firstBurstStartMs: null, listenedMs: 0, skipped: false };
   if (play.kind === 'full') return play;
+  if (history.lastBurstAt === null) return { ...play, firstBurstStartMs: burstStartMs };
 
   const firstBurst = await transaction
     .selectFrom('plays')
@@ -106,11 +108,10 @@ export async function recordPlay(
     if (storedPlay && (storedPlay.trackId !== trackId || storedPlay.kind !== kind)) return;
 
     const now = clock.getNow();
-    const play =
-      storedPlay ??
-      (await buildNewPlay(transaction, { userId, id: playId, trackId, kind, createdAt: now }, burstStartMs));
     const storedHistory = await findHistory(transaction, userId, trackId);
     const history = storedHistory ?? emptyHistory;
+    const playFields = { userId, id: playId, trackId, kind, createdAt: now };
+    const play = storedPlay ?? (await buildNewPlay(transaction, playFields, burstStartMs, history));
     const outcome = applyPlayReport(report, { play, history, trackDurationMs: durationMs, now });
 
     const listener = { userId, trackIds: [trackId] };

@@ -27,6 +27,7 @@ async function deleteTop8Entries(transaction: Database, trackIds: readonly strin
     .forUpdate()
     .execute();
   const userIds = [...new Set(lockedEntries.map((entry) => entry.userId))];
+  if (userIds.length === 0) return;
 
   await transaction.deleteFrom('top8Entries').where('trackId', '=', matchAnyId(trackIds)).execute();
   await sql`

@@ -35,7 +35,7 @@ async function countArtistImpressions(
  * The scan reads in order of publication from a random time, wrapping around at the end. The result is
  * sorted, so that of two tracks with the same priority the older goes first.
  */
-async function sampleNewTracks(database: Database, now: Date): Promise<NewTrack[]> {
+export async function sampleNewTracks(database: Database, now: Date): Promise<NewTrack[]> {
   const periodStart = subHours(now, newTrackPeriodHours);
   const sampleStart = subHours(now, Math.random() * newTrackPeriodHours);
   const recentTracks = database
@@ -92,14 +92,14 @@ async function loadLikerTastes(
   return tastesByTrackId;
 }
 
-/** Returns the candidates for the viewer's new-track slots, best first. */
+/** Returns the candidates of `sample` for the viewer's new-track slots, best first. */
 export async function listNewTracks(
   database: Database,
   context: FeedContext,
+  sample: NewTrack[],
   pageSize: number,
 ): Promise<Candidate[]> {
-  const { now, signals } = context;
-  const sample = await sampleNewTracks(database, now);
+  const { signals } = context;
   if (sample.length === 0) return [];
   const sortedIds = sortNewTracks(sample, signals).map((track) => track.id);
   // Ranked slots can take new tracks too, so a list shorter than the page could run out before its end.

@@ -14,7 +14,7 @@ import {
 import { test } from '../../../../test/fixtures.ts';
 import { loadFeedContext } from '../feed-context.ts';
 import { buildFeedModel } from '../model/build-model.ts';
-import { listNewTracks } from './list-new-tracks.ts';
+import { listNewTracks, sampleNewTracks } from './list-new-tracks.ts';
 
 async function listNewTrackIds(database, viewer) {
   const context = await loadFeedContext(database, {
@@ -22,7 +22,8 @@ async function listNewTrackIds(database, viewer) {
     now: initialTime,
     excludedTrackIds: [],
   });
-  return getIds(await listNewTracks(database, context, 20));
+  const sample = await sampleNewTracks(database, context.now);
+  return getIds(await listNewTracks(database, context, sample, 20));
 }
 
 async function createNewTrack(database, overrides) {
