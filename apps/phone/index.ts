@@ -3,7 +3,7 @@ import { createMixpanelAnalytics } from './src/adapters/mixpanel-analytics.ts';
 import { registerApp } from './src/register-app.tsx';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be the server's origin when the app is built");
+if (!apiUrl) throw new Error(`EXPO_PUBLIC_API_URL must be the server's origin, received ${apiUrl}`);
 const mixpanelToken = process.env.EXPO_PUBLIC_MIXPANEL_TOKEN;
 
 registerApp({

@@ -1,6 +1,6 @@
 /**
- * On a phone a multiline field grows with its text, a `Text` shrinks only if its style
- * says so, and a word that is too wide breaks. `:where` has no specificity, so the app's styles take precedence.
+ * On a phone a multiline field grows with its text, a `Text` shrinks only if it has
+ * `flexShrink`, and a word that is too wide breaks. `:where` has no specificity, so the app's styles take precedence.
  */
 const nativeTextLayoutCss = `
   textarea { field-sizing: content }

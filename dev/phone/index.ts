@@ -14,13 +14,13 @@ const isBrowser = Platform.OS === 'web';
 const apiHost = isBrowser ? location.hostname : new URL(`http://${Constants.expoConfig?.hostUri}`).hostname;
 const apiPort = Number(process.env.EXPO_PUBLIC_API_PORT ?? 3000);
 
-// expo-notifications warns on import that Expo Go receives no pushes. The fake takes its place there.
+// expo-notifications warns on import that Expo Go receives no pushes. The fake replaces it there.
 LogBox.ignoreLogs([/expo-notifications.*Expo Go/]);
 
-// Expo Go on Android has no service for the lock screen, and expo-audio logs that for every song.
+// Expo Go on Android has no service for the lock screen, and expo-audio logs that for every track.
 if (isRunningInExpoGo()) LogBox.ignoreLogs([/expo-audio playback service|lock screen (controls|metadata)/]);
 
-// In a browser, a social sign-in returns to a pop-up window, which must hand its URL to the app's window.
+// In a browser, a social sign-in returns to a pop-up window, which must pass its URL to the app's window.
 maybeCompleteAuthSession();
 
 if (isBrowser) applyNativeTextLayout();

@@ -11,7 +11,7 @@ import type { AuthBrowser } from './features/sign-in/auth-browser.ts';
 import type { DeviceStatusStore } from './offline/device-status.ts';
 import type { KeyValueStorage } from './offline/stored-value.ts';
 
-/** What an entry point hands in. Production, development and tests each have their own. */
+/** The values that an entry point injects. Production, development and tests each supply their own. */
 export interface Dependencies {
   /** The server's origin. */
   apiBaseUrl: string;

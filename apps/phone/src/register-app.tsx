@@ -9,7 +9,7 @@ import { SessionController } from './session/session-controller.ts';
 export function registerApp(dependencies: Dependencies): void {
   void preventAutoHideAsync();
 
-  // The session lives outside React, because Android unmounts the root while audio keeps playing.
+  // The session is created outside React, because Android unmounts the root while audio keeps playing.
   const session = new SessionController(dependencies);
   void session.start();
 

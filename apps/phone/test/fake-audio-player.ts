@@ -9,7 +9,7 @@ import {
   type PreviewPlayer,
 } from '../src/features/playback/audio-player.ts';
 
-/** Like a native playlist, it advances by itself and emits no event from inside a command. */
+/** Like a native playlist, it advances automatically and emits no event from inside a command. */
 class FakePlaylist implements Playlist {
   uris: string[];
   index = 0;
@@ -69,13 +69,13 @@ class FakePlaylist implements Playlist {
     this.emitStatus();
   }
 
-  /** What the system does for a call or unplugged headphones. */
+  /** Simulates a call or unplugged headphones. */
   pauseBySystem() {
     this.pause();
     this.emitStatus();
   }
 
-  /** What the system does after a call, or for the Play button of a headset. */
+  /** Simulates the end of a call, or the Play button of a headset. */
   resumeBySystem() {
     this.hasFailed = false;
     this.play();

@@ -1,9 +1,9 @@
-/** The phone's connection to the real test server, which a test can cut or interfere with. */
+/** The phone's connection to the real test server, which a test can disconnect or intercept. */
 export class FakeNetwork {
   /** Each request that left the phone, as "METHOD /path". */
   requests = [];
-  /** Replace it to delay, lose or answer a request. `send` performs the real one; its abort signal follows. */
-  interceptRequest = (request, send) => send();
+  /** Replace it to delay, drop or stub a request. Its third parameter is the request's abort signal. */
+  interceptRequest = (request, sendRequest) => sendRequest();
   #deviceStatus;
   #pendingResponses = [];
   #sockets = [];
@@ -19,13 +19,13 @@ export class FakeNetwork {
     if (!this.#deviceStatus.getState().isOnline) throw new TypeError('Network request failed');
     const request = `${init.method} ${new URL(url).pathname}`;
     this.requests.push(request);
-    const send = () => {
+    const sendRequest = () => {
       // Without the app's timeout signal, a slow machine cannot fail a test.
       const response = nodeFetch(url, { ...init, signal: undefined });
       this.#pendingResponses.push(response);
       return response;
     };
-    return this.interceptRequest(request, send, init.signal);
+    return this.interceptRequest(request, sendRequest, init.signal);
   };
 
   downloadBytes = async (url) => {

@@ -1,6 +1,6 @@
 import type { Sharing } from '../src/features/sharing/sharing.ts';
 
-/** Downloads for real, and records what reaches the system share sheet and the clipboard. */
+/** Downloads from the test server, and records the values passed to the share sheet and the clipboard. */
 export class FakeSharing implements Sharing {
   /** Each is `{ uri, fileName, bytes }`. */
   readonly sharedFiles = [];

@@ -8,7 +8,7 @@ function convertToBase64Url(base64: string): string {
 }
 
 export const deviceAuthBrowser: AuthBrowser = {
-  // Android also hands the redirect to the router, so its path must be the screen that is already open.
+  // Android also passes the redirect to the router, so its path must be the screen that is already open.
   getRedirectUrl: () => createURL('sign-in'),
 
   async createPkcePair() {

@@ -12,7 +12,7 @@ import type { MediaPicker } from '../features/files/media-picker.ts';
 /** Larger than any image that the server produces, and small enough to upload quickly. */
 const maxImageSizePx = 2048;
 
-/** What the Android and iOS modules throw when the file's provider refuses to open it. */
+/** The error codes of the Android and iOS modules for a file whose provider denies access. */
 const fileAccessErrorCodes: unknown[] = ['ERR_FAILED_TO_READ_DOCUMENT', 'ERR_INVALID_FILE'];
 
 /**

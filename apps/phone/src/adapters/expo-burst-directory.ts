@@ -20,7 +20,7 @@ export function openExpoBurstDirectory(userId: string): BurstDirectory {
   async function downloadFile(url: string, name: string): Promise<BurstFile> {
     // The system can purge the cache directory at any time.
     directory.create({ intermediates: true, idempotent: true });
-    // Android writes straight to the destination, and leaves a partial file after a failure.
+    // Android writes directly to the destination, and leaves a partial file after a failure.
     const partialName = name + partialFileSuffix;
     const file = new File(directory, name);
     try {

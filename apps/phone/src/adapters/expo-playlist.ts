@@ -69,7 +69,7 @@ export class ExpoPlaylist implements Playlist {
     // On iOS `next` keeps the buffered item, while `skipTo` recreates every item. After the end of
     // the playlist, an appended item is already current there, and `next` would skip it.
     const canAdvance = index === this.#index + 1 && !this.#hasEnded;
-    this.#enterSource(index);
+    this.#resetSourceState(index);
     this.#isSkipPending = true;
     if (canAdvance) this.#nativePlaylist.next();
     else this.#nativePlaylist.skipTo(index);
@@ -118,7 +118,7 @@ export class ExpoPlaylist implements Playlist {
       // iOS emits no error: AVQueuePlayer skips an item that fails to load.
       if (!this.#hasSourceLoaded && status.currentIndex > this.#index)
         return this.#onEvent({ type: 'error' });
-      this.#enterSource(status.currentIndex);
+      this.#resetSourceState(status.currentIndex);
     }
     this.#isSkipPending = false;
 
@@ -146,7 +146,7 @@ export class ExpoPlaylist implements Playlist {
     this.#onEvent({ type: 'status', index: this.#index, positionMs, state });
   }
 
-  #enterSource(index: number): void {
+  #resetSourceState(index: number): void {
     this.#index = index;
     this.#pendingSeekMs = null;
     this.#hasSourceLoaded = false;

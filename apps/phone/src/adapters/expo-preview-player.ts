@@ -53,7 +53,7 @@ export class ExpoPreviewPlayer implements PreviewPlayer {
       this.#hasLoaded = true;
       if (this.#pendingStartMs !== null) void this.#seekAndPlay(this.#pendingStartMs);
     }
-    // The statuses of the seek still say 'paused', and can arrive after its promise has resolved.
+    // The statuses of the seek still have `playing: false`, and can arrive after its promise has resolved.
     this.#hasStarted ||= this.#pendingStartMs === null && status.playing;
     if (!this.#hasStarted) return;
     this.#onEvent({

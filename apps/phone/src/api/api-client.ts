@@ -10,7 +10,7 @@ export class NetworkError extends Error {
 
 export interface PhoneApiClient extends ApiClient {
   /** Enforces the timeout from a player event, because timers do not fire on a locked Android phone. */
-  abortOverdueRequests: () => void;
+  abortTimedOutRequests: () => void;
 }
 
 export function createPhoneApiClient(
@@ -41,11 +41,11 @@ export function createPhoneApiClient(
     }
   };
 
-  function abortOverdueRequests(): void {
+  function abortTimedOutRequests(): void {
     for (const [abortController, deadlineMs] of deadlinesMs) {
       if (Date.now() >= deadlineMs) abortController.abort();
     }
   }
 
-  return { callEndpoint, abortOverdueRequests };
+  return { callEndpoint, abortTimedOutRequests };
 }

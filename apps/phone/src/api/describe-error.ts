@@ -25,7 +25,7 @@ const errorMessages: Partial<Record<ErrorCode, string>> = {
   service_unavailable: "We can't reach the server. Try again in a moment.",
 };
 
-/** The cause of a failed request, in the user's words. */
+/** The user-facing description of a failed request. */
 export function describeError(error: unknown): string {
   if (error instanceof NetworkError) return 'Check your connection and try again.';
   if (!(error instanceof ApiError)) return defaultMessage;

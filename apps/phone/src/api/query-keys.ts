@@ -1,4 +1,4 @@
-/** The keys that more than one feature reads or invalidates. A feature keeps its other keys to itself. */
+/** The keys that more than one feature reads or invalidates. Other keys are defined in their feature. */
 export const queryKeys = {
   /** `Track` */
   track: (trackId: string) => ['track', trackId] as const,

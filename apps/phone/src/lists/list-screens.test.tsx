@@ -104,7 +104,7 @@ describe('a list on a failing network', () => {
   test('keeps the cached rows when a request times out after 8 s', async () => {
     const { device } = await renderLikedTracks();
     const expireTimeout = installFakeTimeout(8000);
-    device.network.interceptRequest = (request, send, signal) => rejectOnAbort(signal);
+    device.network.interceptRequest = (request, sendRequest, signal) => rejectOnAbort(signal);
     await act(() => RefreshControl.latestRef.props.onRefresh());
 
     expireTimeout();
@@ -117,7 +117,8 @@ describe('a list on a failing network', () => {
     const { device } = await renderLikedTracks();
     const body = JSON.stringify({ code: 'forbidden', message: 'Forbidden' });
     const response = { ok: false, status: 403, headers: new Map(), text: async () => body };
-    device.network.interceptRequest = (request, send) => (request.startsWith('DELETE') ? response : send());
+    device.network.interceptRequest = (request, sendRequest) =>
+      request.startsWith('DELETE') ? response : sendRequest();
 
     await pressControl('Unlike Picnic');
 

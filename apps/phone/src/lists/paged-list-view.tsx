@@ -11,12 +11,12 @@ import type { PagedList } from './use-paged-list.ts';
 export interface PagedListViewProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   list: PagedList<Item>;
   emptyState: ReactElement;
-  /** What failed: "Can't load these songs". */
+  /** The failed operation, such as "Can't load these songs". */
   errorMessage: string;
   placeholderThumbnail?: 'cover' | 'avatar';
   /** Replaces the placeholder rows, in a list whose items are not rows. */
   placeholder?: ReactElement;
-  /** Refetches what the header shows when the user pulls to refresh. */
+  /** Refetches the header's queries on pull to refresh. */
   refetchHeader?: () => Promise<unknown>;
 }
 
@@ -55,7 +55,7 @@ export function PagedListView<Item>({
       );
     if (nextCursor !== null)
       return placeholder ?? <RowPlaceholders thumbnail={placeholderThumbnail} rowCount={1} />;
-    // Offline, the banner already says why the rows can be out of date.
+    // Offline, `OfflineBanner` already explains the stale rows.
     if (error && isOnline)
       return <ErrorState message="Can't refresh" description={describeError(error)} onRetry={list.refetch} />;
     return items.length === 0 ? emptyState : null;

@@ -16,7 +16,7 @@ interface SearchInput {
 /** The state of a `SearchField`. `query` follows the text once the user stops typing, and can be empty. */
 export function useSearchQuery(): { query: string; input: SearchInput } {
   const [text, setText] = useState('');
-  // A lone "@" is the start of a handle, not yet a query.
+  // A lone "@" is an incomplete handle, and is treated as an empty query.
   const query = useDebouncedValue(text.trim() === '@' ? '' : text.trim());
   return { query, input: { value: text, onChangeText: setText } };
 }

@@ -6,7 +6,7 @@ import { color, radius, spacing } from '../ui/tokens.ts';
 import { useIsOnline } from './use-is-online.ts';
 
 interface OfflineBannerProps {
-  /** What being offline means on this screen. */
+  /** The effect of being offline on this screen. */
   message?: string;
   style?: ViewStyle;
 }

@@ -4,9 +4,10 @@ import { createSignedInUser, createTrack } from '../../test/test-server.ts';
 import { SessionController } from '../session/session-controller.ts';
 
 const networkBehaviours = {
-  working: (request, send) => send(),
+  working: (request, sendRequest) => sendRequest(),
   losingRequests: () => Promise.reject(new TypeError('Request lost')),
-  losingResponses: (request, send) => send().then(() => Promise.reject(new TypeError('Response lost'))),
+  losingResponses: (request, sendRequest) =>
+    sendRequest().then(() => Promise.reject(new TypeError('Response lost'))),
 };
 
 function createStepArbitrary(tracks) {
@@ -54,7 +55,7 @@ async function runSteps(user, steps) {
   await device.network.waitForResponses();
 }
 
-function calculateLastIntent(tracks, steps) {
+function calculateExpectedState(tracks, steps) {
   return {
     isLiked: tracks.map((track) => steps.findLast((step) => step.trackId === track.id)?.isLiked ?? false),
     isFollowed: tracks.map(
@@ -93,7 +94,7 @@ test('converges to the last queued state after any edits, restarts and lost resp
 
         await runSteps(user, [...steps, ...recoverySteps]);
 
-        expect(await readServerState(tracks, user)).toEqual(calculateLastIntent(tracks, steps));
+        expect(await readServerState(tracks, user)).toEqual(calculateExpectedState(tracks, steps));
       },
     ),
     { seed: 1, numRuns: 20 },

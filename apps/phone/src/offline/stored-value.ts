@@ -21,7 +21,7 @@ export function createStoredValue<Value>(
       if (json === null) return null;
       const record = JSON.parse(json) as { formatVersion: number; value: Value };
       if (record.formatVersion !== formatVersion) {
-        throw new Error(`${key} must have formatVersion ${formatVersion}, but has ${record.formatVersion}`);
+        throw new Error(`${key} must have formatVersion ${formatVersion}, received ${record.formatVersion}`);
       }
       return record.value;
     },

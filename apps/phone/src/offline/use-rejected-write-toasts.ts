@@ -18,7 +18,7 @@ export function useRejectedWriteToasts(): void {
       writeQueue.store.subscribe(({ lastRejection }, previousState) => {
         if (!lastRejection || lastRejection === previousState.lastRejection) return;
         const { write, error } = lastRejection;
-        // The user did not ask for a play report, and sees no change when one is dropped.
+        // Play reports are automatic, and dropping one changes nothing on screen.
         if (write.kind === 'play') return;
         showToast({ message: `${failureMessages[write.kind]} ${describeError(error)}` });
       }),

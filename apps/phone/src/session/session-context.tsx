@@ -31,7 +31,7 @@ export function useCurrentUser(): CurrentUser {
   return user;
 }
 
-/** Unmounts `children` when the session ends, so that they never see a missing user. */
+/** Unmounts `children` when the session ends, so that they never render without a user. */
 export function SignedInProvider({ children }: { children: ReactNode }): ReactNode {
   const state = useSessionState();
   if (state.status !== 'signedIn') return null;

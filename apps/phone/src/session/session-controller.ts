@@ -66,10 +66,10 @@ export class SessionController {
 
   stop(): void {
     this.#signOutQueue.stop();
-    this.#getSignedInState()?.services.stop();
+    this.#getSignedInState()?.services.stopServices();
   }
 
-  /** Takes the response of any sign-in endpoint. */
+  /** `session` is the response of any sign-in endpoint. */
   async signIn(session: Session): Promise<void> {
     await this.#storedAccessToken.writeValue(session.accessToken);
     await this.#storedUser.writeValue(session.user);
@@ -93,7 +93,7 @@ export class SessionController {
     await state.services.draftStore.deleteAllDrafts();
   }
 
-  /** Takes what the server returned after a change to the profile or the settings. */
+  /** `changes` is the server's response to an update of the profile or the settings. */
   updateUser(changes: Partial<CurrentUser>): void {
     const state = this.#getSignedInState();
     if (!state) return;
@@ -120,12 +120,12 @@ export class SessionController {
       getAccessToken: () => credentials.accessToken,
       getSettings: () => this.#getSignedInState()?.user.settings,
     });
-    await services.start();
+    await services.startServices();
     this.store.setState({ status: 'signedIn', user, services, credentials }, true);
   }
 
   async #closeSession({ isExpired }: { isExpired: boolean }): Promise<void> {
-    this.#getSignedInState()?.services.stop();
+    this.#getSignedInState()?.services.stopServices();
     this.store.setState({ status: 'signedOut', isExpired }, true);
     await Promise.all([this.#storedUser.removeValue(), this.#storedAccessToken.removeValue()]);
   }
@@ -160,7 +160,7 @@ async function deleteServerSession(dependencies: Dependencies, accessToken: stri
   try {
     await createPhoneApiClient(dependencies, () => accessToken).callEndpoint(endpoints.deleteSession, {});
   } catch (error) {
-    const hasAlreadyEnded = hasErrorCode(error, 'unauthenticated');
-    if (!hasAlreadyEnded) throw error;
+    const isAlreadyDeleted = hasErrorCode(error, 'unauthenticated');
+    if (!isAlreadyDeleted) throw error;
   }
 }

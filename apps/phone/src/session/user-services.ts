@@ -21,7 +21,7 @@ interface UserSession {
   getSettings: () => Settings | undefined;
 }
 
-/** Everything that belongs to one signed-in user. It is created at sign-in and never reused for another. */
+/** The services of one signed-in user. They are created at sign-in and never reused for another user. */
 export interface UserServices {
   viewerId: string;
   api: ApiClient;
@@ -33,13 +33,13 @@ export interface UserServices {
   queryClient: QueryClient;
   writeQueue: WriteQueue<QueuedWrite>;
   recordEvent: (eventName: AnalyticsEventName, track: Pick<Track, 'id' | 'genre'>) => void;
-  /** Whether a sign-out would discard something that the user did. */
+  /** Whether a sign-out would discard a queued write or message. Play reports are not counted. */
   hasUnsentChanges: () => boolean;
   /** Restores stored state. No screen is shown before it resolves, so it must not wait for the network. */
-  start: () => Promise<void>;
+  startServices: () => Promise<void>;
   /** Ends all activity and keeps stored state, as for an expired session. */
-  stop: () => void;
-  /** After `stop`, deletes what a sign-out must not leave on the phone. Drafts stay. */
+  stopServices: () => void;
+  /** After `stopServices`, deletes all of the user's stored data except drafts. */
   deleteSessionData: () => Promise<void>;
 }
 
@@ -82,7 +82,7 @@ export function createUserServices(
     return hasUnsentWrites || chat.outbox.countUnsentMessages() > 0;
   }
 
-  async function start(): Promise<void> {
+  async function startServices(): Promise<void> {
     await queryCachePersister.start();
     await writeQueue.start();
     await draftStore.restoreDrafts();
@@ -91,10 +91,10 @@ export function createUserServices(
     pushRegistration.start();
   }
 
-  function stop(): void {
+  function stopServices(): void {
     pushRegistration.stop();
-    playback.stop();
-    chat.stop();
+    playback.stopPlayback();
+    chat.stopChat();
     draftUploader.abortUploads();
     writeQueue.stop();
     queryCachePersister.stop();
@@ -120,8 +120,8 @@ export function createUserServices(
     writeQueue,
     recordEvent,
     hasUnsentChanges,
-    start,
-    stop,
+    startServices,
+    stopServices,
     deleteSessionData,
   };
 }

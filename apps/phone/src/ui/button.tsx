@@ -16,7 +16,7 @@ const contentColors: Record<ButtonVariant, ColorName> = {
   text: 'textPrimary',
 };
 
-/** A dimmed bright fill looks muddy, so these turn grey when they are disabled. */
+/** When disabled, these variants use the `secondary` fill instead of a lower opacity. */
 const filledVariants: ButtonVariant[] = ['primary', 'inverse', 'danger'];
 
 /** At the largest text size, a large button's label is then as big as a medium button's. */
@@ -47,10 +47,10 @@ export function Button({
   ...pressableProps
 }: ButtonProps): ReactNode {
   const isLarge = buttonSize === 'large';
-  const isGreyed = disabled && filledVariants.includes(variant);
-  const contentColorName = isGreyed ? 'textSecondary' : contentColors[variant];
+  const hasDisabledFill = disabled && filledVariants.includes(variant);
+  const contentColorName = hasDisabledFill ? 'textSecondary' : contentColors[variant];
   const contentColor = color[contentColorName];
-  const disabledStyle = isGreyed ? styles.secondary : styles.dimmed;
+  const disabledStyle = hasDisabledFill ? styles.secondary : styles.dimmed;
 
   return (
     <Pressable

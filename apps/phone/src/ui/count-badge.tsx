@@ -11,7 +11,7 @@ interface CountBadgeProps {
   variant?: 'accent' | 'dark';
 }
 
-/** Renders nothing for a `count` of 0. The parent's accessibility label says what is counted. */
+/** Renders nothing for a `count` of 0. The parent supplies the accessibility label. */
 export function CountBadge({ count, variant = 'accent' }: CountBadgeProps): ReactNode {
   if (count === 0) return null;
 

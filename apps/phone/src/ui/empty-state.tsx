@@ -12,7 +12,7 @@ const coverSize = 88;
 
 interface EmptyStateProps {
   title: string;
-  /** One sentence that says what to do next. */
+  /** One sentence that describes the user's next step. */
   message?: string;
   action?: { label: string; onPress: () => void };
 }

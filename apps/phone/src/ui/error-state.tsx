@@ -7,9 +7,9 @@ import { Text } from './text.tsx';
 import { color, spacing } from './tokens.ts';
 
 interface ErrorStateProps {
-  /** What failed: "Can't load these songs". */
+  /** The failed operation, such as "Can't load these songs". */
   message: string;
-  /** The cause, or what to do next. */
+  /** The cause, or the user's next step. */
   description?: string;
   /** The result is ignored, so a query's `refetch` can be passed. */
   onRetry?: () => unknown;

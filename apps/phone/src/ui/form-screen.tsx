@@ -6,7 +6,7 @@ import { Screen } from './screen.tsx';
 import { color, spacing } from './tokens.ts';
 
 /** Space below the caret for the rest of the field and its error message. */
-const caretClearance = 48;
+const caretBottomOffset = 48;
 
 interface FormScreenProps {
   header?: ReactNode;
@@ -25,7 +25,7 @@ export function FormScreen({ header, backdrop, footer, children }: FormScreenPro
     <Screen backdrop={backdrop}>
       {header}
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + caretClearance}
+        bottomOffset={footerHeight + caretBottomOffset}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

@@ -6,7 +6,7 @@ import { RowLabel } from './row-label.tsx';
 import { color, durationMs, opacity, radius, size, spacing } from './tokens.ts';
 
 const thumbDiameter = 24;
-const thumbTravel = 20;
+const maxThumbOffset = 20;
 const trackPadding = 3;
 
 interface SwitchRowProps {
@@ -38,7 +38,7 @@ export function SwitchRow({ label, description, value, onValueChange, disabled }
             styles.thumb,
             {
               backgroundColor: value ? color.onAccent : color.surfaceInverse,
-              transform: [{ translateX: value ? thumbTravel : 0 }],
+              transform: [{ translateX: value ? maxThumbOffset : 0 }],
               transitionProperty: 'transform',
               transitionDuration: isMotionReduced ? 0 : durationMs.shift,
             },
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   },
   disabled: { opacity: opacity.disabled },
   track: {
-    width: thumbDiameter + thumbTravel + 2 * trackPadding,
+    width: thumbDiameter + maxThumbOffset + 2 * trackPadding,
     padding: trackPadding,
     borderRadius: radius.full,
   },

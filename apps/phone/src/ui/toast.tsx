@@ -83,7 +83,9 @@ function ToastCard({ message, action, onDismiss }: Toast & { onDismiss: () => vo
   const insets = useSafeAreaInsets();
 
   return (
-    <View style={[styles.position, { top: insets.top + screenHeaderHeight }, !action && styles.untouchable]}>
+    <View
+      style={[styles.position, { top: insets.top + screenHeaderHeight }, !action && styles.nonInteractive]}
+    >
       <Animated.View style={[styles.card, animations.fadeIn]}>
         <Text role="alert" variant="label" color="onAccent" style={styles.message}>
           {message}
@@ -107,7 +109,7 @@ function ToastCard({ message, action, onDismiss }: Toast & { onDismiss: () => vo
 
 const styles = StyleSheet.create({
   position: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
-  untouchable: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,7 +7,7 @@ interface UnsavedChangesGuardProps {
   hasUnsavedChanges: boolean;
 }
 
-/** Asks before the screen is closed by its back button, Android's Back or the iOS swipe. */
+/** Requires confirmation before the screen is closed by its back button, Android's Back or the iOS swipe. */
 export function UnsavedChangesGuard({ hasUnsavedChanges }: UnsavedChangesGuardProps): ReactNode {
   const [preventedNavigation, setPreventedNavigation] = useState<{ repeat: () => void } | null>(null);
   const [isDiscarded, setIsDiscarded] = useState(false);

@@ -84,11 +84,11 @@ test('creates one group when the response to its creation is lost', async () => 
   const { device } = await renderApp({ user, url: '/conversations/new' });
   await userEvent.paste(await screen.findByLabelText('Group name'), 'Basement Sessions');
   for (const name of ['Bex Anoro', 'Wren Talo']) await pressControl(name, 'checkbox');
-  device.network.interceptRequest = (request, send) =>
-    send().then(() => Promise.reject(new TypeError('Response lost')));
+  device.network.interceptRequest = (request, sendRequest) =>
+    sendRequest().then(() => Promise.reject(new TypeError('Response lost')));
   await pressControl('Create group');
   await screen.findAllByText('Check your connection and try again.');
-  device.network.interceptRequest = (request, send) => send();
+  device.network.interceptRequest = (request, sendRequest) => sendRequest();
 
   await pressControl('Create group');
 

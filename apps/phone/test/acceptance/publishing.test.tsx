@@ -157,14 +157,14 @@ describe('Upload', () => {
   test('publishes one track, with later edits, after a lost response', async () => {
     const { user, device } = await openUpload();
     await goToBurstStep();
-    device.network.interceptRequest = async (request, send) => {
-      const response = await send();
+    device.network.interceptRequest = async (request, sendRequest) => {
+      const response = await sendRequest();
       if (request === 'POST /v1/tracks') throw new TypeError('Response lost');
       return response;
     };
     await pressControl('Publish');
     await screen.findByText(/your draft is saved/);
-    device.network.interceptRequest = (request, send) => send();
+    device.network.interceptRequest = (request, sendRequest) => sendRequest();
 
     await pressControl('1 second later');
     await pressControl('Publish');
@@ -211,12 +211,12 @@ describe('drafts', () => {
 
   test('retries a failed upload from My Tracks', async () => {
     const { device } = await openUpload();
-    device.network.interceptRequest = (request, send) =>
-      isFileTransfer(request) ? Promise.reject(new TypeError('Connection reset')) : send();
+    device.network.interceptRequest = (request, sendRequest) =>
+      isFileTransfer(request) ? Promise.reject(new TypeError('Connection reset')) : sendRequest();
     await goToDetailsStep();
     await screen.findByText(/^Upload failed/);
     await pressControl('Save draft');
-    device.network.interceptRequest = (request, send) => send();
+    device.network.interceptRequest = (request, sendRequest) => sendRequest();
 
     await pressControl('Retry');
 

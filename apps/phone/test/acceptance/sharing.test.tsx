@@ -12,8 +12,8 @@ async function renderSongScreen(track) {
   return device;
 }
 
-function respondWithReadyVideo(request, send) {
-  if (!request.endsWith('/share-video')) return send();
+function respondWithReadyVideo(request, sendRequest) {
+  if (!request.endsWith('/share-video')) return sendRequest();
   return { ok: true, json: async () => ({ state: 'ready', videoUrl: serverUrl }) };
 }
 
@@ -134,7 +134,7 @@ test('Share profile opens the system share sheet with the link', async () => {
 });
 
 describe('opening a shared link', () => {
-  /** Discover leaves out the user's own tracks, so only the Song screen can show this title. */
+  /** Discover excludes the user's own tracks, so only the Song screen can show this title. */
   async function createUserWithTrack() {
     const user = await createSignedInUser();
     return { user, track: await createTrack({ artistId: user.id, title: 'Night Bus' }) };

@@ -86,8 +86,8 @@ test('sends no write while the list cannot be loaded', async () => {
   const user = await createUserWithTop8(['A']);
   const track = await createTrack();
   const device = createTestDevice();
-  device.network.interceptRequest = (request, send) =>
-    /^GET .*top8$/.test(request) ? Promise.reject(new TypeError('Network request failed')) : send();
+  device.network.interceptRequest = (request, sendRequest) =>
+    /^GET .*top8$/.test(request) ? Promise.reject(new TypeError('Network request failed')) : sendRequest();
   await renderApp({ user, device, url: `/tracks/${track.id}` });
 
   await pressControl('Add to Top 8');

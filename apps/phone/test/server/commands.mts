@@ -7,7 +7,7 @@ import { deleteAllRows } from '../../../server/test/test-database.ts';
 import { createPlaybackCommands } from './playback-commands.mts';
 import { createSharingCommands } from './sharing-commands.mts';
 
-/** What a screen test can run in the server process with `runServerCommand`. Values travel as JSON. */
+/** The commands of `runServerCommand`. Their parameters and results are serialized as JSON. */
 export function createCommands(dependencies) {
   const { clock, database, mailer } = dependencies;
   const realJobHandlers = createJobHandlers(dependencies);

@@ -35,7 +35,7 @@ type ConnectionState = 'idle' | 'connecting' | 'connected' | 'waiting';
 
 interface PendingSend {
   messageId: string;
-  /** `undefined` means that the socket was lost before the server answered. */
+  /** `undefined` means that the socket was lost before the server responded. */
   resolve: (result: Message | ApiError | undefined) => void;
 }
 
@@ -46,7 +46,7 @@ export class ChatConnection {
   #socket: WebSocket | undefined;
   #pendingSend: PendingSend | undefined;
   #failureCount = 0;
-  /** The one next step of the current state: a heartbeat, a response timeout or a reconnect. */
+  /** The timer of the current state's next step: a heartbeat, a response timeout or a reconnect. */
   #stepTimeoutId: ReturnType<typeof setTimeout> | undefined;
   #pollIntervalId: ReturnType<typeof setInterval> | undefined;
   #unsubscribeFromDeviceStatus: (() => void) | undefined;
@@ -84,7 +84,7 @@ export class ChatConnection {
     }).finally(() => clearTimeout(timeoutId));
   }
 
-  /** In the background the system freezes timers and sockets without notice, and push takes over. */
+  /** In the background the system suspends timers and sockets without an event, so messages arrive by push. */
   #applyDeviceStatus(): void {
     if (!isOnlineInForeground(this.#options.deviceStatus.getState())) this.#closeSocket('idle');
     else if (this.#state === 'idle') this.#openSocket();
@@ -131,7 +131,7 @@ export class ChatConnection {
     this.#closeSocket('waiting');
     const maxDelayMs = Math.min(initialReconnectDelayMs * 2 ** this.#failureCount, maxReconnectDelayMs);
     this.#failureCount += 1;
-    // The random part spreads out the apps that one server restart disconnects together.
+    // The jitter prevents all clients from reconnecting at the same time after a server restart.
     this.#scheduleStep(() => this.#openSocket(), maxDelayMs * (0.5 + Math.random() / 2));
   }
 
@@ -139,7 +139,7 @@ export class ChatConnection {
     this.#socket?.send(JSON.stringify(frame));
   }
 
-  /** React Native does not expose the protocol's own pings, so only this finds a socket that died silently. */
+  /** React Native does not expose WebSocket ping frames, so only this detects a half-open socket. */
   #sendHeartbeat(): void {
     this.#sendFrame({ type: 'ping' });
     this.#scheduleStep(() => this.#handleSocketLoss(), responseTimeoutMs);

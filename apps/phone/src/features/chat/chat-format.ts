@@ -1,7 +1,7 @@
 import type { ConversationSummary, ErrorCode, Message } from '@music-discovery/contract';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-// The clock follows the phone's 12- or 24-hour setting. Words stay in the app's language.
+// Times use the device's locale, for its 12- or 24-hour clock. Day and month names are in English.
 const clockFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
 const weekdayFormat = new Intl.DateTimeFormat('en', { weekday: 'short' });
 const monthDayFormat = new Intl.DateTimeFormat('en', { month: 'short', day: 'numeric' });
@@ -26,7 +26,7 @@ export function formatInboxTime(time: string): string {
   return differenceInCalendarDays(new Date(), time) <= 0 ? formatClockTime(time) : formatDay(time);
 }
 
-/** The first word of a name. A band or an alias such as "The Lantern Ferry" or "DJ Moth" stays whole. */
+/** The first word of a name. A band or an alias such as "The Lantern Ferry" or "DJ Moth" is not shortened. */
 export function formatShortName(displayName: string): string {
   return /^(the|dj|mc|lil|a)\s/i.test(displayName)
     ? displayName

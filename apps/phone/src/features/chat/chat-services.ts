@@ -23,7 +23,7 @@ export interface ChatServices {
   /** Refetches the chat and connection queries that are on screen, and marks the others as stale. */
   refreshChat: () => Promise<void>;
   scheduleInboxRefresh: () => void;
-  stop: () => void;
+  stopChat: () => void;
 }
 
 export function createChatServices(
@@ -68,11 +68,11 @@ export function createChatServices(
     sendMessage: ({ conversationId, ...message }) => connection.sendMessage(conversationId, message),
   });
 
-  function stop(): void {
+  function stopChat(): void {
     outbox.stop();
     connection.stop();
     clearTimeout(inboxTimeoutId);
   }
 
-  return { connection, outbox, refreshChat, scheduleInboxRefresh, stop };
+  return { connection, outbox, refreshChat, scheduleInboxRefresh, stopChat };
 }

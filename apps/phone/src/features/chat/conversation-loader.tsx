@@ -18,17 +18,17 @@ export interface ConversationProps {
   conversation: Conversation;
 }
 
-export interface SummaryProps {
+export interface ConversationSummaryProps {
   conversation: ConversationSummary & Partial<Conversation>;
 }
 
 interface ConversationLoaderProps {
   content: ComponentType<ConversationProps>;
   /** Shown with the Inbox's copy until the conversation loads, so that it opens at once and offline. */
-  summaryContent?: ComponentType<SummaryProps>;
+  summaryContent?: ComponentType<ConversationSummaryProps>;
 }
 
-/** Shows `content` for the route's conversation, or a screen that says why it cannot. */
+/** Shows `content` for the route's conversation, or its loading, error or unavailable state. */
 export function ConversationLoader({
   content: Content,
   summaryContent: SummaryContent,

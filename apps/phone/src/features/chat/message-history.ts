@@ -37,7 +37,7 @@ async function loadPage(
   return page;
 }
 
-/** Loads as many messages as are cached, and not only newer ones, so that erased and hidden ones go too. */
+/** Reloads as many messages as are cached, so that erased and hidden ones are removed from the cache. */
 export async function loadHistory(context: HistoryContext, conversationId: string): Promise<MessageHistory> {
   const { queryClient } = context;
   const cachedIds = new Set(getCachedHistory(queryClient, conversationId).items.map((message) => message.id));
@@ -90,7 +90,7 @@ export function addLiveMessage(queryClient: QueryClient, message: Message): void
   queryClient.setQueryData(queryKey, { ...history, items: mergeMessages(history.items, [message]) });
   if (!query.isActive()) trimHistory(queryClient, conversationId);
 
-  // Only the server knows whether a gap is a missed message or one that a block hides.
+  // A gap in `sequenceNumber` is a missed message or one that a block hides. Only a refetch distinguishes them.
   const hasGap = sequenceNumber > (history.items[0]?.sequenceNumber ?? 0) + 1;
   if (hasGap) void queryClient.invalidateQueries({ queryKey });
 }

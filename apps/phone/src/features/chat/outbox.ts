@@ -23,9 +23,9 @@ export function isFailedMessage(message: OutgoingMessage): message is FailedMess
 }
 
 interface UnqueuedMessages {
-  /** What is in each conversation's composer, by conversation id. */
+  /** The content of each conversation's composer, by conversation id. */
   drafts: Record<string, MessageContent | undefined>;
-  /** The server refused these. They stay until the user retries or deletes them. */
+  /** Rejected by the server, and kept until the user retries or deletes them. */
   failedMessages: FailedMessage[];
 }
 
@@ -35,7 +35,7 @@ interface OutboxOptions {
   sendMessage: (message: OutgoingMessage) => Promise<void>;
 }
 
-/** Everything that the user has typed and the server does not have yet. All of it survives a restart. */
+/** Persists the composer drafts, the queued messages and the failed messages. */
 export class Outbox {
   readonly store = createStore<UnqueuedMessages>(() => ({ drafts: {}, failedMessages: [] }));
   readonly queue: WriteQueue<OutgoingMessage>;

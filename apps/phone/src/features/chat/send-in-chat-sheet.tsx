@@ -24,7 +24,7 @@ interface SendInChatSheetProps {
   onClose: () => void;
 }
 
-/** Stays open after a send, so that one song can go to several chats. */
+/** Remains open after a send, so that one track can be sent to several conversations. */
 export function SendInChatSheet({ trackId, isOpen, onClose }: SendInChatSheetProps): ReactNode {
   return (
     <BottomSheet isOpen={isOpen} onClose={onClose} title="Send in chat">
@@ -33,7 +33,7 @@ export function SendInChatSheet({ trackId, isOpen, onClose }: SendInChatSheetPro
   );
 }
 
-/** A send moves its chat to the top of the Inbox, which must not move the rows under the user's finger. */
+/** Keeps the initial order, because a send moves its conversation to the start of `conversations`. */
 function useStableOrder(conversations: ConversationSummary[] | undefined): ConversationSummary[] | undefined {
   const [orderedIds, setOrderedIds] = useState<string[]>([]);
   const newIds = conversations?.map(({ id }) => id).filter((id) => !orderedIds.includes(id)) ?? [];

@@ -28,7 +28,7 @@ interface TrackCardProps {
   onLongPress?: () => void;
 }
 
-/** A track that plays where it is shown. Its cover and title open Song. */
+/** A track with an inline player. Its cover and title open Song. */
 export function TrackCard({ trackId, onLongPress }: TrackCardProps): ReactNode {
   const router = useRouter();
   const { isCurrent } = useTrackPlayback(trackId);

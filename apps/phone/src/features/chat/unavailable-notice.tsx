@@ -5,7 +5,7 @@ import { Text } from '../../ui/text.tsx';
 import { color, size, spacing } from '../../ui/tokens.ts';
 import { bubbleRadius } from './message-bubble.tsx';
 
-/** An outlined bubble for content that is gone. */
+/** An outlined bubble for removed or hidden content. */
 export function UnavailableNotice({ text }: { text: string }): ReactNode {
   return (
     <View style={styles.notice}>

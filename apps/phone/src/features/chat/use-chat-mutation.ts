@@ -26,7 +26,7 @@ export function useChatMutation<Result, Input = void>(
     },
     onError: (error) => {
       if (failureMessage) showToast({ message: `${failureMessage} ${describeError(error)}` });
-      // A refusal usually means that the screen is out of date.
+      // A rejection usually means that the cached state is stale.
       void chat.refreshChat();
     },
   });

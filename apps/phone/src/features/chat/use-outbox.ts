@@ -29,7 +29,7 @@ export function useSendMessage(conversationId: string): (content: MessageContent
   };
 }
 
-/** A queued message can be refused long after the user has left its chat. */
+/** A queued message can be rejected long after the user has left its chat. */
 export function useFailedMessageToasts(): void {
   const router = useRouter();
   const showToast = useShowToast();

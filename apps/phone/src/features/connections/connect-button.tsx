@@ -12,7 +12,7 @@ import { Button } from '../../ui/button.tsx';
 import { formatInlineName } from '../../ui/format.ts';
 import { chatKeys } from '../chat/chat-keys.ts';
 import { ConnectSheet } from './connect-sheet.tsx';
-import { useResolveRequest } from './use-connections.ts';
+import { useRequestResolution } from './use-connections.ts';
 
 interface ConnectButtonProps extends Pick<ComponentProps<typeof Button>, 'variant' | 'style'> {
   /** Any user but the viewer. */
@@ -36,7 +36,7 @@ export function ConnectButton({
   });
 
   function renderButton(): ReactNode {
-    // If the status failed to load, Connect is still safe: the server answers a repeat with the existing state.
+    // If the status failed to load, Connect is still safe: a repeated request returns the existing state.
     if (!status || status.state === 'none') {
       return (
         <Button
@@ -92,14 +92,14 @@ function PendingRequestButton({
   style,
 }: PendingRequestButtonProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { mutate: resolveRequest, isPending } = useResolveRequest(requestId, user.displayName);
+  const { mutate: submitResolution, isPending } = useRequestResolution(requestId, user.displayName);
   const isIncoming = direction === 'incoming';
   const actions: SheetAction[] = isIncoming
     ? [
-        { label: 'Accept', icon: Check, onPress: () => resolveRequest('accept') },
-        { label: 'Decline', icon: X, onPress: () => resolveRequest('decline') },
+        { label: 'Accept', icon: Check, onPress: () => submitResolution('accept') },
+        { label: 'Decline', icon: X, onPress: () => submitResolution('decline') },
       ]
-    : [{ label: 'Cancel request', icon: X, isDestructive: true, onPress: () => resolveRequest('cancel') }];
+    : [{ label: 'Cancel request', icon: X, isDestructive: true, onPress: () => submitResolution('cancel') }];
 
   return (
     <>

@@ -7,7 +7,7 @@ import { Text } from '../../ui/text.tsx';
 import { color, radius, spacing } from '../../ui/tokens.ts';
 import { TrackCard } from '../chat/track-card.tsx';
 import { UserRow } from '../users/user-row.tsx';
-import { useResolveRequest } from './use-connections.ts';
+import { useRequestResolution } from './use-connections.ts';
 
 interface RequestRowProps {
   request: PendingConnectionRequest;
@@ -15,10 +15,10 @@ interface RequestRowProps {
 
 export function IncomingRequestCard({ request: { id, user, note, track } }: RequestRowProps): ReactNode {
   const {
-    mutate: resolveRequest,
+    mutate: submitResolution,
     isPending,
     variables: resolution,
-  } = useResolveRequest(id, user.displayName);
+  } = useRequestResolution(id, user.displayName);
 
   return (
     <View style={styles.card}>
@@ -33,7 +33,7 @@ export function IncomingRequestCard({ request: { id, user, note, track } }: Requ
             variant="secondary"
             disabled={isPending}
             isLoading={isPending && resolution === 'decline'}
-            onPress={() => resolveRequest('decline')}
+            onPress={() => submitResolution('decline')}
             style={styles.button}
           />
           <Button
@@ -41,7 +41,7 @@ export function IncomingRequestCard({ request: { id, user, note, track } }: Requ
             accessibilityLabel={`Accept ${user.displayName}`}
             disabled={isPending}
             isLoading={isPending && resolution === 'accept'}
-            onPress={() => resolveRequest('accept')}
+            onPress={() => submitResolution('accept')}
             style={styles.button}
           />
         </View>
@@ -51,7 +51,7 @@ export function IncomingRequestCard({ request: { id, user, note, track } }: Requ
 }
 
 export function OutgoingRequestRow({ request: { id, user, createdAt } }: RequestRowProps): ReactNode {
-  const { mutate: resolveRequest, isPending } = useResolveRequest(id, user.displayName);
+  const { mutate: submitResolution, isPending } = useRequestResolution(id, user.displayName);
 
   return (
     <UserRow
@@ -63,7 +63,7 @@ export function OutgoingRequestRow({ request: { id, user, createdAt } }: Request
           accessibilityLabel={`Cancel request to ${user.displayName}`}
           variant="secondary"
           isLoading={isPending}
-          onPress={() => resolveRequest('cancel')}
+          onPress={() => submitResolution('cancel')}
         />
       }
     />

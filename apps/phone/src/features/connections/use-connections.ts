@@ -44,7 +44,7 @@ const resolutionEndpoints = {
 
 type Resolution = keyof typeof resolutionEndpoints;
 
-export function useResolveRequest(
+export function useRequestResolution(
   requestId: string,
   displayName: string,
 ): UseMutationResult<ConnectionRequestResult, Error, Resolution> {

@@ -9,10 +9,10 @@ import { OverlappingAvatars } from '../../ui/overlapping-avatars.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, size, spacing } from '../../ui/tokens.ts';
 import { formatConversationTitle, formatNameList, formatShortName } from '../chat/chat-format.ts';
-import type { SummaryProps } from '../chat/conversation-loader.tsx';
+import type { ConversationSummaryProps } from '../chat/conversation-loader.tsx';
 
 function formatSubtitle(
-  { kind, members, previewMembers }: SummaryProps['conversation'],
+  { kind, members, previewMembers }: ConversationSummaryProps['conversation'],
   viewerId: string,
 ): string {
   if (kind === 'direct') return previewMembers.map((member) => `@${member.handle}`).join();
@@ -23,7 +23,7 @@ function formatSubtitle(
   return names.length > 0 ? formatNameList([...names, 'you']) : 'Only you';
 }
 
-export function ChatHeader({ conversation }: SummaryProps): ReactNode {
+export function ChatHeader({ conversation }: ConversationSummaryProps): ReactNode {
   const router = useRouter();
   const { viewerId } = useUserServices();
 

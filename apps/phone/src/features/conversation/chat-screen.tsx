@@ -6,7 +6,7 @@ import { OfflineBanner } from '../../offline/offline-banner.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import { ConversationLoader, type SummaryProps } from '../chat/conversation-loader.tsx';
+import { ConversationLoader, type ConversationSummaryProps } from '../chat/conversation-loader.tsx';
 import { ConnectButton } from '../connections/connect-button.tsx';
 import { ChatHeader } from './chat-header.tsx';
 import { Composer } from './composer.tsx';
@@ -16,7 +16,7 @@ export function ChatScreen(): ReactNode {
   return <ConversationLoader content={Chat} summaryContent={Chat} />;
 }
 
-function Chat({ conversation }: SummaryProps): ReactNode {
+function Chat({ conversation }: ConversationSummaryProps): ReactNode {
   const insets = useSafeAreaInsets();
 
   return (
@@ -37,7 +37,7 @@ function Chat({ conversation }: SummaryProps): ReactNode {
   );
 }
 
-function ReadOnlyNotice({ conversation }: SummaryProps): ReactNode {
+function ReadOnlyNotice({ conversation }: ConversationSummaryProps): ReactNode {
   const [peer] = conversation.previewMembers;
 
   return (

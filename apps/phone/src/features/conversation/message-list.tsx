@@ -6,7 +6,7 @@ import { ErrorState } from '../../ui/error-state.tsx';
 import { SkeletonGroup } from '../../ui/skeleton-group.tsx';
 import { Skeleton } from '../../ui/skeleton.tsx';
 import { radius, spacing } from '../../ui/tokens.ts';
-import type { SummaryProps } from '../chat/conversation-loader.tsx';
+import type { ConversationSummaryProps } from '../chat/conversation-loader.tsx';
 import { UnsentMessage } from '../chat/unsent-message.tsx';
 import { useUnsentMessages } from '../chat/use-outbox.ts';
 import { buildMessageRows, type MessageRow } from './message-rows.ts';
@@ -16,7 +16,7 @@ import { useMarkRead, useMessages } from './use-messages.ts';
 /** New messages scroll into view only within this distance of the newest one, not while reading history. */
 const visibleContentPosition = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
-export function MessageList({ conversation }: SummaryProps): ReactNode {
+export function MessageList({ conversation }: ConversationSummaryProps): ReactNode {
   const listRef = useRef<FlatList<MessageRow>>(null);
   const { messages, error, refetch, hasOlderPage, olderPageError, loadOlderPage } = useMessages(
     conversation.id,

@@ -2,27 +2,27 @@ import type { Message } from '@music-discovery/contract';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { OutgoingMessage } from '../chat/outbox.ts';
 
-/** A pause of this length gets a line with the day and time. */
-const minPauseMinutes = 30;
+/** A gap of at least this length is marked with a timestamp. */
+const minTimeGapMinutes = 30;
 
-/** A run is the consecutive messages of one sender, without a pause. */
+/** A run is the consecutive messages of one sender, without a time gap. */
 export interface SentRow {
   kind: 'sent';
   message: Message;
-  isAfterPause: boolean;
+  isAfterTimeGap: boolean;
   isFirstOfRun: boolean;
   isLastOfRun: boolean;
 }
 
 export type MessageRow = SentRow | { kind: 'unsent'; message: OutgoingMessage };
 
-function isPauseBetween(earlier: Message, later: Message): boolean {
-  return differenceInMinutes(later.sentAt, earlier.sentAt) >= minPauseMinutes;
+function hasTimeGap(earlier: Message, later: Message): boolean {
+  return differenceInMinutes(later.sentAt, earlier.sentAt) >= minTimeGapMinutes;
 }
 
 function isSameRun(earlier: Message | undefined, later: Message | undefined): boolean {
   if (!earlier || !later) return false;
-  return earlier.senderId === later.senderId && !isPauseBetween(earlier, later);
+  return earlier.senderId === later.senderId && !hasTimeGap(earlier, later);
 }
 
 /** Takes `messages` newest first and `unsentMessages` oldest first, and returns rows newest first. */
@@ -38,7 +38,7 @@ export function buildMessageRows(messages: Message[], unsentMessages: OutgoingMe
     return {
       kind: 'sent',
       message,
-      isAfterPause: !previousMessage || isPauseBetween(previousMessage, message),
+      isAfterTimeGap: !previousMessage || hasTimeGap(previousMessage, message),
       isFirstOfRun: !isSameRun(previousMessage, message),
       isLastOfRun: !isSameRun(message, messages[index - 1]),
     };

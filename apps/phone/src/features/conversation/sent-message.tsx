@@ -15,7 +15,7 @@ const avatarSize = 28;
 
 export function SentMessage({
   message,
-  isAfterPause,
+  isAfterTimeGap,
   isFirstOfRun,
   isLastOfRun,
   isGroup,
@@ -29,8 +29,8 @@ export function SentMessage({
 
   return (
     <View style={isFirstOfRun ? styles.firstOfRun : styles.withinRun}>
-      {isAfterPause && (
-        <Text variant="micro" color="textSecondary" align="center" style={styles.pause}>
+      {isAfterTimeGap && (
+        <Text variant="micro" color="textSecondary" align="center" style={styles.timestamp}>
           {`${formatDay(sentAt)} ${formatClockTime(sentAt)}`}
         </Text>
       )}
@@ -72,7 +72,7 @@ export function SentMessage({
 const styles = StyleSheet.create({
   firstOfRun: { paddingTop: spacing.sm },
   withinRun: { paddingTop: spacing.xs },
-  pause: { paddingVertical: spacing.sm },
+  timestamp: { paddingVertical: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   avatar: { width: avatarSize },
   parts: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },

@@ -10,7 +10,7 @@ import { loadHistory, loadOlderMessages, trimHistory } from '../chat/message-his
 
 const maxMarkReadRetryCount = 3;
 
-interface Messages {
+interface MessagesQuery {
   /** Newest first. Undefined until they are loaded or restored. */
   messages: Message[] | undefined;
   error: Error | null;
@@ -20,7 +20,7 @@ interface Messages {
   loadOlderPage: () => void;
 }
 
-export function useMessages(conversationId: string): Messages {
+export function useMessages(conversationId: string): MessagesQuery {
   const { api, queryClient } = useUserServices();
   const { data, error, refetch } = useQuery({
     queryKey: chatKeys.messages(conversationId),
@@ -43,11 +43,11 @@ export function useMessages(conversationId: string): Messages {
   };
 }
 
-/** Marks `messages` as read while the user can see them. */
+/** Marks `messages` as read while the screen is focused and the app is in the foreground. */
 export function useMarkRead(conversationId: string, messages: Message[] | undefined): void {
   const { api, chat, viewerId } = useUserServices();
   const isFocused = useIsFocused();
-  const canReport = useIsOnlineInForeground();
+  const canSendRequest = useIsOnlineInForeground();
   const lastSequenceNumber = messages?.find((message) => message.senderId !== viewerId)?.sequenceNumber;
   const { mutate: markRead } = useMutation({
     mutationFn: (sequenceNumber: number) =>
@@ -60,6 +60,6 @@ export function useMarkRead(conversationId: string, messages: Message[] | undefi
   });
 
   useEffect(() => {
-    if (isFocused && canReport && lastSequenceNumber !== undefined) markRead(lastSequenceNumber);
-  }, [canReport, isFocused, lastSequenceNumber, markRead]);
+    if (isFocused && canSendRequest && lastSequenceNumber !== undefined) markRead(lastSequenceNumber);
+  }, [canSendRequest, isFocused, lastSequenceNumber, markRead]);
 }

@@ -41,7 +41,7 @@ export function BurstProgress({ item }: { item: DiscoverItem }): ReactNode {
   );
 }
 
-/** A component of its own, so that nothing else on the card renders when the second changes. */
+/** A separate component, so that nothing else on the card renders when the second changes. */
 function ElapsedTime({ itemKey }: { itemKey: string }): ReactNode {
   const elapsedTime = usePlaybackState((state) => formatDuration(getPositionMs(state, itemKey)));
 

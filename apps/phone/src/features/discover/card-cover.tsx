@@ -17,7 +17,7 @@ const swipeActions = [
   { name: 'previous', label: 'Previous song' },
 ];
 
-/** Fills the height that the rest of the card leaves. A tap pauses; its accessibility actions replace the swipes. */
+/** Fills the card's remaining height. A tap pauses; its accessibility actions replace the swipes. */
 export function CardCover({ item, index }: { item: DiscoverItem; index: number }): ReactNode {
   const { selectCard, togglePause } = useDiscoverControls();
   const [coverSize, setCoverSize] = useState<number | null>(null);
@@ -77,7 +77,7 @@ function StatusLabel({ itemKey }: { itemKey: string }): ReactNode {
   if (label === undefined) return null;
 
   return (
-    // Every Burst buffers for a moment, so only a longer wait is shown.
+    // Every Burst buffers briefly, so the buffering label appears after a delay.
     <Animated.View
       key={label}
       aria-hidden={isBuffering}

@@ -38,7 +38,7 @@ export function DiscoverCard({ item, index, onOpenFeedback }: DiscoverCardProps)
   const isNarrow = useIsNarrowWindow();
   const formatAge = isNarrow ? formatShortRelativeTime : formatRelativeTime;
 
-  function openSong(): void {
+  function openSongScreen(): void {
     playTrack(track.id);
     router.navigate(`/tracks/${track.id}`);
   }
@@ -54,7 +54,7 @@ export function DiscoverCard({ item, index, onOpenFeedback }: DiscoverCardProps)
           role="link"
           accessibilityLabel={track.title}
           aria-valuetext={track.explicit ? 'Explicit' : undefined}
-          onPress={openSong}
+          onPress={openSongScreen}
           style={styles.title}
         >
           <TrackTitle title={track.title} isExplicit={track.explicit} numberOfLines={2} />
@@ -91,7 +91,7 @@ export function DiscoverCard({ item, index, onOpenFeedback }: DiscoverCardProps)
           size={isNarrow ? 'medium' : 'large'}
           icon={Play}
           isIconFilled
-          onPress={openSong}
+          onPress={openSongScreen}
           style={styles.fullSongButton}
         />
       </View>

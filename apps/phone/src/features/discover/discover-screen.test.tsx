@@ -33,7 +33,7 @@ async function openDiscover({ trackCount = 6, ...trackOverrides } = {}) {
 }
 
 /** Returns a function that lists the native elements whose props React has replaced since this call. */
-function watchRenders() {
+function recordRenders() {
   const listElements = () => screen.container.queryAll(() => true);
   const initialProps = new Map(listElements().map((element) => [element, element.props]));
   return () => listElements().filter((element) => initialProps.get(element) !== element.props);
@@ -60,7 +60,7 @@ describe('states', () => {
     await renderApp({ user: await createSignedInUser(), device });
     await screen.findByText("Can't load new songs");
 
-    device.network.interceptRequest = (request, send) => send();
+    device.network.interceptRequest = (request, sendRequest) => sendRequest();
     await pressControl('Retry');
 
     expect(await findCardTitle()).toBe('Song 1');
@@ -120,10 +120,10 @@ describe('feedback', () => {
   test('sends a skip to the server before it requests the next page', async () => {
     const { device } = await openDiscover({ trackCount: 9 });
     const playCountsAtRequest = [];
-    device.network.interceptRequest = async (request, send) => {
+    device.network.interceptRequest = async (request, sendRequest) => {
       if (request === 'GET /v1/feed')
         playCountsAtRequest.push((await runServerCommand('selectRows', 'plays')).length);
-      return send();
+      return sendRequest();
     };
 
     await swipeDiscover();
@@ -221,7 +221,7 @@ describe('performance', () => {
 
   test('renders only the elapsed time while a card plays', async () => {
     const { device } = await openDiscover();
-    const listRenderedElements = watchRenders();
+    const listRenderedElements = recordRenders();
 
     await playAudio(device, 10_000);
 
@@ -230,7 +230,7 @@ describe('performance', () => {
 
   test('renders only the like button for a like', async () => {
     const { services } = await openDiscover();
-    const listRenderedElements = watchRenders();
+    const listRenderedElements = recordRenders();
 
     await pressControl('Like');
     await waitFor(() => expect(services.writeQueue.store.getState().writes).toEqual([]));

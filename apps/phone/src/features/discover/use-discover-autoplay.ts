@@ -6,8 +6,8 @@ import { isActiveStatus } from '../playback/playback-state.ts';
 import { usePlayback } from '../playback/use-playback.ts';
 
 /**
- * Plays Bursts while Discover is the focused screen, which it stays when the phone is locked.
- * A full song that is playing is not interrupted.
+ * Plays Bursts while Discover is the focused screen. Locking the phone does not change the focus.
+ * A full track that is playing is not interrupted.
  */
 export function useDiscoverAutoplay(): void {
   const { deviceStatus } = useDependencies();

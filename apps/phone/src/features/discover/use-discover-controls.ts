@@ -5,7 +5,7 @@ interface DiscoverControls {
   togglePause: () => void;
 }
 
-/** Both controls take the player over from a full song that is still playing. */
+/** Both controls replace the playing queue if it is not Discover's. */
 export function useDiscoverControls(): DiscoverControls {
   const { controller, discoverFeed } = usePlayback();
   const { queue } = discoverFeed;

@@ -12,8 +12,8 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { durationMs, spacing } from '../../ui/tokens.ts';
 
-/** A swipe turns the page when its distance, projected ahead at its velocity, passes this part of the height. */
-const pageTurnFraction = 0.25;
+/** A swipe changes the page if its distance, projected at its velocity, exceeds this fraction of the height. */
+const minSwipeFraction = 0.25;
 const projectionSeconds = 0.25;
 const snapConfig = { duration: durationMs.sheet, easing: Easing.out(Easing.cubic) };
 
@@ -22,7 +22,7 @@ interface VerticalPagerProps {
   pageCount: number;
   getPageKey: (pageIndex: number) => string;
   renderPage: (pageIndex: number) => ReactNode;
-  /** Called when the finger lifts, before the page has snapped. */
+  /** Called when the gesture ends, before the page has snapped. */
   onIndexChange: (index: number) => void;
 }
 
@@ -37,7 +37,7 @@ export function VerticalPager({
   const pageHeight = useSharedValue(1);
   /** The scroll position, in pages. */
   const position = useSharedValue(index);
-  /** `index` can advance by itself during a swipe, which must not turn a second page. */
+  /** `index` can advance automatically during a swipe, which must not advance it a second time. */
   const swipeStartIndex = useSharedValue(index);
   const minIndex = Math.max(0, index - 1);
   const maxIndex = Math.min(pageCount - 1, index + 1);
@@ -59,7 +59,7 @@ export function VerticalPager({
     },
     onDeactivate: (event) => {
       const swipedPages = -(event.translationY + event.velocityY * projectionSeconds) / pageHeight.get();
-      const step = !event.canceled && Math.abs(swipedPages) > pageTurnFraction ? Math.sign(swipedPages) : 0;
+      const step = !event.canceled && Math.abs(swipedPages) > minSwipeFraction ? Math.sign(swipedPages) : 0;
       const targetIndex = step === 0 ? index : clamp(swipeStartIndex.get() + step, minIndex, maxIndex);
       position.set(withTiming(targetIndex, snapConfig));
       if (targetIndex !== index) scheduleOnRN(onIndexChange, targetIndex);

@@ -22,7 +22,7 @@ interface UploadTask {
   abortController: AbortController;
 }
 
-/** The file itself was refused, so sending it again would not help. */
+/** True if the file itself is invalid, so that a retry would fail too. */
 export function isFileRejected(error: unknown): boolean {
   return error instanceof UploadRejectedError && error.code !== 'processing_failed';
 }
@@ -74,14 +74,14 @@ export class DraftUploader {
   }
 
   async #runTask(task: UploadTask): Promise<FinalUploadStatus> {
-    // A ready upload stays ready until the server says otherwise, so that the Burst picker stays on screen.
+    // `phase` remains 'ready' during a recheck, so that the Burst picker is not unmounted.
     if (!this.#isReady(task)) this.#setStatus(task, { phase: 'processing' });
 
     let status: FinalUploadStatus;
     try {
       status = {
         phase: 'ready',
-        upload: (await this.#findEarlierUpload(task)) ?? (await this.#sendFile(task)),
+        upload: (await this.#findPreviousUpload(task)) ?? (await this.#sendFile(task)),
       };
     } catch (error) {
       status = { phase: 'failed', error };
@@ -93,7 +93,7 @@ export class DraftUploader {
   }
 
   /** Null if the file has to be sent: it never was, the server's copy expired, or its processing failed. */
-  async #findEarlierUpload({ file, abortController }: UploadTask): Promise<Upload | null> {
+  async #findPreviousUpload({ file, abortController }: UploadTask): Promise<Upload | null> {
     if (file.uploadId === null) return null;
     try {
       return await waitForUpload(this.#api, file.uploadId, abortController.signal);

@@ -9,7 +9,7 @@ import { SuggestionList } from './suggestion-list.tsx';
 
 const maxSuggestionCount = 10;
 
-/** What Explore shows until the user types: open calls, then suggested users. */
+/** Explore's content while the query is empty: open calls, then suggested users. */
 export function Recommendations({ role }: { role: Role | undefined }): ReactNode {
   const openCalls = useOpenCalls(role);
   const suggestions = useSuggestions(role);

@@ -15,7 +15,7 @@ import { useUserSearch } from './explore-lists.ts';
 
 const maxUserRowCount = 3;
 
-/** The best few users, then all tracks. */
+/** The first `maxUserRowCount` users, then all tracks. */
 export function SearchResults({ query }: { query: string }): ReactNode {
   const users = useUserSearch(query, undefined);
   const tracks = useTrackSearch(query);

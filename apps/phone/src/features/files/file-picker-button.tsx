@@ -12,7 +12,7 @@ export function FilePickerButton({ picker, ...buttonProps }: FilePickerButtonPro
   return (
     <>
       <InlineError message={picker.errorMessage} />
-      <Button {...buttonProps} isLoading={picker.isPending} onPress={picker.open} />
+      <Button {...buttonProps} isLoading={picker.isPending} onPress={picker.openPicker} />
       <PermissionDeniedSheet {...picker.deniedSheetProps} />
     </>
   );

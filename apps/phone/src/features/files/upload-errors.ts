@@ -18,13 +18,13 @@ const uploadErrorMessages: Record<RejectionCode, string> = {
   processing_failed: 'Something went wrong on our side. Try the upload again.',
 };
 
-/** The phone's check or the server's processing refused a file. */
+/** The phone's check or the server's processing rejected a file. */
 export class UploadRejectedError extends Error {
   override readonly name = 'UploadRejectedError';
   readonly code: RejectionCode;
 
   constructor(code: RejectionCode) {
-    super(`The upload was rejected with ${code}`);
+    super(`The upload was rejected with code ${code}`);
     this.code = code;
   }
 }

@@ -35,7 +35,7 @@ export async function uploadFile(
   return id;
 }
 
-/** Polls until the upload is ready. Rejects with `UploadRejectedError` if the server refuses the file. */
+/** Polls until the upload is ready. Rejects with `UploadRejectedError` if its processing fails. */
 export async function waitForUpload(api: ApiClient, uploadId: string, signal: AbortSignal): Promise<Upload> {
   while (!signal.aborted) {
     const upload = await api.callEndpoint(endpoints.getUpload, { params: { uploadId } });

@@ -17,7 +17,7 @@ interface FilePickerOptions<File> {
 }
 
 export interface FilePicker {
-  open: () => void;
+  openPicker: () => void;
   isPending: boolean;
   errorMessage: string | undefined;
   deniedSheetProps: ComponentProps<typeof PermissionDeniedSheet>;
@@ -41,7 +41,7 @@ export function useFilePicker<File>({
   });
 
   return {
-    open: () => pickMutation.mutate(),
+    openPicker: () => pickMutation.mutate(),
     isPending: pickMutation.isPending,
     errorMessage: pickMutation.error ? describeUploadError(pickMutation.error) : undefined,
     deniedSheetProps: {

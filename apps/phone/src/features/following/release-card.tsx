@@ -10,7 +10,7 @@ import type { QueueList } from '../playback/use-play-track.ts';
 import { useTrackPlayback } from '../playback/use-playback.ts';
 import { ExplicitBadge } from '../tracks/explicit-badge.tsx';
 import { PlayingBadge } from '../tracks/playing-badge.tsx';
-import { useOfflineNote } from '../tracks/use-offline-note.ts';
+import { useOfflineStatus } from '../tracks/use-offline-status.ts';
 import { usePlayOrOpenTrack } from '../tracks/use-play-or-open-track.ts';
 import { useTrack } from '../tracks/use-track.ts';
 
@@ -22,13 +22,13 @@ interface ReleaseCardProps {
 
 export function ReleaseCard({ trackId, list, width }: ReleaseCardProps): ReactNode {
   const track = useTrack(trackId);
-  const offlineNote = useOfflineNote(track);
+  const offlineStatus = useOfflineStatus(track);
   const { isCurrent, isPlaying } = useTrackPlayback(trackId);
   const playOrOpenTrack = usePlayOrOpenTrack(trackId, list);
   if (!track) return null;
 
   const { artist } = track;
-  const details = [track.explicit && 'Explicit', isPlaying && 'Playing', offlineNote?.text];
+  const details = [track.explicit && 'Explicit', isPlaying && 'Playing', offlineStatus?.text];
 
   return (
     <Pressable
@@ -37,7 +37,7 @@ export function ReleaseCard({ trackId, list, width }: ReleaseCardProps): ReactNo
       onPress={playOrOpenTrack}
     >
       <View style={styles.cover}>
-        <CoverArt url={track.coverUrl} size={width} isDimmed={offlineNote?.isPlayable === false} />
+        <CoverArt url={track.coverUrl} size={width} isDimmed={offlineStatus?.isPlayable === false} />
         {isPlaying && <PlayingBadge />}
       </View>
       <View style={styles.line}>

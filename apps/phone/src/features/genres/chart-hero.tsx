@@ -11,7 +11,7 @@ import type { QueueList } from '../playback/use-play-track.ts';
 import { useTrackPlayback } from '../playback/use-playback.ts';
 import { TrackMenuButton } from '../track-lists/track-menu-button.tsx';
 import { ExplicitBadge } from '../tracks/explicit-badge.tsx';
-import { useOfflineNote } from '../tracks/use-offline-note.ts';
+import { useOfflineStatus } from '../tracks/use-offline-status.ts';
 import { usePlayOrOpenTrack } from '../tracks/use-play-or-open-track.ts';
 import { useTrack } from '../tracks/use-track.ts';
 
@@ -31,7 +31,7 @@ interface ChartHeroProps {
 export function ChartHero({ trackId, list, label, isRanked }: ChartHeroProps): ReactNode {
   const coverSize = Math.round(useWindowDimensions().width * coverToWindowRatio);
   const track = useTrack(trackId);
-  const offlineNote = useOfflineNote(track);
+  const offlineStatus = useOfflineStatus(track);
   const { isPlaying } = useTrackPlayback(trackId);
   const playOrOpenTrack = usePlayOrOpenTrack(trackId, list);
   if (!track) return null;
@@ -41,7 +41,7 @@ export function ChartHero({ trackId, list, label, isRanked }: ChartHeroProps): R
     isRanked && `Score ${formatCount(track.score)}`,
     track.explicit && 'Explicit',
     isPlaying && 'Playing',
-    offlineNote?.text,
+    offlineStatus?.text,
   ];
 
   return (
@@ -56,7 +56,7 @@ export function ChartHero({ trackId, list, label, isRanked }: ChartHeroProps): R
           <CoverArt
             url={track.coverUrl}
             size={coverSize}
-            isDimmed={offlineNote?.isPlayable === false}
+            isDimmed={offlineStatus?.isPlayable === false}
             disc={{ overhang: coverSize * overhangToCoverRatio, isPlaying }}
           />
           {isRanked && (

@@ -14,7 +14,7 @@ interface ChartTabsProps {
   onValueChange: (chartName: ChartName) => void;
 }
 
-/** Featured stays in place while the genres scroll. */
+/** The Featured tab is fixed, and the genre tabs scroll. */
 export function ChartTabs({ favouriteGenres, value, onValueChange }: ChartTabsProps): ReactNode {
   const orderedGenres = [...new Set([...favouriteGenres, ...genres])];
 

@@ -16,7 +16,7 @@ import { useUser } from '../users/use-user.ts';
 import { UserIdentity } from '../users/user-identity.tsx';
 
 interface MemberPickerProps {
-  /** The group's present members, who are shown as selected and cannot be changed. */
+  /** The group's current members, who are shown as selected and cannot be changed. */
   currentIds: string[];
   selectedIds: string[];
   onSelectedIdsChange: (selectedIds: string[]) => void;

@@ -21,7 +21,7 @@ function formatSenders(displayNames: string[]): string {
   return `${formatNameList(names)} ${names.length === 1 ? 'wants' : 'want'} to connect`;
 }
 
-/** The Inbox's link to Connections. It takes the accent colour while requests are waiting. */
+/** The Inbox's link to Connections. It is highlighted while requests are pending. */
 export function ConnectionsCard(): ReactNode {
   const router = useRouter();
   const isNarrow = useIsNarrowWindow();

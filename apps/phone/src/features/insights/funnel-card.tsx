@@ -30,12 +30,12 @@ export function FunnelCard({ funnel }: Pick<TrackInsights, 'funnel'>): ReactNode
   return (
     <InsightCard title="From Burst to Top 8">
       {steps.map(({ label, count, icon }, stepIndex) => {
-        const share = count / Math.max(funnel.burstCount, 1);
+        const fraction = count / Math.max(funnel.burstCount, 1);
         return (
           <View
             key={label}
             accessible
-            accessibilityLabel={`${label}: ${count}, ${formatPercentage(share)}`}
+            accessibilityLabel={`${label}: ${count}, ${formatPercentage(fraction)}`}
             style={styles.row}
           >
             {icon}
@@ -47,7 +47,7 @@ export function FunnelCard({ funnel }: Pick<TrackInsights, 'funnel'>): ReactNode
                 style={[
                   styles.bar,
                   stepIndex === 0 && styles.firstBar,
-                  { width: `${share * maxBarPercent}%` },
+                  { width: `${fraction * maxBarPercent}%` },
                 ]}
               />
               <Text variant="label" isTabular>
@@ -55,7 +55,7 @@ export function FunnelCard({ funnel }: Pick<TrackInsights, 'funnel'>): ReactNode
               </Text>
             </View>
             <Text variant="caption" color="textSecondary" align="right" isTabular style={styles.percentage}>
-              {formatPercentage(share)}
+              {formatPercentage(fraction)}
             </Text>
           </View>
         );

@@ -19,7 +19,7 @@ const chartHeight = 136;
 const plot = { left: 38, rightInset: 12, top: 8, bottom: 112 };
 const dropLabel = { width: 128, height: 24, offset: 34 };
 const labelledSeconds = [0, 5, 10, 15];
-const labelledShares = [1, 0.5, 0];
+const labelledFractions = [1, 0.5, 0];
 const textProps = { fontFamily: typography.micro.fontFamily, fontSize: typography.micro.fontSize };
 
 interface RetentionChartProps {
@@ -27,24 +27,24 @@ interface RetentionChartProps {
   biggestDropSecond: number | null;
 }
 
-function getY(share: number): number {
-  return plot.bottom - share * (plot.bottom - plot.top);
+function getY(fraction: number): number {
+  return plot.bottom - fraction * (plot.bottom - plot.top);
 }
 
 function DropMarker({
   x,
-  share,
+  fraction,
   label,
   chartWidth,
 }: {
   x: number;
-  share: number;
+  fraction: number;
   label: string;
   chartWidth: number;
 }): ReactNode {
-  const y = getY(share);
+  const y = getY(fraction);
   const labelLeft = Math.min(Math.max(x - dropLabel.width / 2, plot.left), chartWidth - dropLabel.width);
-  const labelMiddle = share > 0.5 ? y + dropLabel.offset : y - dropLabel.offset;
+  const labelMiddle = fraction > 0.5 ? y + dropLabel.offset : y - dropLabel.offset;
 
   return (
     <G>
@@ -73,24 +73,26 @@ function DropMarker({
 
 export function RetentionChart({ burstRetention, biggestDropSecond }: RetentionChartProps): ReactNode {
   const [chartWidth, setChartWidth] = useState(0);
-  const sharesBySecond = [1, ...burstRetention];
+  const fractionsBySecond = [1, ...burstRetention];
   const plotRight = chartWidth - plot.rightInset;
 
   function getX(second: number): number {
     return plot.left + (second / burstRetention.length) * (plotRight - plot.left);
   }
 
-  const curvePoints = sharesBySecond.map((share, second) => `${getX(second)},${getY(share)}`).join(' ');
+  const curvePoints = fractionsBySecond
+    .map((fraction, second) => `${getX(second)},${getY(fraction)}`)
+    .join(' ');
   const dropText = biggestDropSecond === null ? 'No drop' : `Biggest drop at ${biggestDropSecond} s`;
-  const spokenShares = labelledSeconds
+  const percentageTexts = labelledSeconds
     .slice(1)
-    .map((second) => `${formatPercentage(sharesBySecond[second] ?? 0)} at ${second} seconds`);
+    .map((second) => `${formatPercentage(fractionsBySecond[second] ?? 0)} at ${second} seconds`);
 
   return (
     <View
       accessible
       role="img"
-      accessibilityLabel={`${spokenShares.join(', ')}. ${dropText}`}
+      accessibilityLabel={`${percentageTexts.join(', ')}. ${dropText}`}
       onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width)}
     >
       <Svg width={chartWidth} height={chartHeight}>
@@ -100,11 +102,17 @@ export function RetentionChart({ burstRetention, biggestDropSecond }: RetentionC
             <Stop offset={1} stopColor={color.accent} stopOpacity={0} />
           </LinearGradient>
         </Defs>
-        {labelledShares.map((share) => (
-          <G key={share}>
-            <Line x1={plot.left} x2={plotRight} y1={getY(share)} y2={getY(share)} stroke={color.divider} />
-            <SvgText {...textProps} x={0} y={getY(share) + 4} fill={color.textSecondary}>
-              {formatPercentage(share)}
+        {labelledFractions.map((fraction) => (
+          <G key={fraction}>
+            <Line
+              x1={plot.left}
+              x2={plotRight}
+              y1={getY(fraction)}
+              y2={getY(fraction)}
+              stroke={color.divider}
+            />
+            <SvgText {...textProps} x={0} y={getY(fraction) + 4} fill={color.textSecondary}>
+              {formatPercentage(fraction)}
             </SvgText>
           </G>
         ))}
@@ -123,13 +131,13 @@ export function RetentionChart({ burstRetention, biggestDropSecond }: RetentionC
           fill="url(#area)"
         />
         <Polyline points={curvePoints} fill="none" stroke={color.accent} strokeWidth={2} />
-        {sharesBySecond.map((share, second) => (
-          <Circle key={second} cx={getX(second)} cy={getY(share)} r={3} fill={color.accent} />
+        {fractionsBySecond.map((fraction, second) => (
+          <Circle key={second} cx={getX(second)} cy={getY(fraction)} r={3} fill={color.accent} />
         ))}
         {biggestDropSecond !== null && (
           <DropMarker
             x={getX(biggestDropSecond)}
-            share={sharesBySecond[biggestDropSecond] ?? 0}
+            fraction={fractionsBySecond[biggestDropSecond] ?? 0}
             label={dropText}
             chartWidth={chartWidth}
           />

@@ -7,7 +7,7 @@ import { useUserServices } from '../../session/session-context.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
 import { usePendingLink, type SharedLink } from './pending-link.tsx';
 
-/** Opens the pending link's song or profile, once the signed-in screens are showing. */
+/** Opens the pending link's track or profile, once the signed-in screens are focused. */
 export function useOpenPendingLink(): void {
   const router = useRouter();
   const isFocused = useIsFocused();

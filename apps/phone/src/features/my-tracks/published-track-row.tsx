@@ -37,12 +37,12 @@ export function PublishedTrackRow({ trackId }: { trackId: string }): ReactNode {
   if (!track?.publishedAt) return null;
 
   const featuredStatus = `Featured: ${track.isFeatured ? 'Selected' : 'Not selected'}`;
-  const spokenStats = listTrackStats(track).map(({ count, label }) => `${count} ${label}`);
+  const statTexts = listTrackStats(track).map(({ count, label }) => `${count} ${label}`);
 
   return (
     <View style={styles.row}>
       <Pressable
-        accessibilityLabel={[track.title, ...spokenStats, featuredStatus].join(', ')}
+        accessibilityLabel={[track.title, ...statTexts, featuredStatus].join(', ')}
         accessibilityHint="Opens insights"
         onPress={() => router.navigate(`/tracks/${trackId}/insights`)}
         style={styles.summary}

@@ -23,7 +23,7 @@ interface StatusRowProps {
   button: ReactNode;
 }
 
-/** A draft or a track that listeners cannot hear. */
+/** The row of a draft or an unpublished track. */
 export function StatusRow({ title, coverUrl, status, onPress, button }: StatusRowProps): ReactNode {
   const statusColor = status.isError ? 'danger' : 'textSecondary';
 

@@ -4,7 +4,7 @@ export const statusIntervalMs = 250;
 export type PlayerState = 'playing' | 'paused' | 'buffering';
 
 export type PlaylistEvent =
-  /** Also reports what the system did: an automatic advance, a headset button, a pause for a call. */
+  /** Also reports changes made by the system: an automatic advance, a headset button, a pause for a call. */
   | { type: 'status'; index: number; positionMs: number; state: PlayerState }
   /** The last source played to its end. */
   | { type: 'ended' }
@@ -17,7 +17,7 @@ export interface LockScreenMetadata {
   artworkUrl: string;
 }
 
-/** Sources that the system plays in order, with no help from JavaScript. */
+/** Sources that the system plays in order, without running JavaScript. */
 export interface Playlist {
   play(): void;
   pause(): void;
@@ -43,6 +43,6 @@ export interface AudioPlayer {
   /** Creates a paused playlist whose only source is `uri`. */
   createPlaylist(uri: string, onEvent: (event: PlaylistEvent) => void): Playlist;
   createPreviewPlayer(uri: string, onEvent: (event: PreviewEvent) => void): PreviewPlayer;
-  /** Resolves to null when the system cannot tell the duration of the local file at `uri`. */
+  /** Resolves to null when the system cannot determine the duration of the local file at `uri`. */
   readDurationMs(uri: string): Promise<number | null>;
 }

@@ -45,7 +45,7 @@ export class DiscoverFeed {
     this.queue.setItems(this.#createItems(cards, []), index);
   }
 
-  /** Calls `listener` with what to keep for the next launch. Returns a function that unsubscribes. */
+  /** Calls `listener` with the cards to store for the next launch. Returns a function that unsubscribes. */
   subscribeToSavedFeed(listener: (feed: SavedFeed) => void): () => void {
     return this.queue.store.subscribe(({ items, index }, previousState) => {
       if (items !== previousState.items || index !== previousState.index)
@@ -53,7 +53,7 @@ export class DiscoverFeed {
     });
   }
 
-  /** Replaces the cards after the current one with a newly ranked page. They stay if the request fails. */
+  /** Replaces the cards after the current one with a newly ranked page. They are kept if the request fails. */
   async reloadUpcomingCards(): Promise<void> {
     if (!this.queue.getCurrentItem()) return this.queue.refill();
 
@@ -67,7 +67,7 @@ export class DiscoverFeed {
   async #loadMoreItems(): Promise<DiscoverItem[]> {
     const missingCardCount = prefetchItemCount + 1 - this.queue.getUpcomingItems().length;
     const cards = await this.#loadCards(Math.max(minPageSize, missingCardCount));
-    // The server recycles a small catalogue without end, so a page can repeat tracks that are still queued.
+    // The server recycles a small catalogue indefinitely, so a page can repeat tracks that are still queued.
     const { items, index } = this.queue.store.getState();
     return this.#createItems(cards, items.slice(index));
   }

@@ -13,7 +13,7 @@ export interface PlayTrackerDependencies {
 /** `advanced` is a manual move to a later item; `stopped` is any other early end. */
 export type PlayEndReason = 'completed' | 'advanced' | 'stopped';
 
-/** Measures how much of one play was heard, and reports it at its threshold and at its end. */
+/** Measures the `listenedMs` of one play, and reports it at its threshold and at its end. */
 export class PlayTracker {
   readonly #dependencies: PlayTrackerDependencies;
   readonly #track: Track;
@@ -68,7 +68,7 @@ export class PlayTracker {
   }
 
   #sendReport({ skipped }: Pick<PlayReport, 'skipped'>): void {
-    // Seeking back lets a listener hear more than the duration.
+    // After a backward seek, `listenedMs` can exceed `durationMs`.
     const listenedMs = Math.min(this.#listenedMs, this.#durationMs);
     this.#dependencies.reportPlay(this.#playId, {
       trackId: this.#track.id,

@@ -38,7 +38,7 @@ export class PlaybackController {
     });
   }
 
-  /** Replaces what is playing. An empty queue starts as soon as it has a current item. */
+  /** Replaces the current queue. An empty queue starts as soon as it has a current item. */
   playQueue(queue: PlaybackQueue, positionMs = 0): void {
     this.stop();
     this.#queue = queue;
@@ -101,7 +101,7 @@ export class PlaybackController {
     this.#queue?.removeTracks(shouldRemove);
   }
 
-  /** Notes that the listener is present, which restarts the limits on unattended playback. */
+  /** Resets the counters that limit playback without user input. */
   recordInput(): void {
     this.#burstCountWithoutInput = 0;
     this.#consecutiveErrorCount = 0;
@@ -150,7 +150,7 @@ export class PlaybackController {
 
   #handleStatus({ itemKey, positionMs, state }: ItemStatus): void {
     const { nowPlaying, status, positionMs: previousPositionMs } = this.store.getState();
-    if (itemKey !== nowPlaying?.key) return this.#followPlayerToItem(itemKey);
+    if (itemKey !== nowPlaying?.key) return this.#handlePlayerItemChange(itemKey);
 
     // A buffering player reports neither a reliable position nor whether it will play afterwards.
     if (state === 'buffering') {
@@ -170,8 +170,8 @@ export class PlaybackController {
     void this.#queue?.refill();
   }
 
-  /** The player moved by itself: the item ended, or a headset or lock-screen button was pressed. */
-  #followPlayerToItem(itemKey: string): void {
+  /** The player changed its item without a command: the item ended, or a headset or lock-screen button was pressed. */
+  #handlePlayerItemChange(itemKey: string): void {
     if (!this.#queue) return;
     const index = this.#queue.findIndex(itemKey);
     // Previous can reach an item that has been removed from the queue since it played.
@@ -212,7 +212,7 @@ export class PlaybackController {
     }
   }
 
-  /** Retries with new URLs after the first error, and moves on after the next ones. */
+  /** Retries with new URLs after the first error, and advances after further errors. */
   async #recoverFromError(): Promise<void> {
     const { nowPlaying, status } = this.store.getState();
     if (!nowPlaying || !isActiveStatus(status)) return;

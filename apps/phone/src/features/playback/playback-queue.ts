@@ -16,7 +16,7 @@ interface QueueState<Item> {
   items: Item[];
   /** Equals `items.length` while the queue has no current item. */
   index: number;
-  /** Starts as 'loading', so that a new queue does not look empty. */
+  /** Starts as 'loading', so that a new queue does not show the empty state. */
   refillStatus: 'idle' | 'loading' | 'failed';
 }
 

@@ -31,7 +31,7 @@ function advancePhoneClock(durationMs) {
 test('aborts a feed request at the first player event after its timeout', async () => {
   const { controller, queue } = await loadDiscover();
   let requestSignal;
-  device.network.interceptRequest = (request, send, signal) => {
+  device.network.interceptRequest = (request, sendRequest, signal) => {
     if (request === 'GET /v1/feed') requestSignal = signal;
     return new Promise(() => {});
   };

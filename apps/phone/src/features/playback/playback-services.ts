@@ -29,10 +29,10 @@ export interface PlaybackServices {
   controller: PlaybackController;
   burstCache: BurstCache;
   discoverFeed: DiscoverFeed;
-  /** Takes tracks out of Discover and out of the playing queue, after a deletion or a block. */
+  /** Removes tracks from Discover and the playing queue, after a deletion or a block. */
   removeTracks: (shouldRemove: (track: Track) => boolean) => void;
   restoreStoredData: () => Promise<void>;
-  stop: () => void;
+  stopPlayback: () => void;
   deleteStoredData: () => Promise<void>;
 }
 
@@ -56,9 +56,9 @@ export function createPlaybackServices(
   let stopSavingFeed: (() => void) | undefined;
 
   controller.store.subscribe(({ nowPlaying, status }, previousState) => {
-    api.abortOverdueRequests();
+    api.abortTimedOutRequests();
     const hasStarted = isActiveStatus(status) && !isActiveStatus(previousState.status);
-    if (nowPlaying && hasStarted) void verifyStaleTrack(nowPlaying.track);
+    if (nowPlaying && hasStarted) void revalidateStaleTrack(nowPlaying.track);
   });
 
   async function loadFeedPage(query: PageQuery): Promise<Page<FeedCard>> {
@@ -91,7 +91,7 @@ export function createPlaybackServices(
     controller.removeTracks(shouldRemove);
   }
 
-  async function verifyStaleTrack(queuedTrack: Track): Promise<void> {
+  async function revalidateStaleTrack(queuedTrack: Track): Promise<void> {
     const entry = queryClient.getQueryState(queryKeys.track(queuedTrack.id));
     if (entry && !entry.isInvalidated && Date.now() - entry.dataUpdatedAt < maxTrackAgeMs) return;
     const track = await refreshTrack(queuedTrack.id).catch(() => queuedTrack);
@@ -109,7 +109,7 @@ export function createPlaybackServices(
     stopSavingFeed = discoverFeed.subscribeToSavedFeed((feed) => void storedFeed.writeValue(feed));
   }
 
-  function stop(): void {
+  function stopPlayback(): void {
     controller.stop();
     stopSavingFeed?.();
   }
@@ -119,5 +119,13 @@ export function createPlaybackServices(
     await storedFeed.removeValue();
   }
 
-  return { controller, burstCache, discoverFeed, removeTracks, restoreStoredData, stop, deleteStoredData };
+  return {
+    controller,
+    burstCache,
+    discoverFeed,
+    removeTracks,
+    restoreStoredData,
+    stopPlayback,
+    deleteStoredData,
+  };
 }

@@ -27,7 +27,6 @@ export const stoppedState: PlaybackState = {
   isPausedForInactivity: false,
 };
 
-/** True while audio is heard or is about to be. */
 export function isActiveStatus(status: PlaybackStatus): boolean {
   return status === 'playing' || status === 'buffering';
 }

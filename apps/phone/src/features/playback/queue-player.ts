@@ -74,7 +74,7 @@ export class QueuePlayer {
     return true;
   }
 
-  /** Sets what follows the current item. A source whose Burst has been downloaded since is replaced. */
+  /** Sets the sources after the current one. A source whose Burst has been downloaded since is replaced. */
   setUpcomingItems(items: QueueItem[], kind: PlayKind): void {
     if (this.#sources.length === 0) return;
 

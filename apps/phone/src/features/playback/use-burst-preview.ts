@@ -44,7 +44,7 @@ export function useBurstPreview(previewUrl: string): BurstPreview {
   }
 
   function playPreview(burstStartMs: number): void {
-    // A paused song could be resumed from the lock screen, and two sources would play.
+    // A paused track could be resumed from the lock screen, and two sources would play.
     controller.stop();
     playerRef.current = playerRef.current ?? audioPlayer.createPreviewPlayer(previewUrl, handleEvent);
     burstStartMsRef.current = burstStartMs;

@@ -69,7 +69,7 @@ export function usePlayTrack(): (trackId: string, options?: PlayTrackOptions) =>
 }
 
 /** Returns a function that plays a list from the first track that can be played. */
-export function usePlayList(): (list: QueueList) => void {
+export function usePlayAll(): (list: QueueList) => void {
   const { deviceStatus } = useDependencies();
   const services = useUserServices();
   const playTrack = usePlayTrack();

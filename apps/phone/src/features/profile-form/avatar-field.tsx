@@ -41,7 +41,7 @@ export function AvatarField({
       <Pressable
         accessibilityLabel={hasPhoto ? 'Change photo' : 'Add photo'}
         disabled={picker.isPending}
-        onPress={hasPhoto ? () => setIsSheetOpen(true) : picker.open}
+        onPress={hasPhoto ? () => setIsSheetOpen(true) : picker.openPicker}
       >
         <Avatar url={field.value.url} name={displayName} size={88} />
         <View style={styles.badge}>
@@ -53,7 +53,7 @@ export function AvatarField({
         onClose={() => setIsSheetOpen(false)}
         title="Profile photo"
         actions={[
-          { label: 'Choose another photo', icon: ImageIcon, onPress: picker.open },
+          { label: 'Choose another photo', icon: ImageIcon, onPress: picker.openPicker },
           { label: 'Remove photo', icon: Trash, isDestructive: true, onPress: removePhoto },
         ]}
       />

@@ -4,7 +4,7 @@ import { CoverBackdrop } from '../../ui/cover-backdrop.tsx';
 import { genreArtwork } from './genre-artwork.ts';
 import type { ProfileFieldProps } from './profile-form-values.ts';
 
-/** Takes its colour from the photo or, without one, from the genre that was picked last. */
+/** Shows the avatar or, without one, the artwork of the last selected genre. */
 export function ProfileBackdrop({ control }: ProfileFieldProps): ReactNode {
   const [avatar, genres] = useWatch({ control, name: ['avatar', 'genres'] });
   return <CoverBackdrop url={avatar.url ?? genreArtwork[genres.at(-1) ?? 'folk']} height={340} />;

@@ -7,7 +7,7 @@ import { Text } from '../../ui/text.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
 import { color, size, spacing } from '../../ui/tokens.ts';
 
-/** A link of kind `other` can lead anywhere, so it shows its host. */
+/** A link of kind `other` can have any host, so its label is the host name. */
 function getLinkLabel({ kind, url }: ProfileLink): string {
   return kind === 'other' ? new URL(url).hostname.replace(/^www\./, '') : linkKindLabels[kind];
 }

@@ -18,7 +18,7 @@ export function ProfileMenu({ profile }: { profile: Profile }): ReactNode {
     setOpenSheet(null);
   }
 
-  function leaveProfile(): void {
+  function closeProfileScreen(): void {
     // The user can have left already, while the request was pending.
     if (navigation.isFocused()) navigation.goBack();
   }
@@ -40,7 +40,7 @@ export function ProfileMenu({ profile }: { profile: Profile }): ReactNode {
         user={profile}
         isOpen={openSheet === 'block'}
         onClose={closeSheet}
-        onBlocked={leaveProfile}
+        onBlocked={closeProfileScreen}
       />
     </>
   );

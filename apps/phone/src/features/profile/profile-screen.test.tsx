@@ -75,13 +75,13 @@ test('recovers from a render error on Retry', async () => {
   const profile = await viewer.client.getProfile({ params: { userId: artist.id } });
   const malformedResponse = { ok: true, json: async () => ({ ...profile, genres: null }) };
   const device = createTestDevice();
-  device.network.interceptRequest = (request, send) =>
-    request === `GET /v1${url}` ? malformedResponse : send();
+  device.network.interceptRequest = (request, sendRequest) =>
+    request === `GET /v1${url}` ? malformedResponse : sendRequest();
   const errorSpy = jest.spyOn(console, 'error').mockImplementation();
   await renderApp({ user: viewer, device, url });
   await screen.findByText('Your songs and drafts are safe.');
   errorSpy.mockRestore();
-  device.network.interceptRequest = (request, send) => send();
+  device.network.interceptRequest = (request, sendRequest) => sendRequest();
 
   await pressControl('Retry');
 
@@ -129,7 +129,7 @@ test('loads the profile on Retry after a failed request', async () => {
   device.network.interceptRequest = () => Promise.reject(new TypeError('Network request failed'));
   await renderApp({ user: viewer, device, url });
   await screen.findByText("Can't load this profile");
-  device.network.interceptRequest = (request, send) => send();
+  device.network.interceptRequest = (request, sendRequest) => sendRequest();
 
   await pressControl('Retry');
 

@@ -20,7 +20,6 @@ function getNameVariant(nameLength: number, isNarrow: boolean): TextVariant {
   return isNarrow || nameLength > maxDisplayVariantLength ? 'title' : 'display';
 }
 
-/** Who the user is, and what the viewer can do about them. */
 export function ProfileSummary({ profile }: { profile: Profile }): ReactNode {
   const router = useRouter();
   const isNarrow = useIsNarrowWindow();

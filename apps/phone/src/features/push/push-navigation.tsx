@@ -29,7 +29,7 @@ export function PushNavigation(): ReactNode {
   useEffect(
     () =>
       pushNotifications.addTapListener((data) => {
-        // A newer server can send a type that this version does not know.
+        // A newer server can send a `type` that this version's schema rejects.
         const payload = pushPayloadSchema.safeParse(data).data;
         if (!payload) return;
         // Every target but a chat opens inside the tabs, which other screens can cover.

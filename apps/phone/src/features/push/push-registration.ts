@@ -10,15 +10,15 @@ export class PushRegistration {
   readonly #dependencies: PushDependencies;
   readonly #api: ApiClient;
   /** Android reports "denied" both before the first prompt and after it, so the app keeps its own record. */
-  readonly #storedHasAsked: StoredValue<boolean>;
+  readonly #storedHasPrompted: StoredValue<boolean>;
   #registeredToken: string | undefined;
   #unsubscribe: (() => void) | undefined;
 
   constructor(dependencies: PushDependencies, api: ApiClient) {
     this.#dependencies = dependencies;
     this.#api = api;
-    this.#storedHasAsked = createStoredValue(dependencies.storage, {
-      key: 'push-permission-asked',
+    this.#storedHasPrompted = createStoredValue(dependencies.storage, {
+      key: 'push-permission-prompted',
       formatVersion: 1,
     });
   }
@@ -36,15 +36,15 @@ export class PushRegistration {
   }
 
   async requestPermission(): Promise<void> {
-    await this.#storedHasAsked.writeValue(true);
+    await this.#storedHasPrompted.writeValue(true);
     await this.#dependencies.pushNotifications.requestPermission();
     void this.#registerToken();
   }
 
   /** Call it after each follow and each message. Only the first call on a device shows the system's prompt. */
   async requestPermissionOnce(): Promise<void> {
-    const hasAsked = await this.#storedHasAsked.readValue();
-    if (!hasAsked) await this.requestPermission();
+    const hasPrompted = await this.#storedHasPrompted.readValue();
+    if (!hasPrompted) await this.requestPermission();
   }
 
   async #registerToken(): Promise<void> {

@@ -32,7 +32,7 @@ test('keeps a notification toggle that is made before the previous one is saved'
   const user = await createSignedInUser();
   const { device } = await renderApp({ user, url: '/settings' });
   const delay = Promise.withResolvers();
-  device.network.interceptRequest = (request, send) => delay.promise.then(send);
+  device.network.interceptRequest = (request, sendRequest) => delay.promise.then(sendRequest);
 
   await pressControl('New followers', 'switch');
   await pressControl('Messages', 'switch');

@@ -15,7 +15,7 @@ export function useSettings(): EditableSettings {
   const { settings } = useCurrentUser();
   const showErrorToast = useErrorToast();
   const { mutate, isPending, variables } = useMutation({
-    // The mutations of one scope run in order, so the last toggle wins.
+    // The mutations of one scope run in order, so the last change is saved last.
     scope: { id: 'settings' },
     mutationFn: (changes: Partial<Settings>) => api.callEndpoint(endpoints.updateSettings, { body: changes }),
     onSuccess: (user, changes) => {

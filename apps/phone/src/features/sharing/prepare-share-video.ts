@@ -31,7 +31,7 @@ async function renderAndDownloadVideo(
   return sharing.downloadFile({ url: video.videoUrl, fileName, signal });
 }
 
-/** Gets the track's share video onto the phone. One timeout covers the render and the download. */
+/** Requests and downloads the track's share video. One timeout covers the render and the download. */
 export async function prepareShareVideo(
   dependencies: VideoDependencies,
   track: Track,

@@ -1,4 +1,4 @@
-/** What a social sign-in needs from the device. */
+/** The device functions of a social sign-in. */
 export interface AuthBrowser {
   /** The URL at which the system browser returns to this app. */
   getRedirectUrl: () => string;

@@ -1,7 +1,7 @@
 import { buildAuthorizationPath, type IdentityProviderName } from '@music-discovery/contract';
 import type { Dependencies } from '../../dependencies.ts';
 
-/** What `createSocialSession` takes. It stays in memory: a link must never be able to supply it. */
+/** The body of `createSocialSession`. It is never a route parameter, so that no link can supply it. */
 export interface SocialCredentials {
   code: string;
   codeVerifier: string;

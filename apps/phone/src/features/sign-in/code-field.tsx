@@ -8,7 +8,7 @@ import { color, radius, spacing } from '../../ui/tokens.ts';
 // The plain number pad of iOS types the digits of the user's script, such as Arabic-Indic ones.
 const keyboardType = Platform.OS === 'ios' ? 'ascii-capable-number-pad' : 'number-pad';
 
-/** Also takes the code out of a pasted line of the email. */
+/** `text` can be a pasted line of the email. */
 function extractCode(text: string): string {
   return normalizeEmailCode(text).replace(/\D/g, '').slice(0, limits.emailCodeLength);
 }
@@ -19,7 +19,7 @@ interface CodeFieldProps {
   errorMessage: string | undefined;
 }
 
-/** One cell for each digit, under a single invisible input that takes typing, paste and autofill. */
+/** One cell for each digit, under a single invisible input that receives typing, paste and autofill. */
 export function CodeField({ code, onCodeChange, errorMessage }: CodeFieldProps): ReactNode {
   return (
     <View style={styles.field}>

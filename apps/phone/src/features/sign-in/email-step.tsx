@@ -18,7 +18,7 @@ import { SignInIntro } from './sign-in-intro.tsx';
 import { SocialSignInButtons } from './social-sign-in-buttons.tsx';
 
 /** Space below the caret that keeps the error message and the button above the keyboard. */
-const caretClearance = 124;
+const caretBottomOffset = 124;
 
 interface EmailStepProps {
   defaultEmail: string;
@@ -51,12 +51,12 @@ export function EmailStep({ defaultEmail, onContinue }: EmailStepProps): ReactNo
       });
     }
   });
-  const continueWithEarlierCode = handleSubmit(({ email }) => onContinue(email));
+  const continueWithExistingCode = handleSubmit(({ email }) => onContinue(email));
 
   return (
     <KeyboardAwareScrollView
       bounces={false}
-      bottomOffset={caretClearance}
+      bottomOffset={caretBottomOffset}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
     >
@@ -95,7 +95,7 @@ export function EmailStep({ defaultEmail, onContinue }: EmailStepProps): ReactNo
             label="I already have a code"
             variant="secondary"
             size="large"
-            onPress={() => void continueWithEarlierCode()}
+            onPress={() => void continueWithExistingCode()}
           />
         )}
         <SocialSignInButtons onEmailCodeSent={onContinue} />

@@ -5,7 +5,7 @@ import { useSession } from '../../session/session-context.tsx';
 import { Button } from '../../ui/button.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
 
-/** An address gets few codes an hour, and repeated taps would use them all. */
+/** Without a cooldown, repeated taps would exhaust the address's hourly code limit. */
 const cooldownSeconds = 30;
 
 interface ResendButtonProps {

@@ -8,7 +8,7 @@ import { Text } from '../../ui/text.tsx';
 import { color, getTranslucentBackground, spacing } from '../../ui/tokens.ts';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
 
-/** The collage takes whatever height the rest of the screen leaves. */
+/** The collage fills the remaining height. */
 export function SignInIntro(): ReactNode {
   const headlineVariant = useIsNarrowWindow() ? 'title' : 'display';
 

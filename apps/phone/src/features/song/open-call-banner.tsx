@@ -7,11 +7,11 @@ import { Text } from '../../ui/text.tsx';
 import { color, radius, size, spacing } from '../../ui/tokens.ts';
 import { ConnectButton } from '../connections/connect-button.tsx';
 import { formatOpenCall } from '../tracks/format-open-call.ts';
-import type { SongDetails } from './song-details.ts';
+import type { StaticTrackFields } from './static-track-fields.ts';
 
 interface OpenCallBannerProps {
   role: Role;
-  artist: SongDetails['artist'];
+  artist: StaticTrackFields['artist'];
 }
 
 export function OpenCallBanner({ role, artist }: OpenCallBannerProps): ReactNode {

@@ -5,9 +5,9 @@ import { RowLabel } from '../../ui/row-label.tsx';
 import { color, radius, spacing } from '../../ui/tokens.ts';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
 import { PublishTrackButton } from '../tracks/publish-track-button.tsx';
-import type { SongDetails } from './song-details.ts';
+import type { StaticTrackFields } from './static-track-fields.ts';
 
-function describeState({ state, removalReason }: SongDetails): ComponentProps<typeof RowLabel> {
+function describeState({ state, removalReason }: StaticTrackFields): ComponentProps<typeof RowLabel> {
   switch (state) {
     case 'processing':
       return { label: 'Cutting your Burst', description: 'Your track goes out in a few seconds.' };
@@ -21,7 +21,7 @@ function describeState({ state, removalReason }: SongDetails): ComponentProps<ty
 }
 
 /** The state of an unpublished track, which only its owner can load. */
-export function PublishStatus({ track }: { track: SongDetails }): ReactNode {
+export function PublishStatus({ track }: { track: StaticTrackFields }): ReactNode {
   const labelProps = describeState(track);
   useAnnouncement(labelProps.label);
 

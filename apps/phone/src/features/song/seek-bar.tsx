@@ -17,18 +17,18 @@ import { usePlaybackProgress } from '../playback/use-playback-progress.ts';
 import { selectListTrackId, usePlaybackState } from '../playback/use-playback.ts';
 import { calculateBurstRange } from '../tracks/burst-range.ts';
 import { BurstLabel } from './burst-label.tsx';
-import type { SongDetails } from './song-details.ts';
+import type { StaticTrackFields } from './static-track-fields.ts';
 
 const accessibilityStepMs = 10_000;
 const thumbSize = 12;
 
 interface SeekBarProps {
-  track: SongDetails;
+  track: StaticTrackFields;
   onSeek: (positionMs: number) => void;
 }
 
 /** The position in the full track, also while only its Burst is playing. */
-function getPositionMs(state: PlaybackState, track: SongDetails): number {
+function getPositionMs(state: PlaybackState, track: StaticTrackFields): number {
   if (selectListTrackId(state) !== track.id) return 0;
   return state.positionMs + (state.nowPlaying?.kind === 'burst' ? track.burstStartMs : 0);
 }

@@ -14,9 +14,9 @@ import { Top8Button } from '../top8/top8-button.tsx';
 import { DeleteTrackSheet } from '../tracks/delete-track-sheet.tsx';
 import { LikeButton } from '../tracks/like-button.tsx';
 import { TrackActionButton } from '../tracks/track-action-button.tsx';
-import type { SongDetails } from './song-details.ts';
+import type { StaticTrackFields } from './static-track-fields.ts';
 
-export function SongActions({ track }: { track: SongDetails }): ReactNode {
+export function SongActions({ track }: { track: StaticTrackFields }): ReactNode {
   const router = useRouter();
   const navigation = useNavigation();
   const { viewerId } = useUserServices();
@@ -25,7 +25,7 @@ export function SongActions({ track }: { track: SongDetails }): ReactNode {
   const trackId = track.id;
   const isOwner = track.artist.id === viewerId;
 
-  function closeSong(): void {
+  function closeSongScreen(): void {
     // The user can have left Song while the deletion was pending.
     if (navigation.isFocused()) router.back();
   }
@@ -60,7 +60,7 @@ export function SongActions({ track }: { track: SongDetails }): ReactNode {
         trackId={trackId}
         isOpen={openSheetName === 'delete'}
         onClose={closeSheet}
-        onDeleted={closeSong}
+        onDeleted={closeSongScreen}
       />
     </View>
   );

@@ -16,15 +16,15 @@ import { PublishStatus } from './publish-status.tsx';
 import { SongActions } from './song-actions.tsx';
 import { SongControls } from './song-controls.tsx';
 import { SongCover } from './song-cover.tsx';
-import type { SongDetails } from './song-details.ts';
+import type { StaticTrackFields } from './static-track-fields.ts';
 
-export function SongContent({ track }: { track: SongDetails }): ReactNode {
+export function SongContent({ track }: { track: StaticTrackFields }): ReactNode {
   const openInTab = useOpenInTab();
   const { artist } = track;
   const isPublished = track.state === 'published';
 
   return (
-    // Without `keyboardShouldPersistTaps`, this view would take the first tap in the Connect sheet.
+    // Without `keyboardShouldPersistTaps`, this view would consume the first tap in the Connect sheet.
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"

@@ -11,10 +11,10 @@ import { PlayPauseButton } from '../playback/play-pause-button.tsx';
 import { usePlayTrack } from '../playback/use-play-track.ts';
 import { usePlayback, usePlaybackState, useTrackPlayback } from '../playback/use-playback.ts';
 import { SeekBar } from './seek-bar.tsx';
-import type { SongDetails } from './song-details.ts';
+import type { StaticTrackFields } from './static-track-fields.ts';
 
 /** The seek bar and the transport buttons. They start the track if something else is playing. */
-export function SongControls({ track }: { track: SongDetails }): ReactNode {
+export function SongControls({ track }: { track: StaticTrackFields }): ReactNode {
   const { controller } = usePlayback();
   const playTrack = usePlayTrack();
   const isOnline = useIsOnline();
@@ -25,7 +25,7 @@ export function SongControls({ track }: { track: SongDetails }): ReactNode {
   const hasFailed = usePlaybackState((state) => isCurrent && state.status === 'failed');
 
   function handlePlayPause(): void {
-    // A Burst that was started offline gives way to the full track once the phone is online.
+    // Online, the full track replaces a paused Burst that was started offline.
     if (isPlaying || isFullTrackLoaded || (isCurrent && !isOnline)) controller.togglePause();
     else playTrack(track.id);
   }

@@ -8,7 +8,7 @@ import { useTrackPlayback } from '../playback/use-playback.ts';
 const discOverhangRatio = 0.42;
 const minCoverSize = 80;
 
-/** Takes the height that the rest of the screen leaves, up to where cover and disc fill the width. */
+/** Fills the remaining height, up to the size at which the cover and the disc fill the width. */
 export function SongCover({ trackId, coverUrl }: { trackId: string; coverUrl: string }): ReactNode {
   const { width } = useWindowDimensions();
   const { isPlaying } = useTrackPlayback(trackId);

@@ -12,9 +12,9 @@ import { useUserServices } from '../../session/session-context.tsx';
 import { ActionSheet, type SheetAction } from '../../ui/action-sheet.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { useFollow } from '../users/use-follow.ts';
-import type { SongDetails } from './song-details.ts';
+import type { StaticTrackFields } from './static-track-fields.ts';
 
-export function SongMenu({ track }: { track: SongDetails }): ReactNode {
+export function SongMenu({ track }: { track: StaticTrackFields }): ReactNode {
   const router = useRouter();
   const openInTab = useOpenInTab();
   const { viewerId } = useUserServices();

@@ -11,7 +11,7 @@ import { renderApp, setDeviceStatus } from '../../../test/render-app.tsx';
 import { createSignedInUser, createTrack, runServerCommand } from '../../../test/test-server.ts';
 import { pressControl } from '../../../test/user-actions.ts';
 
-async function openSong({ isOwner = false, ...trackOverrides } = {}) {
+async function openSongScreen({ isOwner = false, ...trackOverrides } = {}) {
   const user = await createSignedInUser();
   const track = await createTrack({ ...(isOwner && { artistId: user.id }), ...trackOverrides });
   const { device } = await renderApp({ user, url: `/tracks/${track.id}` });
@@ -71,8 +71,8 @@ test('keeps a like when a stale response for the track arrives after it', async 
   const { queryClient, writeQueue } = session.store.getState().services;
   const staleResponse = Promise.withResolvers();
   const likeWrite = Promise.withResolvers();
-  device.network.interceptRequest = async (request, send) => {
-    const response = await send();
+  device.network.interceptRequest = async (request, sendRequest) => {
+    const response = await sendRequest();
     if (request.startsWith('GET /v1/tracks/')) {
       staleResponse.resolve();
       await likeWrite.promise;
@@ -144,7 +144,7 @@ test('keeps an open sheet on its track when the queue advances', async () => {
 });
 
 test('seeks with the accessibility action', async () => {
-  const { device } = await openSong();
+  const { device } = await openSongScreen();
   await pressControl('Play song');
   await playAudio(device, 5000);
 
@@ -156,20 +156,20 @@ test('seeks with the accessibility action', async () => {
 });
 
 test('shows "Song unavailable" for a removed track', async () => {
-  await openSong({ state: 'removed', removedAt: new Date() });
+  await openSongScreen({ state: 'removed', removedAt: new Date() });
 
   expect(await screen.findByText('Song unavailable')).toBeOnTheScreen();
 });
 
 test("shows no Edit or Delete for another user's track", async () => {
-  await openSong();
+  await openSongScreen();
   await screen.findByRole('button', { name: 'Play song' });
 
   expect(screen.queryByRole('button', { name: /Edit|Delete/ })).toBeNull();
 });
 
 test('deletes the track once its owner confirms', async () => {
-  const { user } = await openSong({ isOwner: true });
+  const { user } = await openSongScreen({ isOwner: true });
   await pressControl('Delete');
   expect((await user.client.listOwnTracks({ query: {} })).items).toHaveLength(1);
 

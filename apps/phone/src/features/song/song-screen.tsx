@@ -15,11 +15,11 @@ import { selectListTrackId, usePlaybackState, useTrackPlayback } from '../playba
 import { PlayerPlaceholder } from '../tracks/player-placeholder.tsx';
 import { createTrackQueryOptions } from '../tracks/use-track.ts';
 import { SongContent } from './song-content.tsx';
-import { selectSongDetails, type SongDetails } from './song-details.ts';
 import { SongMenu } from './song-menu.tsx';
+import { selectStaticTrackFields, type StaticTrackFields } from './static-track-fields.ts';
 
 /**
- * The route's track. If that is playing when the queue moves on, the screen moves on with it,
+ * Starts as the route's `trackId`. If that track is playing when the queue advances, it becomes the next id,
  * but only once no sheet is visible, because a sheet acts on the shown track and can hold typed text.
  */
 function useShownTrackId(isSheetVisible: boolean): string {
@@ -41,8 +41,8 @@ export function SongScreen(): ReactNode {
   const trackId = useShownTrackId(isSheetVisible);
   const { isCurrent } = useTrackPlayback(trackId);
   const { data, error, refetch } = useQuery({
-    ...createTrackQueryOptions<SongDetails>(api, trackId),
-    select: selectSongDetails,
+    ...createTrackQueryOptions<StaticTrackFields>(api, trackId),
+    select: selectStaticTrackFields,
   });
   useRefetchOnReturn(refetch);
 

@@ -16,7 +16,7 @@ import { color, radius, size, spacing } from '../../ui/tokens.ts';
 import { useTop8Actions } from '../top8/top8-context.tsx';
 import { TrackSummary, useTrackSummary } from '../top8/track-summary.tsx';
 
-/** The rows leave this much space on their left, where the ranks stay in place during a drag. */
+/** The left padding of each row, for the rank column that does not move during a drag. */
 export const rankColumnWidth = 50;
 
 const removeActionWidth = 76;

@@ -9,7 +9,7 @@ import { ReplaceSlotSheet } from './replace-slot-sheet.tsx';
 import { getOwnTop8TrackIds, useTop8 } from './use-top8.ts';
 
 interface Top8Actions {
-  /** Asks which slot to replace if the Top 8 is full. */
+  /** Opens `ReplaceSlotSheet` if the Top 8 is full. */
   addTrack: (trackId: string) => Promise<void>;
   moveTrack: (trackId: string, index: number) => void;
   /** Offers Undo. */

@@ -8,7 +8,7 @@ import { Text } from '../../ui/text.tsx';
 import { color, radius, spacing } from '../../ui/tokens.ts';
 import { useTrackPlayback } from '../playback/use-playback.ts';
 import { PlayingBadge } from '../tracks/playing-badge.tsx';
-import { useOfflineNote } from '../tracks/use-offline-note.ts';
+import { useOfflineStatus } from '../tracks/use-offline-status.ts';
 import { usePlayOrOpenTrack } from '../tracks/use-play-or-open-track.ts';
 import { useTrack } from '../tracks/use-track.ts';
 import { useTrackSummary } from './track-summary.tsx';
@@ -48,7 +48,7 @@ interface Top8TileProps {
 
 function Top8Tile({ trackId, trackIds, tileSize }: Top8TileProps): ReactNode {
   const track = useTrackSummary(trackId);
-  const offlineNote = useOfflineNote(useTrack(trackId, ({ id, burstUrl }) => ({ id, burstUrl })));
+  const offlineStatus = useOfflineStatus(useTrack(trackId, ({ id, burstUrl }) => ({ id, burstUrl })));
   const { isPlaying } = useTrackPlayback(trackId);
   const playOrOpenTrack = usePlayOrOpenTrack(trackId, { items: trackIds });
   const rank = trackIds.indexOf(trackId) + 1;
@@ -56,10 +56,10 @@ function Top8Tile({ trackId, trackIds, tileSize }: Top8TileProps): ReactNode {
   return (
     <Pressable
       accessibilityLabel={`Number ${rank}, ${track.title} by ${track.artistName}`}
-      aria-valuetext={isPlaying ? 'Playing' : offlineNote?.text}
+      aria-valuetext={isPlaying ? 'Playing' : offlineStatus?.text}
       onPress={playOrOpenTrack}
     >
-      <CoverArt url={track.thumbnailUrl} size={tileSize} isDimmed={offlineNote?.isPlayable === false} />
+      <CoverArt url={track.thumbnailUrl} size={tileSize} isDimmed={offlineStatus?.isPlayable === false} />
       <View style={[styles.rank, rank === 1 && styles.firstRank]}>
         <Text variant="label" color={rank === 1 ? 'onAccent' : 'textPrimary'} allowFontScaling={false}>
           {rank}

@@ -23,7 +23,7 @@ interface Top8SectionProps {
   top8: Top8;
 }
 
-/** The Top 8 on a profile. Another user's is left out while it is empty. */
+/** The Top 8 on a profile. Another user's is omitted while it is empty. */
 export function Top8Section({ owner, top8: { trackIds, error, refetch } }: Top8SectionProps): ReactNode {
   const router = useRouter();
   const isOwn = owner.id === useUserServices().viewerId;

@@ -4,7 +4,7 @@ import { useTop8 } from './use-top8.ts';
 
 interface Top8Toggle {
   isInTop8: boolean;
-  /** What `toggleTop8` does, in the user's words. */
+  /** The label of the control that calls `toggleTop8`. */
   label: string;
   toggleTop8: () => void;
 }

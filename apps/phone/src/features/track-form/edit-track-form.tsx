@@ -55,7 +55,7 @@ export function EditTrackForm({ track, header }: { track: Track; header: ReactNo
   }, [router, saveMutation.isSuccess, showToast]);
 
   function addChanges(newChanges: TrackChanges): void {
-    setChanges((earlierChanges) => ({ ...earlierChanges, ...newChanges }));
+    setChanges((previousChanges) => ({ ...previousChanges, ...newChanges }));
   }
 
   const hasChanges = newCover !== null || Object.keys(changes).length > 0;

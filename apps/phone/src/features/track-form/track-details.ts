@@ -1,6 +1,6 @@
 import { countCodePoints, limits, trackTitleSchema, type Genre, type Role } from '@music-discovery/contract';
 
-/** What the artist has entered so far, which can be incomplete. */
+/** The form's values, which can be incomplete. */
 export interface TrackDetails {
   title: string;
   genre?: Genre;

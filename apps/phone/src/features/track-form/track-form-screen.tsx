@@ -13,7 +13,7 @@ interface TrackFormScreenProps {
   children: ReactNode;
 }
 
-/** A form that takes its colour from the track's cover. */
+/** A form with the track's cover as its backdrop. */
 export function TrackFormScreen({
   coverUrl,
   header,

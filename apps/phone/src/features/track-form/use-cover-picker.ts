@@ -7,14 +7,14 @@ import { useFilePicker, type FilePicker, type PickHandler } from '../files/use-f
 export function useCoverPicker(onPick: PickHandler): FilePicker {
   const { mediaPicker } = useDependencies();
 
-  async function acceptImage(image: SquareImage): Promise<void> {
+  async function handlePick(image: SquareImage): Promise<void> {
     if (image.sizePx < limits.minCoverSizePx) throw new UploadRejectedError('image_too_small');
     await onPick(image);
   }
 
   return useFilePicker({
     pickFile: mediaPicker.pickImage,
-    onPick: acceptImage,
+    onPick: handlePick,
     deniedTitle: 'Allow access to your photos',
     deniedMessage: 'The app needs to read the photo you pick as your cover. You can allow that in Settings.',
   });

@@ -9,7 +9,7 @@ import { color, size, spacing } from '../../ui/tokens.ts';
 import type { QueueList } from '../playback/use-play-track.ts';
 import { useTrackPlayback } from '../playback/use-playback.ts';
 import { ExplicitBadge } from '../tracks/explicit-badge.tsx';
-import { useOfflineNote } from '../tracks/use-offline-note.ts';
+import { useOfflineStatus } from '../tracks/use-offline-status.ts';
 import { usePlayOrOpenTrack } from '../tracks/use-play-or-open-track.ts';
 import { useTrack } from '../tracks/use-track.ts';
 import { TrackMenuButton } from './track-menu-button.tsx';
@@ -38,10 +38,10 @@ export function TrackRow({ trackId, list, rank, subtitle, trailing, onPress }: T
     thumbnailUrl,
     burstUrl,
   }));
-  const offlineNote = useOfflineNote(track);
+  const offlineStatus = useOfflineStatus(track);
   if (!track) return null;
 
-  const isDimmed = offlineNote?.isPlayable === false;
+  const isDimmed = offlineStatus?.isPlayable === false;
   const idleColor = isDimmed ? 'textSecondary' : 'textPrimary';
   const titleColor = isCurrent ? 'accent' : idleColor;
   const details = [
@@ -49,7 +49,7 @@ export function TrackRow({ trackId, list, rank, subtitle, trailing, onPress }: T
     subtitle,
     track.explicit && 'Explicit',
     isPlaying && 'Playing',
-    offlineNote?.text,
+    offlineStatus?.text,
   ];
 
   return (
@@ -77,11 +77,11 @@ export function TrackRow({ trackId, list, rank, subtitle, trailing, onPress }: T
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {subtitle ?? track.artistName}
             </Text>
-            {offlineNote && (
+            {offlineStatus && (
               <View style={styles.line}>
-                <offlineNote.icon size={size.iconInline} color={color.textSecondary} />
+                <offlineStatus.icon size={size.iconInline} color={color.textSecondary} />
                 <Text variant="caption" color="textSecondary" style={styles.shrinkable}>
-                  {offlineNote.text}
+                  {offlineStatus.text}
                 </Text>
               </View>
             )}

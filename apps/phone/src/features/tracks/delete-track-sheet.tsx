@@ -14,7 +14,7 @@ interface DeleteTrackSheetProps {
   onDeleted?: () => void;
 }
 
-/** Asks for confirmation, then deletes the user's own track. */
+/** Deletes the viewer's track after confirmation. */
 export function DeleteTrackSheet({ trackId, isOpen, onClose, onDeleted }: DeleteTrackSheetProps): ReactNode {
   const { api, playback, queryClient } = useUserServices();
   const showToast = useShowToast();

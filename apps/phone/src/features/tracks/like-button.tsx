@@ -19,7 +19,7 @@ const likedScale = 1.3;
 
 interface LikeButtonProps {
   trackId: string;
-  /** What is written under the heart: nothing, the number of likes, or "Like" and "Liked". */
+  /** The text below the icon: none, the number of likes, or "Like" and "Liked". */
   caption?: 'none' | 'count' | 'state';
 }
 

@@ -3,7 +3,7 @@ import { PlayPauseButton } from '../playback/play-pause-button.tsx';
 import { usePlayTrack } from '../playback/use-play-track.ts';
 import { usePlayback, useTrackPlayback } from '../playback/use-playback.ts';
 
-/** Plays or pauses one track where it is shown. */
+/** Plays or pauses one track without navigating. */
 export function TrackPlayButton({ trackId }: { trackId: string }): ReactNode {
   const { controller } = usePlayback();
   const playTrack = usePlayTrack();

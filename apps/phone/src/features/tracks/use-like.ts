@@ -2,14 +2,14 @@ import { usePendingLike } from '../../offline/pending-writes.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { useTrack } from './use-track.ts';
 
-interface Like {
+interface LikeState {
   isLiked: boolean;
   likeCount: number;
   toggleLike: () => void;
 }
 
 /** The server's like state with the user's pending write applied. */
-export function useLike(trackId: string): Like {
+export function useLike(trackId: string): LikeState {
   const { recordEvent, writeQueue } = useUserServices();
   const track = useTrack(trackId, ({ id, genre, isLiked, likeCount }) => ({ id, genre, isLiked, likeCount }));
   const pendingLike = usePendingLike(trackId);

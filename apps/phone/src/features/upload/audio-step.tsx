@@ -20,7 +20,7 @@ export function AudioStep({ draft, coverUri, onDraftCreated }: AudioStepProps): 
   const { audioPlayer, mediaPicker } = useDependencies();
   const { draftStore } = useUserServices();
 
-  async function acceptAudio(file: LocalFile): Promise<void> {
+  async function saveAudioFile(file: LocalFile): Promise<void> {
     await checkAudioFile(audioPlayer, file);
     if (draft) {
       await draftStore.replaceFile(draft.id, 'audio', file);
@@ -33,7 +33,7 @@ export function AudioStep({ draft, coverUri, onDraftCreated }: AudioStepProps): 
 
   const picker = useFilePicker({
     pickFile: mediaPicker.pickAudio,
-    onPick: acceptAudio,
+    onPick: saveAudioFile,
     deniedTitle: 'Allow access to your files',
     deniedMessage:
       "The app wasn't allowed to read that file. Check its access in Settings, or save the file to your phone first.",

@@ -6,7 +6,7 @@ import type { AudioPlayer } from '../playback/audio-player.ts';
 /** Players and the server count encoder delay differently, so a file near the limit is left to the server. */
 const durationToleranceMs = 100;
 
-/** Throws `UploadRejectedError` for a file that is not worth uploading. */
+/** Throws `UploadRejectedError` for a file that the server would reject. */
 export async function checkAudioFile(
   audioPlayer: AudioPlayer,
   { uri, fileName, sizeBytes }: LocalFile,
@@ -17,7 +17,7 @@ export async function checkAudioFile(
     throw new UploadRejectedError(/\.wav\s*$/i.test(fileName) ? 'wav_too_large' : 'file_too_large');
   }
 
-  // An unknown duration, or one over the maximum, can be a bad estimate. The server decides those.
+  // An unknown duration, or one over the maximum, can be a bad estimate. The server validates those.
   const durationMs = await audioPlayer.readDurationMs(uri);
   if (durationMs !== null && durationMs < limits.minAudioDurationMs - durationToleranceMs) {
     throw new UploadRejectedError('audio_too_short');

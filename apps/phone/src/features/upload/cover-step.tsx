@@ -19,12 +19,12 @@ export function CoverStep({ draft, coverUri }: StepProps): ReactNode {
     void draftStore.updateDraft(draft.id, { step: 'details' });
   }
 
-  async function acceptCover(file: LocalFile): Promise<void> {
+  async function saveCoverFile(file: LocalFile): Promise<void> {
     await draftStore.replaceFile(draft.id, 'cover', file);
     openDetailsStep();
   }
 
-  const picker = useCoverPicker(acceptCover);
+  const picker = useCoverPicker(saveCoverFile);
 
   return (
     <StepScreen

@@ -20,7 +20,7 @@ export function FileCard({ picker, icon: Icon, title, description }: FileCardPro
       accessibilityLabel={`${title}. ${description}`}
       accessibilityHint="Chooses a file"
       disabled={picker.isPending}
-      onPress={picker.open}
+      onPress={picker.openPicker}
       style={styles.card}
     >
       <View style={styles.icon}>

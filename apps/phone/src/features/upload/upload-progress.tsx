@@ -13,7 +13,7 @@ import { isFileRejected } from '../drafts/draft-uploader.ts';
 import { useUploadStatus } from '../drafts/use-drafts.ts';
 import { describeUploadError } from '../files/upload-errors.ts';
 
-/** The state of the audio upload that runs behind the steps. Renders nothing once it is ready. */
+/** The status of the draft's audio upload. Renders nothing once it is ready. */
 export function UploadProgress({ draft }: { draft: Draft }): ReactNode {
   const { draftStore, draftUploader } = useUserServices();
   const status = useUploadStatus(draft.audio);

@@ -9,10 +9,10 @@ import type { Draft, DraftFile, DraftFileKind } from '../drafts/draft-store.ts';
 import { areDetailsComplete } from '../track-form/track-details.ts';
 import { publishMutationKey } from '../tracks/use-refetch-after-publishing.ts';
 
-/** Safe to repeat: the server knows a track by its audio upload, so a lost response creates no duplicate. */
+/** Idempotent: the server identifies a track by `audioUploadId`, so a lost response creates no duplicate. */
 async function publishDraft({ api, draftStore, draftUploader }: UserServices, draft: Draft): Promise<Track> {
   if (!draft.cover || !areDetailsComplete(draft))
-    throw new Error(`Draft ${draft.id} has no cover, title or genre`);
+    throw new Error(`Draft ${draft.id} must have a cover, a title and a genre`);
 
   async function getReadyUploadId(kind: DraftFileKind, file: DraftFile): Promise<string> {
     const status = await draftUploader.uploadDraftFile(draft.id, kind, file);

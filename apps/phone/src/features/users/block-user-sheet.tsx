@@ -15,7 +15,7 @@ interface BlockUserSheetProps {
   onBlocked: () => void;
 }
 
-/** Asks for confirmation, then blocks the user. */
+/** Blocks `user` after confirmation. */
 export function BlockUserSheet({ user, isOpen, onClose, onBlocked }: BlockUserSheetProps): ReactNode {
   const services = useUserServices();
   const showToast = useShowToast();

@@ -15,7 +15,7 @@ function containsAnyId(query: Query, ids: string[]): boolean {
 }
 
 /**
- * Takes a blocked user and their tracks off every screen. Queries that mention them are reset, because an
+ * Removes a blocked user and their tracks from every cache. Queries that contain their ids are reset, because an
  * invalidated query keeps its data, and would show it again offline.
  */
 export function removeUserFromCaches({ playback, queryClient }: UserServices, userId: string): void {

@@ -2,13 +2,13 @@ import { usePendingFollow } from '../../offline/pending-writes.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 import { useUser } from './use-user.ts';
 
-interface Follow {
+interface FollowState {
   isFollowed: boolean;
   toggleFollow: () => void;
 }
 
 /** The server's follow state with the user's pending write applied. */
-export function useFollow(userId: string): Follow {
+export function useFollow(userId: string): FollowState {
   const { pushRegistration, writeQueue } = useUserServices();
   const user = useUser(userId);
   const pendingFollow = usePendingFollow(userId);

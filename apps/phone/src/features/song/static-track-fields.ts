@@ -1,15 +1,15 @@
 import type { Track } from '@music-discovery/contract';
 
 /** The fields of a track that a like, a play or a follow does not change, so that Song does not render for them. */
-export type SongDetails = Omit<
+export type StaticTrackFields = Omit<
   Track,
   'artist' | 'audioUrl' | 'isLiked' | 'likeCount' | 'playCount' | 'score' | 'top8Count'
 > & {
   artist: Omit<Track['artist'], 'isFollowed'>;
 };
 
-export function selectSongDetails(track: Track): SongDetails {
-  const { audioUrl, isLiked, likeCount, playCount, score, top8Count, ...details } = track;
+export function selectStaticTrackFields(track: Track): StaticTrackFields {
+  const { audioUrl, isLiked, likeCount, playCount, score, top8Count, ...fields } = track;
   const { isFollowed, ...artist } = track.artist;
-  return { ...details, artist };
+  return { ...fields, artist };
 }

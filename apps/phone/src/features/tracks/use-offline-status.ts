@@ -7,14 +7,14 @@ import { useStore } from 'zustand';
 import { useIsOnline } from '../../offline/use-is-online.ts';
 import { useUserServices } from '../../session/session-context.tsx';
 
-interface OfflineNote {
+interface OfflineStatus {
   icon: LucideIcon;
   text: string;
   isPlayable: boolean;
 }
 
-/** What being offline means for `track`. Null while the phone is online. */
-export function useOfflineNote(track: Pick<Track, 'id' | 'burstUrl'> | undefined): OfflineNote | null {
+/** The availability of `track` without a connection. Null while the phone is online. */
+export function useOfflineStatus(track: Pick<Track, 'id' | 'burstUrl'> | undefined): OfflineStatus | null {
   const { playback, writeQueue } = useUserServices();
   const offlineTrack = useIsOnline() ? undefined : track;
   // Both selections are constant while online, so downloads and likes do not render the caller.
