@@ -1,4 +1,7 @@
-/** Every route of a signed-in user. Sign in and Profile setup are scenes. */
+/**
+ * Every route of a signed-in user. Sign in and Profile setup are scenes.
+ * Two paths of one route are never adjacent, because `navigateToUrl` would keep the first one's screen.
+ */
 export const routePaths = {
   discover: '/',
   following: '/following',

@@ -24,7 +24,7 @@ export const scenes = [
     name: 'settings-sign-out-unsynced',
     async open({ page }) {
       await page.goto('/liked-songs');
-      const likeButton = page.getByRole('button', { name: /^(Un)?like/i }).first();
+      const likeButton = page.getByRole('button', { name: 'Unlike Static Bloom' }).last();
       await likeButton.waitFor();
       await page.context().setOffline(true);
       await likeButton.tap();

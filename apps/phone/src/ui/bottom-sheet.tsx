@@ -16,7 +16,7 @@ import { IconButton } from './icon-button.tsx';
 import { SheetOverlay } from './sheet-overlay.tsx';
 import { Text } from './text.tsx';
 import { ToastOutlet } from './toast.tsx';
-import { color, durationMs, radius, spacing } from './tokens.ts';
+import { color, durationMs, radius, size, spacing, typography } from './tokens.ts';
 
 const dismissDistance = 96;
 const dismissVelocity = 800;
@@ -163,12 +163,13 @@ const styles = StyleSheet.create({
   },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.md,
   },
-  title: { flex: 1 },
+  // Centres the first line beside the close button.
+  title: { flex: 1, marginTop: (size.touchTarget - typography.title.lineHeight) / 2 },
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 });

@@ -33,6 +33,7 @@ export function CoverArt({
   disc,
 }: CoverArtProps): ReactNode {
   const isMotionReduced = useReducedMotion();
+  const overhangRatio = disc?.isPlaying || isMotionReduced ? 1 : pausedOverhangRatio;
 
   return (
     <View aria-hidden style={[{ width: coverSize + (disc?.overhang ?? 0) }, isDimmed && styles.dimmed]}>
@@ -42,9 +43,8 @@ export function CoverArt({
             styles.disc,
             {
               width: coverSize,
-              transform: [
-                { translateX: disc.overhang * (disc.isPlaying || isMotionReduced ? 1 : pausedOverhangRatio) },
-              ],
+              // A percentage, so that a change of `size` does not start the transition.
+              transform: [{ translateX: `${(100 * overhangRatio * disc.overhang) / coverSize}%` }],
               transitionProperty: 'transform',
               transitionDuration: discSlideDurationMs,
             },
