@@ -1,5 +1,6 @@
 import type { ConversationSummary, ErrorCode, Message } from '@music-discovery/contract';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatInlineName } from '../../ui/format.ts';
 
 // Times use the device's locale, for its 12- or 24-hour clock. Day and month names are in English.
 const clockFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
@@ -28,9 +29,9 @@ export function formatInboxTime(time: string): string {
 
 /** The first word of a name. A band or an alias such as "The Lantern Ferry" or "DJ Moth" is not shortened. */
 export function formatShortName(displayName: string): string {
-  return /^(the|dj|mc|lil|a)\s/i.test(displayName)
-    ? displayName
-    : (displayName.split(/\s/)[0] ?? displayName);
+  const isAlias = /^(the|dj|mc|lil|a)\s/i.test(displayName);
+  const firstWord = displayName.split(/\s/)[0] ?? displayName;
+  return formatInlineName(isAlias ? displayName : firstWord);
 }
 
 /** "Ilse", "Ilse and Tomo", "Kesi, Bex and Wren". */

@@ -6,13 +6,13 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { NameSheet } from '../../forms/name-sheet.tsx';
+import { StackHeader } from '../../navigation/stack-header.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { ConfirmationSheet } from '../../ui/confirmation-sheet.tsx';
 import { pluralizeNoun } from '../../ui/format.ts';
 import { MenuRow } from '../../ui/menu-row.tsx';
 import { OverlappingAvatars } from '../../ui/overlapping-avatars.tsx';
 import { RowGroup } from '../../ui/row-group.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
 import { SwitchRow } from '../../ui/switch-row.tsx';
@@ -28,7 +28,6 @@ export function ChatSettingsScreen(): ReactNode {
 }
 
 function ChatSettings({ conversation }: ConversationProps): ReactNode {
-  const router = useRouter();
   const { id, isMuted, kind, memberIds, previewMembers } = conversation;
   const muteMutation = useChatMutation(
     (api, shouldMute: boolean) =>
@@ -40,7 +39,7 @@ function ChatSettings({ conversation }: ConversationProps): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title="Chat settings" variant="compact" onBack={router.back} />
+      <StackHeader title="Chat settings" variant="compact" offlineMessage="Go online to change this chat." />
       <ScrollView keyboardShouldPersistTaps="handled">
         <View style={styles.summary}>
           <OverlappingAvatars users={previewMembers} size={88} />

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { endpoints, groupNameSchema, idSchema, limits } from '@music-discovery/contract';
-import { Redirect, useRouter } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -8,11 +8,11 @@ import { z } from 'zod';
 import { describeError } from '../../api/describe-error.ts';
 import { useDependencies } from '../../dependencies.ts';
 import { NameField } from '../../forms/name-field.tsx';
+import { StackHeader } from '../../navigation/stack-header.tsx';
 import { useUserServices } from '../../session/session-context.tsx';
 import { Button } from '../../ui/button.tsx';
 import { FieldLabel } from '../../ui/field-label.tsx';
 import { InlineError } from '../../ui/inline-error.tsx';
-import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { UnsavedChangesGuard } from '../../ui/unsaved-changes-guard.tsx';
@@ -24,7 +24,6 @@ const minSelectedCount = limits.minGroupMemberCount - 1;
 const formSchema = z.object({ name: groupNameSchema, memberIds: z.array(idSchema).min(minSelectedCount) });
 
 export function NewGroupScreen(): ReactNode {
-  const router = useRouter();
   const { viewerId } = useUserServices();
   const { createUuid } = useDependencies();
   const {
@@ -45,7 +44,7 @@ export function NewGroupScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title="New group" variant="compact" onBack={router.back} />
+      <StackHeader title="New group" variant="compact" offlineMessage="Go online to create a group." />
       <View style={styles.name}>
         <NameField
           label="Group name"
