@@ -11,7 +11,7 @@ function postJson(fetch, body) {
   });
 }
 
-test('returns 200 from /health when the database answers', async ({ fetch }) => {
+test('returns 200 from /health when the database is reachable', async ({ fetch }) => {
   expect((await fetch('/health')).status).toBe(200);
 });
 

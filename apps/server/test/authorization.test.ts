@@ -4,7 +4,7 @@ import { hash, randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { createSession } from '../src/features/auth/sessions.ts';
 import { createSocialCode } from '../src/features/social-sign-in/social-codes.ts';
-import { insertConnections, postMessage, sendRequest } from './chat-fixtures.ts';
+import { insertConnections, postMessage, requestConnection } from './chat-fixtures.ts';
 import { createUser, insertRow } from './factories.ts';
 import { test as baseTest } from './fixtures.ts';
 import { createStoredTrack, createStoredUpload } from './stored-tracks.ts';
@@ -176,8 +176,8 @@ const test = baseTest.extend({
     }),
   resources: async ({ createSignedInUser, database, dependencies, mailer, owner }, use) => {
     const [recipient, ...senders] = await Promise.all(range(3).map(() => createSignedInUser()));
-    const requests = [await sendRequest(owner, recipient)];
-    for (const sender of senders) requests.push(await sendRequest(sender, owner));
+    const requests = [await requestConnection(owner, recipient)];
+    for (const sender of senders) requests.push(await requestConnection(sender, owner));
 
     const members = [await createSignedInUser(), await createUser(database)];
     const memberIds = members.map((member) => member.id);

@@ -5,13 +5,13 @@ import { initialTime } from './fake-clock.ts';
 import { test as baseTest } from './fixtures.ts';
 import { TestSocket } from './test-socket.ts';
 
-export function sendRequest(sender, recipient, body) {
+export function requestConnection(sender, recipient, body) {
   return sender.client.createConnectionRequest({ body: { toId: recipient.id, ...body } });
 }
 
 /** Returns the id of the pair's direct conversation. */
 export async function connectUsers(sender, recipient) {
-  const request = await sendRequest(sender, recipient);
+  const request = await requestConnection(sender, recipient);
   const result = await recipient.client.acceptConnectionRequest({ params: { requestId: request.id } });
   return result.conversationId;
 }
@@ -63,7 +63,7 @@ export const test = baseTest.extend({
   thirdUser: async ({ createSignedInUser }, use) => use(await createSignedInUser()),
 
   /** The direct conversation of `sender` and `recipient`. */
-  directId: async ({ sender, recipient }, use) => use(await connectUsers(sender, recipient)),
+  directConversationId: async ({ sender, recipient }, use) => use(await connectUsers(sender, recipient)),
 
   /** A group that `sender` created with `recipient` and `thirdUser`, in that order. */
   groupId: async ({ database, sender, recipient, thirdUser }, use) => {

@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { connectUsers, postMessage, sendRequest } from './chat-fixtures.ts';
+import { connectUsers, postMessage, requestConnection } from './chat-fixtures.ts';
 import { listCounterMismatches, listInsightMismatches } from './counters.ts';
 import { createTrack } from './factories.ts';
 import { test as baseTest } from './fixtures.ts';
@@ -40,7 +40,7 @@ const operations = {
   unfollowUser: [4, ({ actor, params }) => actor.client.unfollowUser({ params })],
   blockUser: [3, ({ actor, params }) => actor.client.blockUser({ params })],
   unblockUser: [3, ({ actor, params }) => actor.client.unblockUser({ params })],
-  sendRequest: [8, ({ actor, user }) => sendRequest(actor, user, { note: 'Hello' })],
+  requestConnection: [8, ({ actor, user }) => requestConnection(actor, user, { note: 'Hello' })],
   deleteConnection: [2, ({ actor, params }) => actor.client.deleteConnection({ params })],
   sendMessage: [4, ({ actor, params }) => postMessage(actor, params.conversationId)],
   addGroupMember: [
@@ -89,9 +89,9 @@ async function runStep(step, { conversationId, curator, tracks, users }) {
       user,
     });
   } catch (error) {
-    // A step is refused if an earlier one deleted its actor or hid its target.
-    const isRefused = error instanceof ApiError && error.status < 500;
-    if (!isRefused) throw error;
+    // A step is rejected if an earlier one deleted its actor or hid its target.
+    const isClientError = error instanceof ApiError && error.status < 500;
+    if (!isClientError) throw error;
   }
 }
 

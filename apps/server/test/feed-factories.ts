@@ -6,7 +6,7 @@ import type { Database } from '../src/database/database.ts';
 import type { Tables } from '../src/database/tables.ts';
 import { initialTime } from './fake-clock.ts';
 
-// These insert many rows per statement, because a feed needs a catalogue.
+// These insert many rows per statement, because feed tests need hundreds of tracks.
 
 type TrackValues = Insertable<Tables['tracks']> & { id: string };
 

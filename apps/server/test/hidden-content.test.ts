@@ -3,7 +3,7 @@ import { without } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 import { findVideoContent } from '../src/features/share-videos/video-content.ts';
 import { setVideoState } from '../src/features/share-videos/video-state.ts';
-import { connectUsers, insertConnections, postMessage, sendRequest } from './chat-fixtures.ts';
+import { connectUsers, insertConnections, postMessage, requestConnection } from './chat-fixtures.ts';
 import { createBlock, createFollow, createLike, createTrack, suspendUser } from './factories.ts';
 import { test as baseTest } from './fixtures.ts';
 import { createStoredTrack } from './stored-tracks.ts';
@@ -57,7 +57,7 @@ const trackEndpoints = {
   listUserTracks: buildArtistInput,
   requestShareVideo: buildTrackInput,
   searchTracks: ({ track }) => ({ query: { query: track.title } }),
-  // A repeat, because a new message with a hidden track is refused.
+  // A repeat, because a new message with a hidden track is rejected.
   sendMessage: ({ message }) => ({ params: { conversationId: message.conversationId }, body: message }),
   setTop8: ({ track }) => ({ body: { trackIds: [track.id] } }),
   unlikeTrack: buildTrackInput,
@@ -130,7 +130,7 @@ const test = baseTest.extend({
     const playlist = await client.createFeaturedPlaylist({ body: { title: 'Finalists', active: true } });
     await client.addFeaturedTrack({ params: { playlistId: playlist.id, trackId } });
 
-    await sendRequest(requester, viewer, { trackId: requesterTrack.id });
+    await requestConnection(requester, viewer, { trackId: requesterTrack.id });
     await postMessage(artist, await connectUsers(artist, viewer), { trackId });
     await insertConnections(database, viewer, [listener]);
     const group = await client.createConversation({
@@ -148,7 +148,7 @@ const test = baseTest.extend({
     use(async (ids, endpointTable) => {
       const endpointNames = [];
       for (const [endpointName, buildInput] of Object.entries(endpointTable)) {
-        const response = await viewer.client[endpointName](buildInput(content)).catch(ignoreRefusal);
+        const response = await viewer.client[endpointName](buildInput(content)).catch(ignoreAccessError);
         const responseText = JSON.stringify(response, omitBareIds);
         if (ids.some((id) => responseText.includes(id))) endpointNames.push(endpointName);
       }
@@ -156,7 +156,7 @@ const test = baseTest.extend({
     }),
 });
 
-function ignoreRefusal(error) {
+function ignoreAccessError(error) {
   if (error.status !== 403 && error.status !== 404) throw error;
   return null;
 }

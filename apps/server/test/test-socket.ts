@@ -47,7 +47,7 @@ export class TestSocket {
     await this.waitForFrame((frame) => frame.type === 'pong', this.frames.length);
   }
 
-  /** Resolves with the `message.new` or `error` frame that answers the message. */
+  /** Resolves with the `message.new` or `error` frame for the message. */
   sendMessage(conversationId, overrides) {
     const message = { id: randomUUID(), body: 'Hello', ...overrides };
     this.sendFrame({ type: 'message.send', room: formatRoom(conversationId), message });

@@ -9,7 +9,7 @@ const deviceToken = 'ab'.repeat(32);
 const payload = { type: 'message.new', actorHandle: 'ada', targetId: 'conversation-1' };
 const notification = { title: 'Ada', body: 'Hello 🎶', payload };
 
-/** Answers every request with `status` and `reason`, or drops the connection if `status` is null. */
+/** Responds to every request with `status` and `reason`, or drops the connection if `status` is null. */
 async function startApnsServer(status, reason) {
   const { server, url } = await startTlsServer();
   const requests = [];

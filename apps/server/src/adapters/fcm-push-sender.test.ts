@@ -14,7 +14,7 @@ function buildErrorReply(code, status, errorCode) {
   return { status: code, body: { error: { code, status, details: errorCode && [detail] } } };
 }
 
-/** Serves the OAuth token endpoint, and answers every message with `reply`. */
+/** Serves the OAuth token endpoint, and responds to every message with `reply`. */
 async function startFcmServer(reply = { status: 200, body: { name: 'projects/music/messages/1' } }) {
   const { server, url } = await startTlsServer();
   const tokenRequests = [];
@@ -111,7 +111,7 @@ test.each([
   expect(await sendPush('device', notification)).toMatchObject({ outcome: expectedOutcome });
 });
 
-test('passes on the Retry-After of a 503', async () => {
+test('returns the Retry-After of a 503', async () => {
   const reply = { ...buildErrorReply(503, 'UNAVAILABLE', 'UNAVAILABLE'), headers: { 'retry-after': '120' } };
   const { sendPush } = await startFcmServer(reply);
 

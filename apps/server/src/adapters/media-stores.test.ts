@@ -118,7 +118,7 @@ describe.for([
     expect(await Promise.all(keys.map((key) => store.getSizeBytes(key)))).toEqual([null, null, 1]);
   });
 
-  test('answers while 60 reads are unfinished', async ({ store, key }) => {
+  test('returns a size while 60 read streams are open', async ({ store, key }) => {
     await store.writeFile(key, createContent(randomBytes(500_000)));
     const contents = await Promise.all(range(60).map(() => store.readFile(key)));
 

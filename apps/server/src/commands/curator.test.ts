@@ -25,8 +25,8 @@ test.for([
 );
 
 test('fails for an address without an account', ({ databaseUrl }) => {
-  expect(runCommand(databaseUrl, 'grant', 'nobody@example.com')).toMatchObject({
+  expect(runCommand(databaseUrl, 'grant', 'unknown@example.com')).toMatchObject({
     status: 1,
-    stderr: expect.stringContaining('No account has the address nobody@example.com'),
+    stderr: expect.stringContaining('No account has the address unknown@example.com'),
   });
 });

@@ -27,11 +27,11 @@ test('returns 503 while the database is down', async ({ artist, deployment }) =>
   await expect(request).rejects.toMatchObject({ status: 503, message: 'The database is unavailable' });
 });
 
-test('returns 503 when the database stops answering', async ({ deployment, fetch, onTestFinished }) => {
+test('returns 503 when the database stops responding', async ({ deployment, fetch, onTestFinished }) => {
   await expect.poll(() => fetch('/health')).toHaveProperty('status', 200);
 
   deployment.databaseProxy.stallConnections();
-  onTestFinished(() => deployment.databaseProxy.cutConnections());
+  onTestFinished(() => deployment.databaseProxy.destroyConnections());
 
   expect((await fetch('/health')).status).toBe(503);
 });
@@ -44,7 +44,7 @@ test('serves metrics while the database is down', async ({ api, deployment }) =>
 
 test.for([
   ['PostgreSQL terminates sessions', ({ database }) => terminateSessions(database)],
-  ['the network cuts connections', ({ deployment }) => deployment.databaseProxy.cutConnections()],
+  ['the network drops connections', ({ deployment }) => deployment.databaseProxy.destroyConnections()],
 ])(
   'stores each write once when %s under load',
   async ([, injectFault], { createSignedInUser, database, deployment, recipient }) => {

@@ -8,7 +8,7 @@ import { createTestAdapters, createTestConfig } from '../test-adapters.ts';
 import { deleteAllRows } from '../test-database.ts';
 import { Deployment } from './deployment.ts';
 
-/** Does the work of a reverse proxy: `url` is a path, or a URL under PUBLIC_BASE_URL. */
+/** Acts as a reverse proxy: `url` is a path, or a URL under PUBLIC_BASE_URL. */
 function resolveUrl(api, url) {
   const { pathname, search } = new URL(url, api.origin);
   return api.origin + pathname + search;

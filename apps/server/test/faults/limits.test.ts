@@ -1,14 +1,14 @@
 import { limits } from '@music-discovery/contract';
 import { range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
-import { openSocket, sendRequest } from '../chat-fixtures.ts';
+import { openSocket, requestConnection } from '../chat-fixtures.ts';
 import { openRequest, test } from './fixtures.ts';
 
 const mebibyte = 1024 * 1024;
 const json = { 'content-type': 'application/json' };
 
-// No body in this group is ever finished, so each answer shows that the server did not wait for it.
-describe('refuses before its end', () => {
+// No body in this group is ever finished, so each response shows that the server did not wait for it.
+describe('rejects before the input ends', () => {
   test('a JSON body whose Content-Length is over the limit', async ({ api }) => {
     const headers = { ...json, 'content-length': limits.maxJsonBytes + 1 };
 
@@ -58,7 +58,7 @@ describe('refuses before its end', () => {
   });
 });
 
-test('refuses a page size over the limit', async ({ artist }) => {
+test('rejects a page size over the limit', async ({ artist }) => {
   const request = artist.client.getFeed({ query: { limit: limits.maxPageSize + 1 } });
 
   await expect(request).rejects.toMatchObject({ code: 'invalid_input' });
@@ -72,7 +72,7 @@ test.for([
   ['emailCodesPerAddressDay', 20, (user) => user.email, requestCode],
   ['emailCodesPerIpAddress', 200, () => '127.0.0.1', requestCode],
   ['uploads', 200, (user) => user.id, requestUpload],
-  ['connectionRequests', 50, (user) => user.id, sendRequest],
+  ['connectionRequests', 50, (user) => user.id, requestConnection],
 ])(
   'limits %s to %i across processes',
   async ([limitName, maxCount, getSubject, callEndpoint], { dependencies, recipient, sender }) => {

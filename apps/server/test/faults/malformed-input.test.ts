@@ -5,7 +5,13 @@ import { expect } from 'vitest';
 import { z } from 'zod';
 import { createFileMediaStore } from '../../src/adapters/file-media-store.ts';
 import { buildBurstKey } from '../../src/features/media/media-keys.ts';
-import { connectUsers, insertConnections, openSocket, postMessage, sendRequest } from '../chat-fixtures.ts';
+import {
+  connectUsers,
+  insertConnections,
+  openSocket,
+  postMessage,
+  requestConnection,
+} from '../chat-fixtures.ts';
 import { createTrack, createUpload } from '../factories.ts';
 import { insertAudioAnalysis } from '../stored-tracks.ts';
 import { test as faultTest } from './fixtures.ts';
@@ -36,7 +42,7 @@ const test = faultTest.extend({
         body: { kind: 'group', name: 'Band', memberIds: [peer.id, member.id] },
       });
       const message = await postMessage(peer, conversationId);
-      const request = await sendRequest(requester, user);
+      const request = await requestConnection(requester, user);
       const report = await requester.client.createReport({ body: { reason: 'spam', trackId: peerTrack.id } });
       const playlist = await user.client.createFeaturedPlaylist({ body: { title: 'Picks', active: false } });
       await createFileMediaStore(deployment.mediaDirectory).writeFile(
@@ -80,7 +86,7 @@ async function listOperations(fetch) {
   );
 }
 
-test('no route answers malformed input with a server error', async ({ createScenario, fetch }) => {
+test('no route returns a server error for malformed input', async ({ createScenario, fetch }) => {
   const operations = await listOperations(fetch);
   const failedRequests = [];
   let scenario = await createScenario();
@@ -107,7 +113,7 @@ test('no route answers malformed input with a server error', async ({ createScen
   expect(failedRequests).toEqual([]);
 });
 
-test('the socket answers no malformed frame with a server error', async ({ api, createScenario }) => {
+test('the socket sends no server error for a malformed frame', async ({ api, createScenario }) => {
   const { user, knownValues } = await createScenario();
   const frameSchema = z.toJSONSchema(clientFrameSchema, { io: 'input' });
   const frames = await fc.sample(createValue(frameSchema, 'frame', knownValues), { seed, numRuns: 600 });

@@ -28,7 +28,11 @@ const test = faultTest.extend({
   },
 });
 
-test('an upload that is cut halfway leaves no temporary file', async ({ api, createUpload, deployment }) => {
+test('an upload that is aborted during its body leaves no temporary file', async ({
+  api,
+  createUpload,
+  deployment,
+}) => {
   const upload = await createUpload('audio', audio);
   const request = openRequest(api, upload.uploadUrl, {
     method: 'PUT',

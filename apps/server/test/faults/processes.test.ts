@@ -39,7 +39,7 @@ describe('after SIGKILL', () => {
   test('chat continues on another API process with each message once and in order', async ({
     api,
     deployment,
-    directId,
+    directConversationId,
     recipient,
     sender,
   }) => {
@@ -48,7 +48,11 @@ describe('after SIGKILL', () => {
     const killedSocket = await openSocket(killedApi.origin, sender);
     const messageIds = range(40).map(() => randomUUID());
     for (const id of messageIds) {
-      killedSocket.sendFrame({ type: 'message.send', room: formatRoom(directId), message: { id, body: id } });
+      killedSocket.sendFrame({
+        type: 'message.send',
+        room: formatRoom(directConversationId),
+        message: { id, body: id },
+      });
     }
     await killedSocket.waitForMessage(messageIds[5]);
 
@@ -56,11 +60,11 @@ describe('after SIGKILL', () => {
     await killedSocket.closeCode;
     const newSocket = await openSocket(api.origin, sender);
     const unacknowledgedIds = difference(messageIds, listIds(killedSocket.messages));
-    for (const id of unacknowledgedIds) await newSocket.sendMessage(directId, { id, body: id });
+    for (const id of unacknowledgedIds) await newSocket.sendMessage(directConversationId, { id, body: id });
 
     await recipientSocket.waitForMessage(messageIds.at(-1));
     const history = await recipient.client.listMessages({
-      params: { conversationId: directId },
+      params: { conversationId: directConversationId },
       query: { limit: 100 },
     });
     expect(listIds(recipientSocket.messages)).toEqual(messageIds);

@@ -21,7 +21,11 @@ describe('requests that get 503 while SMTP is down', () => {
     await expect(request).rejects.toMatchObject({ status: 503 });
   }
 
-  test("do not use up the address's codes", async ({ anonymousClient: client, database, deployment }) => {
+  test("do not count towards the address's rate limit", async ({
+    anonymousClient: client,
+    database,
+    deployment,
+  }) => {
     for (let index = 0; index < 5; index++) await requestCodeDuringOutage(client, deployment);
 
     const code = await receiveCode(client, deployment);
@@ -75,7 +79,7 @@ async function skipRetryDelays(database) {
 test('a message that is sent while the push service is down is pushed afterwards', async ({
   database,
   deployment,
-  directId,
+  directConversationId,
   recipient,
   sender,
 }) => {
@@ -83,7 +87,7 @@ test('a message that is sent while the push service is down is pushed afterwards
   await recipient.client.setPushToken({ body: { platform: 'ios', token: 'abcd' } });
 
   await proxy.runDuringOutage(async () => {
-    await postMessage(sender, directId);
+    await postMessage(sender, directConversationId);
     await worker.waitForLogEntry('Push was not delivered');
   });
   await expect.poll(() => skipRetryDelays(database)).toBe(1);

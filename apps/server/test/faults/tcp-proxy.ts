@@ -21,10 +21,10 @@ export class TcpProxy {
 
   stop() {
     this.#server.close();
-    this.cutConnections();
+    this.destroyConnections();
   }
 
-  cutConnections() {
+  destroyConnections() {
     for (const socket of this.#sockets) socket.destroy();
   }
 
@@ -33,10 +33,10 @@ export class TcpProxy {
     for (const socket of this.#sockets) socket.unpipe().resume();
   }
 
-  /** Cuts all connections, and resets new ones until `runAction` has settled. */
+  /** Destroys all connections, and resets new ones until `runAction` has settled. */
   async runDuringOutage(runAction) {
     this.#isDown = true;
-    this.cutConnections();
+    this.destroyConnections();
     try {
       return await runAction();
     } finally {

@@ -2,7 +2,7 @@ import { socketCloseCodes } from '@music-discovery/contract';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { connectUsers, openSocket, postMessage, sendRequest } from '../../../test/chat-fixtures.ts';
+import { connectUsers, openSocket, postMessage, requestConnection } from '../../../test/chat-fixtures.ts';
 import { createPushToken, createTrack } from '../../../test/factories.ts';
 import { generateImage } from '../../../test/media-generators.ts';
 import { test } from '../../../test/publishing-fixtures.ts';
@@ -85,7 +85,7 @@ test('lets the address sign up again', async ({ anonymousClient, artist, mailer 
   expect(user).toMatchObject({ id: expect.not.stringContaining(artist.id), profile: null });
 });
 
-test("takes the account's activity out of other users' counts, once", async ({
+test("subtracts the account's activity from other users' counts once", async ({
   artist,
   createSignedInUser,
   database,
@@ -106,7 +106,7 @@ test("takes the account's activity out of other users' counts, once", async ({
   });
 });
 
-test("takes the account's tracks out of other users' Top 8s", async ({ artist, database, otherUser }) => {
+test("removes the account's tracks from other users' Top 8s", async ({ artist, database, otherUser }) => {
   const deletedTrack = await createTrack(database, { artistId: artist.id });
   const remainingTrack = await createTrack(database);
   await otherUser.client.setTop8({ body: { trackIds: [deletedTrack.id, remainingTrack.id] } });
@@ -136,7 +136,7 @@ test.for([
     (dependencies, { viewerId, userId }) => createReport(dependencies, { viewerId, userId, reason: 'spam' }),
   ],
 ])(
-  'refuses a %s whose session was checked before the deletion',
+  'rejects a %s whose session was checked before the deletion',
   async ([, runWrite], { artist, database, dependencies, otherUser }) => {
     const track = await createTrack(database);
     await artist.client.deleteAccount();
@@ -184,7 +184,7 @@ test('leaves no file and no personal data once the scheduled jobs have run', asy
   await client.hideArtist({ params: { userId: otherUser.id } });
   await otherUser.client.hideArtist({ params: { userId: artist.id } });
   await client.blockUser({ params: { userId: (await createSignedInUser()).id } });
-  await sendRequest(artist, await createSignedInUser(), { note: marker });
+  await requestConnection(artist, await createSignedInUser(), { note: marker });
   await postMessage(artist, await connectUsers(artist, otherUser), { body: marker });
   await otherUser.client.createReport({ body: { reason: 'spam', userId: artist.id } });
   expect(mediaStore.files.size).toBeGreaterThan(0);
@@ -198,7 +198,7 @@ test('leaves no file and no personal data once the scheduled jobs have run', asy
 
   expect([...mediaStore.files.keys()]).toEqual([]);
   expect(await listTablesContaining(database, `${marker}|${artist.email}`)).toEqual([]);
-  // These rows are empty of content. They stay because other users' rows refer to them.
+  // These rows have no content. They stay because other users' rows refer to them.
   expect(await listTablesContaining(database, artist.id)).toEqual([
     'members',
     'messages',

@@ -14,9 +14,9 @@ const test = baseTest.extend({
     use((code) => anonymousClient.createSession({ body: { email, code } })),
 });
 
-async function submitWrongCodes(submitCode, code, attemptCount) {
-  const wrongCode = code === '000000' ? '000001' : '000000';
-  await Promise.allSettled(Array.from({ length: attemptCount }, () => submitCode(wrongCode)));
+async function submitIncorrectCodes(submitCode, code, attemptCount) {
+  const incorrectCode = code === '000000' ? '000001' : '000000';
+  await Promise.allSettled(Array.from({ length: attemptCount }, () => submitCode(incorrectCode)));
 }
 
 test('creates an account without a profile for a new address', async ({ requestCode, submitCode }) => {
@@ -25,7 +25,7 @@ test('creates an account without a profile for a new address', async ({ requestC
   expect(session.user).toMatchObject({ email, profile: null, isCurator: false });
 });
 
-test('signs in to the existing account whatever the case and spacing of the address', async ({
+test('signs in to the existing account regardless of the case and whitespace of the address', async ({
   anonymousClient,
   database,
   requestCode,
@@ -69,16 +69,16 @@ test('rejects a code once a newer one is issued', async ({ requestCode, submitCo
   await expect(submitCode(oldCode)).rejects.toMatchObject({ code: 'invalid_code' });
 });
 
-test('accepts the right code after 4 wrong attempts', async ({ requestCode, submitCode }) => {
+test('accepts the correct code after 4 incorrect attempts', async ({ requestCode, submitCode }) => {
   const code = await requestCode();
-  await submitWrongCodes(submitCode, code, 4);
+  await submitIncorrectCodes(submitCode, code, 4);
 
   await expect(submitCode(code)).resolves.toHaveProperty('accessToken');
 });
 
-test('rejects the right code after 5 wrong attempts', async ({ requestCode, submitCode }) => {
+test('rejects the correct code after 5 incorrect attempts', async ({ requestCode, submitCode }) => {
   const code = await requestCode();
-  await submitWrongCodes(submitCode, code, 5);
+  await submitIncorrectCodes(submitCode, code, 5);
 
   await expect(submitCode(code)).rejects.toMatchObject({ code: 'invalid_code' });
 });
@@ -102,7 +102,7 @@ test('returns 503 when the mailer fails', async ({ mailer, requestCode }) => {
   await expect(requestCode()).rejects.toMatchObject({ status: 503 });
 });
 
-test('refuses a session for a suspended account', async ({ clock, database, requestCode, submitCode }) => {
+test('rejects a session for a suspended account', async ({ clock, database, requestCode, submitCode }) => {
   await createUser(database, { email, suspendedAt: clock.getNow() });
 
   await expect(submitCode(await requestCode())).rejects.toMatchObject({ code: 'account_suspended' });

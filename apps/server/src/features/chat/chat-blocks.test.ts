@@ -10,31 +10,65 @@ describe.for([
   { blocker: 'the recipient', addBlock: (sender, recipient) => blockUser(recipient, sender) },
   { blocker: 'the sender', addBlock: (sender, recipient) => blockUser(sender, recipient) },
 ])('a block by $blocker', ({ addBlock }) => {
-  test('hides the direct conversation', async ({ sender, recipient, directId }) => {
-    await postMessage(sender, directId);
+  test('hides the direct conversation from the list', async ({
+    sender,
+    recipient,
+    directConversationId,
+    groupId,
+  }) => {
+    await postMessage(sender, directConversationId);
 
     await addBlock(sender, recipient);
 
-    expect((await recipient.client.listConversations()).items).toEqual([]);
-    await expect(readMessages(recipient, directId)).rejects.toMatchObject({ status: 404 });
-    await expect(postMessage(recipient, directId)).rejects.toMatchObject({ status: 404 });
+    expect((await recipient.client.listConversations()).items).toMatchObject([{ id: groupId }]);
   });
 
-  test('hides group messages from the history, preview and unread counts', async ({
+  test('returns 404 for reading the direct conversation', async ({
     sender,
     recipient,
-    thirdUser,
-    groupId,
+    directConversationId,
   }) => {
+    await addBlock(sender, recipient);
+
+    await expect(readMessages(recipient, directConversationId)).rejects.toMatchObject({ status: 404 });
+  });
+
+  test('returns 404 for sending to the direct conversation', async ({
+    sender,
+    recipient,
+    directConversationId,
+  }) => {
+    await addBlock(sender, recipient);
+
+    await expect(postMessage(recipient, directConversationId)).rejects.toMatchObject({ status: 404 });
+  });
+
+  test('hides group messages from the history', async ({ sender, recipient, thirdUser, groupId }) => {
     const visibleMessage = await postMessage(thirdUser, groupId);
     await postMessage(sender, groupId);
 
     await addBlock(sender, recipient);
 
     expect(await readMessages(recipient, groupId)).toEqual([visibleMessage]);
+  });
+
+  test('excludes group messages from lastMessage', async ({ sender, recipient, thirdUser, groupId }) => {
+    const visibleMessage = await postMessage(thirdUser, groupId);
+    await postMessage(sender, groupId);
+
+    await addBlock(sender, recipient);
+
     expect((await recipient.client.listConversations()).items).toMatchObject([
-      { lastMessage: visibleMessage, unreadCount: 1 },
+      { lastMessage: visibleMessage },
     ]);
+  });
+
+  test('excludes group messages from the unread count', async ({ sender, recipient, thirdUser, groupId }) => {
+    await postMessage(thirdUser, groupId);
+    await postMessage(sender, groupId);
+
+    await addBlock(sender, recipient);
+
     expect(await recipient.client.getInboxCounts()).toMatchObject({ unreadMessageCount: 1 });
   });
 

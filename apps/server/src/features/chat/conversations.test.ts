@@ -5,7 +5,7 @@ import {
   insertConnections,
   postMessage,
   readMessages,
-  sendRequest,
+  requestConnection,
   test,
 } from '../../../test/chat-fixtures.ts';
 import { createUser, suspendUser } from '../../../test/factories.ts';
@@ -23,72 +23,85 @@ function removeMember(viewer, conversationId, user) {
   return viewer.client.removeGroupMember({ params: { conversationId, userId: user.id } });
 }
 
+function renameGroup(viewer, conversationId, name) {
+  return viewer.client.renameGroup({ params: { conversationId }, body: { name } });
+}
+
 function markRead(viewer, conversationId, sequenceNumber) {
   return viewer.client.markConversationRead({ params: { conversationId }, body: { sequenceNumber } });
 }
 
 describe('inbox', () => {
-  test('pages by the time of the last message', async ({ clock, sender, directId, groupId }) => {
-    await postMessage(sender, directId);
+  test('pages by the time of the last message', async ({ clock, sender, directConversationId, groupId }) => {
+    await postMessage(sender, directConversationId);
     clock.advanceTime({ minutes: 1 });
     await postMessage(sender, groupId);
 
     const firstPage = await sender.client.listConversations({ query: { limit: 1 } });
     const lastPage = await sender.client.listConversations({ query: { cursor: firstPage.nextCursor } });
 
-    expect([...firstPage.items, ...lastPage.items]).toMatchObject([{ id: groupId }, { id: directId }]);
+    expect([...firstPage.items, ...lastPage.items]).toMatchObject([
+      { id: groupId },
+      { id: directConversationId },
+    ]);
   });
 
-  test("counts other members' messages after the read position", async ({ sender, recipient, directId }) => {
-    for (const user of [sender, sender, recipient, sender]) await postMessage(user, directId);
-
-    await markRead(recipient, directId, 1);
-
-    expect(await getConversation(recipient, directId)).toMatchObject({ unreadCount: 2 });
-  });
-
-  test('never moves the read position back', async ({ sender, recipient, directId }) => {
-    await postMessage(sender, directId);
-
-    await markRead(recipient, directId, 1);
-    await markRead(recipient, directId, 0);
-
-    expect(await getConversation(recipient, directId)).toMatchObject({ unreadCount: 0 });
-  });
-
-  test('does not mark future messages as read', async ({ sender, recipient, directId }) => {
-    await markRead(recipient, directId, 1000);
-
-    await postMessage(sender, directId);
-
-    expect(await getConversation(recipient, directId)).toMatchObject({ unreadCount: 1 });
-  });
-
-  test('totals requests and the unread messages of unmuted conversations', async ({
+  test("counts other members' messages after the read position", async ({
     sender,
     recipient,
-    thirdUser,
-    directId,
+    directConversationId,
+  }) => {
+    for (const user of [sender, sender, recipient, sender]) await postMessage(user, directConversationId);
+
+    await markRead(recipient, directConversationId, 1);
+
+    expect(await getConversation(recipient, directConversationId)).toMatchObject({ unreadCount: 2 });
+  });
+
+  test('never decreases the read position', async ({ sender, recipient, directConversationId }) => {
+    await postMessage(sender, directConversationId);
+
+    await markRead(recipient, directConversationId, 1);
+    await markRead(recipient, directConversationId, 0);
+
+    expect(await getConversation(recipient, directConversationId)).toMatchObject({ unreadCount: 0 });
+  });
+
+  test('does not mark future messages as read', async ({ sender, recipient, directConversationId }) => {
+    await markRead(recipient, directConversationId, 1000);
+
+    await postMessage(sender, directConversationId);
+
+    expect(await getConversation(recipient, directConversationId)).toMatchObject({ unreadCount: 1 });
+  });
+
+  test('counts incoming requests and not outgoing ones', async ({ sender, recipient, thirdUser }) => {
+    await requestConnection(sender, recipient);
+    await requestConnection(recipient, thirdUser);
+
+    expect(await recipient.client.getInboxCounts()).toMatchObject({ incomingRequestCount: 1 });
+  });
+
+  test('excludes a muted conversation from unreadMessageCount', async ({
+    sender,
+    recipient,
+    directConversationId,
     groupId,
   }) => {
-    await sendRequest(thirdUser, recipient);
-    await postMessage(sender, directId);
+    await postMessage(sender, directConversationId);
     await postMessage(sender, groupId);
 
     await recipient.client.muteConversation({ params: { conversationId: groupId } });
 
-    expect(await recipient.client.getInboxCounts()).toEqual({
-      incomingRequestCount: 1,
-      unreadMessageCount: 1,
-    });
+    expect(await recipient.client.getInboxCounts()).toMatchObject({ unreadMessageCount: 1 });
   });
 });
 
 describe('direct conversations', () => {
-  test("returns the pair's existing conversation", async ({ sender, recipient, directId }) => {
+  test("returns the pair's existing conversation", async ({ sender, recipient, directConversationId }) => {
     const body = { kind: 'direct', memberIds: [recipient.id] };
 
-    expect(await sender.client.createConversation({ body })).toMatchObject({ id: directId });
+    expect(await sender.client.createConversation({ body })).toMatchObject({ id: directConversationId });
   });
 
   test('returns 403 for a user who is not a connection', async ({ sender, recipient }) => {
@@ -97,10 +110,17 @@ describe('direct conversations', () => {
     await expect(sender.client.createConversation({ body })).rejects.toMatchObject({ status: 403 });
   });
 
-  test('returns 403 for adding a third member', async ({ database, sender, thirdUser, directId }) => {
+  test('returns 403 for adding a third member', async ({
+    database,
+    sender,
+    thirdUser,
+    directConversationId,
+  }) => {
     await insertConnections(database, sender, [thirdUser]);
 
-    await expect(addMembers(sender, directId, [thirdUser])).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(addMembers(sender, directConversationId, [thirdUser])).rejects.toMatchObject({
+      code: 'forbidden',
+    });
   });
 });
 
@@ -143,15 +163,20 @@ describe('groups', () => {
     sender,
     recipient,
     thirdUser,
-    directId,
+    directConversationId,
   }) => {
     await insertConnections(database, thirdUser, [sender, recipient]);
-    const body = { kind: 'group', id: directId, name: 'Trio', memberIds: [sender.id, recipient.id] };
+    const body = {
+      kind: 'group',
+      id: directConversationId,
+      name: 'Trio',
+      memberIds: [sender.id, recipient.id],
+    };
 
     await expect(thirdUser.client.createConversation({ body })).rejects.toMatchObject({ code: 'not_found' });
   });
 
-  test("refuses an addition who is another member's connection only", async ({
+  test("rejects a new member who is not the caller's connection", async ({
     database,
     sender,
     recipient,
@@ -179,7 +204,7 @@ describe('groups', () => {
     expect(await readMessages(newMember, groupId)).toEqual([laterMessage]);
   });
 
-  test('holds the 32-member limit under concurrent additions', async ({ database, sender, groupId }) => {
+  test('enforces the 32-member limit under concurrent additions', async ({ database, sender, groupId }) => {
     const users = await Promise.all(range(35).map(() => createUser(database)));
     await insertConnections(database, sender, users);
     await addMembers(sender, groupId, users.slice(0, 27));
@@ -192,23 +217,27 @@ describe('groups', () => {
     expect(results.filter((result) => result.reason?.code === 'group_full')).toHaveLength(6);
   });
 
-  test('lets only the owner rename', async ({ sender, recipient, groupId }) => {
-    const input = { params: { conversationId: groupId }, body: { name: 'Sunday Finds' } };
-
-    await expect(recipient.client.renameGroup(input)).rejects.toMatchObject({ status: 403 });
-    await sender.client.renameGroup(input);
+  test('lets the owner rename the group', async ({ sender, recipient, groupId }) => {
+    await renameGroup(sender, groupId, 'Sunday Finds');
 
     expect(await getConversation(recipient, groupId)).toMatchObject({ name: 'Sunday Finds' });
   });
 
-  test('lets only the owner remove another member', async ({ sender, recipient, thirdUser, groupId }) => {
-    await expect(removeMember(recipient, groupId, thirdUser)).rejects.toMatchObject({ status: 403 });
+  test('returns 403 when a non-owner renames the group', async ({ recipient, groupId }) => {
+    await expect(renameGroup(recipient, groupId, 'Sunday Finds')).rejects.toMatchObject({ status: 403 });
+  });
+
+  test('lets the owner remove another member', async ({ sender, recipient, thirdUser, groupId }) => {
     await removeMember(sender, groupId, thirdUser);
 
     expect(await getConversation(sender, groupId)).toMatchObject({ memberIds: [sender.id, recipient.id] });
   });
 
-  test('passes ownership to the longest-standing member', async ({
+  test('returns 403 when a non-owner removes another member', async ({ recipient, thirdUser, groupId }) => {
+    await expect(removeMember(recipient, groupId, thirdUser)).rejects.toMatchObject({ status: 403 });
+  });
+
+  test('transfers ownership to the longest-standing member', async ({
     sender,
     recipient,
     thirdUser,
@@ -219,7 +248,7 @@ describe('groups', () => {
     expect(await getConversation(thirdUser, groupId)).toMatchObject({ ownerId: recipient.id });
   });
 
-  test('passes ownership on while the creator is suspended', async ({
+  test('transfers ownership while the creator is suspended', async ({
     database,
     sender,
     recipient,

@@ -35,8 +35,9 @@ async function requireOwner(
   { viewerId, conversationId }: ViewerAndConversation,
 ): Promise<void> {
   const ownerId = await findGroupOwnerId(transaction, conversationId);
-  if (viewerId !== ownerId)
+  if (viewerId !== ownerId) {
     throw new ApiError('forbidden', `User ${viewerId} does not own group ${conversationId}`);
+  }
 }
 
 async function insertGroupMembers(

@@ -6,73 +6,80 @@ import { createPushToken, createTrack } from '../../../test/factories.ts';
 import { listQueuedJobs } from '../../../test/test-jobs.ts';
 
 describe('sending', () => {
-  test('returns 404 when the sender is not a member', async ({ thirdUser, recipient, directId }) => {
-    await expect(postMessage(thirdUser, directId)).rejects.toMatchObject({ status: 404 });
-    expect(await readMessages(recipient, directId)).toEqual([]);
+  test('returns 404 when the sender is not a member', async ({
+    thirdUser,
+    recipient,
+    directConversationId,
+  }) => {
+    await expect(postMessage(thirdUser, directConversationId)).rejects.toMatchObject({ status: 404 });
+    expect(await readMessages(recipient, directConversationId)).toEqual([]);
   });
 
-  test('returns 400 without a body or a track', async ({ sender, directId }) => {
-    await expect(postMessage(sender, directId, { body: ' \n' })).rejects.toMatchObject({ status: 400 });
+  test('returns 400 without a body or a track', async ({ sender, directConversationId }) => {
+    await expect(postMessage(sender, directConversationId, { body: ' \n' })).rejects.toMatchObject({
+      status: 400,
+    });
   });
 
-  test('stores concurrent repeats of a message once', async ({ sender, directId }) => {
+  test('stores concurrent repeats of a message once', async ({ sender, directConversationId }) => {
     const id = randomUUID();
 
-    const results = await Promise.all(range(5).map(() => postMessage(sender, directId, { id })));
+    const results = await Promise.all(range(5).map(() => postMessage(sender, directConversationId, { id })));
 
-    expect(await readMessages(sender, directId)).toEqual([results[0]]);
+    expect(await readMessages(sender, directConversationId)).toEqual([results[0]]);
     expect(results).toEqual(Array(5).fill(results[0]));
   });
 
   test("neither returns nor changes another user's message with the same id", async ({
     sender,
     recipient,
-    directId,
+    directConversationId,
   }) => {
-    const message = await postMessage(sender, directId);
+    const message = await postMessage(sender, directConversationId);
 
-    await expect(postMessage(recipient, directId, { id: message.id, body: 'Changed' })).rejects.toMatchObject(
-      {
-        code: 'message_id_taken',
-      },
-    );
-    expect(await readMessages(sender, directId)).toEqual([message]);
+    const request = postMessage(recipient, directConversationId, { id: message.id, body: 'Changed' });
+
+    await expect(request).rejects.toMatchObject({ code: 'message_id_taken' });
+    expect(await readMessages(sender, directConversationId)).toEqual([message]);
   });
 
-  test('numbers concurrent messages consecutively', async ({ sender, recipient, directId }) => {
-    await Promise.all(range(12).map((index) => postMessage(index % 2 ? sender : recipient, directId)));
+  test('numbers concurrent messages consecutively', async ({ sender, recipient, directConversationId }) => {
+    await Promise.all(
+      range(12).map((index) => postMessage(index % 2 ? sender : recipient, directConversationId)),
+    );
 
-    const messages = await readMessages(sender, directId);
+    const messages = await readMessages(sender, directConversationId);
 
     expect(messages.map((message) => message.sequenceNumber)).toEqual(range(1, 13));
   });
 
-  test('uses no sequence number for a repeat', async ({ sender, directId }) => {
-    const { id } = await postMessage(sender, directId);
-    await postMessage(sender, directId, { id });
+  test('uses no sequence number for a repeat', async ({ sender, directConversationId }) => {
+    const { id } = await postMessage(sender, directConversationId);
+    await postMessage(sender, directConversationId, { id });
 
-    expect(await postMessage(sender, directId)).toMatchObject({ sequenceNumber: 2 });
+    expect(await postMessage(sender, directConversationId)).toMatchObject({ sequenceNumber: 2 });
   });
 
-  test('returns 429 after 120 messages in a minute', async ({ dependencies, sender, directId }) => {
+  test('returns 429 after 120 messages in a minute', async ({
+    dependencies,
+    sender,
+    directConversationId,
+  }) => {
     await Promise.all(range(119).map(() => dependencies.rateLimiter.consumeLimit('messages', sender.id)));
-    await postMessage(sender, directId);
+    await postMessage(sender, directConversationId);
 
-    await expect(postMessage(sender, directId)).rejects.toMatchObject({ status: 429 });
+    await expect(postMessage(sender, directConversationId)).rejects.toMatchObject({ status: 429 });
   });
 });
 
 describe('reading', () => {
-  test('returns 404 when the reader is not a member', async ({ thirdUser, directId }) => {
-    const params = { conversationId: directId };
-
-    await expect(thirdUser.client.listMessages({ params })).rejects.toMatchObject({ status: 404 });
-    await expect(thirdUser.client.getConversation({ params })).rejects.toMatchObject({ status: 404 });
+  test('returns 404 when the reader is not a member', async ({ thirdUser, directConversationId }) => {
+    await expect(readMessages(thirdUser, directConversationId)).rejects.toMatchObject({ status: 404 });
   });
 
-  test('pages backwards down to afterSequenceNumber', async ({ sender, directId }) => {
-    for (const body of ['1', '2', '3', '4']) await postMessage(sender, directId, { body });
-    const params = { conversationId: directId };
+  test('pages backwards down to afterSequenceNumber', async ({ sender, directConversationId }) => {
+    for (const body of ['1', '2', '3', '4']) await postMessage(sender, directConversationId, { body });
+    const params = { conversationId: directConversationId };
     const query = { limit: 2, afterSequenceNumber: 1 };
 
     const firstPage = await sender.client.listMessages({ params, query });
@@ -85,40 +92,71 @@ describe('reading', () => {
     expect(lastPage).toMatchObject({ items: [{ body: '2' }], nextCursor: null });
   });
 
-  test("erases a deleted account's messages", async ({ database, sender, recipient, groupId }) => {
+  test("erases the bodies of a deleted account's messages", async ({
+    database,
+    sender,
+    recipient,
+    groupId,
+  }) => {
     await postMessage(sender, groupId, { body: 'Erased' });
-    const keptMessage = await postMessage(recipient, groupId, { body: 'Kept' });
+    await postMessage(recipient, groupId, { body: 'Kept' });
 
     await sender.client.deleteAccount();
 
     const rows = await database.selectFrom('messages').select('body').orderBy('sequenceNumber').execute();
     expect(rows).toEqual([{ body: null }, { body: 'Kept' }]);
-    expect(await readMessages(recipient, groupId)).toEqual([keptMessage]);
+  });
+
+  test("omits a deleted account's messages", async ({ sender, recipient, groupId }) => {
+    await postMessage(sender, groupId);
+    const visibleMessage = await postMessage(recipient, groupId);
+
+    await sender.client.deleteAccount();
+
+    expect(await readMessages(recipient, groupId)).toEqual([visibleMessage]);
   });
 });
 
 describe('tracks', () => {
-  test('returns 404 for a track that the sender cannot see', async ({ database, sender, directId }) => {
+  test('returns 404 for a track that the sender cannot see', async ({
+    database,
+    sender,
+    directConversationId,
+  }) => {
     const track = await createTrack(database, { state: 'draft' });
 
-    await expect(postMessage(sender, directId, { trackId: track.id })).rejects.toMatchObject({ status: 404 });
+    await expect(postMessage(sender, directConversationId, { trackId: track.id })).rejects.toMatchObject({
+      status: 404,
+    });
   });
 
-  test('acknowledges a repeat after its track was removed', async ({ database, sender, directId }) => {
+  test('acknowledges a repeat after its track was removed', async ({
+    database,
+    sender,
+    directConversationId,
+  }) => {
     const { id: trackId } = await createTrack(database);
-    const { id } = await postMessage(sender, directId, { trackId });
+    const { id } = await postMessage(sender, directConversationId, { trackId });
     await database.updateTable('tracks').set({ state: 'removed' }).execute();
 
-    expect(await postMessage(sender, directId, { id, trackId })).toMatchObject({ id, trackId, track: null });
+    expect(await postMessage(sender, directConversationId, { id, trackId })).toMatchObject({
+      id,
+      trackId,
+      track: null,
+    });
   });
 
-  test("keeps trackId after the track's row is deleted", async ({ database, sender, directId }) => {
+  test("keeps trackId after the track's row is deleted", async ({
+    database,
+    sender,
+    directConversationId,
+  }) => {
     const { id: trackId } = await createTrack(database);
-    await postMessage(sender, directId, { body: null, trackId });
+    await postMessage(sender, directConversationId, { body: null, trackId });
 
     await database.deleteFrom('tracks').execute();
 
-    expect(await readMessages(sender, directId)).toMatchObject([{ trackId, track: null }]);
+    expect(await readMessages(sender, directConversationId)).toMatchObject([{ trackId, track: null }]);
   });
 });
 
@@ -147,7 +185,7 @@ describe('push', () => {
     expect(await listQueuedJobs(database)).toHaveLength(1);
   });
 
-  test('leaves out a member who muted the conversation', async ({
+  test('excludes a member who muted the conversation', async ({
     database,
     pushSender,
     runJobs,

@@ -39,7 +39,7 @@ async function enqueueMessagePush(
 }
 
 /** For a message that was not stored: returns the earlier one with its id, or throws `error`. */
-async function resolveRefusedMessage(
+async function acknowledgeRepeatOrThrow(
   dependencies: ChatDependencies,
   { viewerId, conversationId, message: { id } }: SendRequest,
   error: ApiError,
@@ -66,7 +66,7 @@ export async function sendMessage(dependencies: ChatDependencies, request: SendR
   const trackId = message.trackId ?? null;
   const track = (await loadAttachedTracks(dependencies, viewerId, [{ trackId }])).get(trackId) ?? null;
   if (trackId && !track) {
-    return resolveRefusedMessage(dependencies, request, createTrackNotFoundError(trackId));
+    return acknowledgeRepeatOrThrow(dependencies, request, createTrackNotFoundError(trackId));
   }
 
   const appendedMessage = await appendMessage(database, {
@@ -78,7 +78,7 @@ export async function sendMessage(dependencies: ChatDependencies, request: SendR
     sentAt: clock.getNow(),
   });
   if (!appendedMessage) {
-    return resolveRefusedMessage(dependencies, request, createNotConnectedError(viewerId));
+    return acknowledgeRepeatOrThrow(dependencies, request, createNotConnectedError(viewerId));
   }
 
   await dispatcher.broadcastMessage(

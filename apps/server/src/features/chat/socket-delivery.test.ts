@@ -5,11 +5,17 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { expect, vi } from 'vitest';
 import { waitForBlockedQueries } from '../../../test/blocked-queries.ts';
-import { connectUsers, openSocket, postMessage, sendRequest, test } from '../../../test/chat-fixtures.ts';
+import {
+  connectUsers,
+  openSocket,
+  postMessage,
+  requestConnection,
+  test,
+} from '../../../test/chat-fixtures.ts';
 import { createBlock, createLike, createTrack } from '../../../test/factories.ts';
 import { appendMessage } from './append-message.ts';
 
-/** Follows the protocol's minimum: it appends what is newer than its last message, and never sorts. */
+/** A minimal client, which appends only messages newer than its last one, and never sorts. */
 class ReconnectingClient {
   messages = [];
 
@@ -48,18 +54,18 @@ class ReconnectingClient {
   }
 }
 
-test('delivers a 2,000-emoji message whole to another instance', async ({
+test('delivers a 2,000-emoji message intact to another instance', async ({
   baseUrl,
   otherBaseUrl,
   sender,
   recipient,
-  directId,
+  directConversationId,
 }) => {
   const senderSocket = await openSocket(baseUrl, sender);
   const recipientSocket = await openSocket(otherBaseUrl, recipient);
   const body = '🎸'.repeat(2000);
 
-  const { message } = await senderSocket.sendMessage(directId, { body });
+  const { message } = await senderSocket.sendMessage(directConversationId, { body });
 
   expect(await recipientSocket.waitForMessage(message.id)).toMatchObject({ body });
 });
@@ -102,10 +108,10 @@ test('delivers to a member who joins while the message waits for the lock', asyn
   expect(socket.messages).toEqual([message]);
 });
 
-test('announces a connection request', async ({ otherBaseUrl, sender, recipient }) => {
+test('sends connections.updated for a connection request', async ({ otherBaseUrl, sender, recipient }) => {
   const socket = await openSocket(otherBaseUrl, recipient);
 
-  await sendRequest(sender, recipient);
+  await requestConnection(sender, recipient);
 
   expect(await socket.waitForFrame(() => true, 1)).toEqual({ type: 'connections.updated' });
 });
@@ -145,19 +151,19 @@ test('gives each member their own view of a track', async ({
 
 test.for([0, 1])(
   'delivers a message whose event was lost before the next one, after %i earlier messages',
-  async (earlierCount, { baseUrl, clock, database, sender, recipient, directId }) => {
+  async (earlierCount, { baseUrl, clock, database, sender, recipient, directConversationId }) => {
     const socket = await openSocket(baseUrl, recipient);
-    await Promise.all(range(earlierCount).map(() => postMessage(sender, directId)));
+    await Promise.all(range(earlierCount).map(() => postMessage(sender, directConversationId)));
     await appendMessage(database, {
       id: randomUUID(),
-      conversationId: directId,
+      conversationId: directConversationId,
       senderId: sender.id,
       body: 'Stored without an event',
       trackId: null,
       sentAt: clock.getNow(),
     });
 
-    await socket.waitForMessage((await postMessage(sender, directId)).id);
+    await socket.waitForMessage((await postMessage(sender, directConversationId)).id);
 
     expect(socket.messages.map((message) => message.sequenceNumber)).toEqual(range(1, earlierCount + 3));
   },
@@ -168,9 +174,9 @@ test('recovers from a lost LISTEN connection, and its clients catch up', async (
   otherBaseUrl,
   sender,
   recipient,
-  directId,
+  directConversationId,
 }) => {
-  const client = new ReconnectingClient(otherBaseUrl, recipient, directId);
+  const client = new ReconnectingClient(otherBaseUrl, recipient, directConversationId);
   await client.connect();
 
   await sql`
@@ -178,9 +184,9 @@ test('recovers from a lost LISTEN connection, and its clients catch up', async (
     WHERE datname = current_database() AND query LIKE 'LISTEN%'
   `.execute(database);
   expect(await client.socket.closeCode).toBe(socketCloseCodes.tryAgainLater);
-  const missedMessage = await postMessage(sender, directId);
+  const missedMessage = await postMessage(sender, directConversationId);
   await vi.waitFor(() => client.connect(), { timeout: 30_000 });
-  const liveMessage = await postMessage(sender, directId);
+  const liveMessage = await postMessage(sender, directConversationId);
 
   expect(client.messages).toEqual([missedMessage]);
   expect(await client.socket.waitForMessage(liveMessage.id)).toEqual(liveMessage);

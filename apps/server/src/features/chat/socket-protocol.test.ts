@@ -22,10 +22,13 @@ describe('authentication', () => {
     expect(await socket.closeCode).toBe(socketCloseCodes.unauthenticated);
   });
 
-  test('refuses a message before authentication', async ({ baseUrl, directId }) => {
+  test('rejects a message before authentication', async ({ baseUrl, directConversationId }) => {
     const socket = await openSocket(baseUrl);
 
-    expect(await socket.sendMessage(directId)).toMatchObject({ type: 'error', code: 'unauthenticated' });
+    expect(await socket.sendMessage(directConversationId)).toMatchObject({
+      type: 'error',
+      code: 'unauthenticated',
+    });
   });
 
   test('closes a socket that does not authenticate within 10 s', async ({ baseUrl }) => {
@@ -66,10 +69,16 @@ describe('authentication', () => {
 });
 
 describe('frames', () => {
-  test('ignores a forged senderId and sentAt', async ({ baseUrl, clock, sender, recipient, directId }) => {
+  test('ignores a forged senderId and sentAt', async ({
+    baseUrl,
+    clock,
+    sender,
+    recipient,
+    directConversationId,
+  }) => {
     const socket = await openSocket(baseUrl, sender);
 
-    const frame = await socket.sendMessage(directId, {
+    const frame = await socket.sendMessage(directConversationId, {
       senderId: recipient.id,
       sentAt: '2001-01-01T00:00:00Z',
     });
@@ -77,32 +86,39 @@ describe('frames', () => {
     expect(frame.message).toMatchObject({ senderId: sender.id, sentAt: clock.getNow().toISOString() });
   });
 
-  test('refuses a message from a non-member', async ({ baseUrl, thirdUser, directId }) => {
+  test('rejects a message from a non-member', async ({ baseUrl, thirdUser, directConversationId }) => {
     const socket = await openSocket(baseUrl, thirdUser);
 
-    expect(await socket.sendMessage(directId)).toMatchObject({ type: 'error', code: 'not_found' });
+    expect(await socket.sendMessage(directConversationId)).toMatchObject({
+      type: 'error',
+      code: 'not_found',
+    });
   });
 
-  test('names the message in the error for a body over the limit', async ({ baseUrl, sender, directId }) => {
+  test('names the message in the error for a body over the limit', async ({
+    baseUrl,
+    sender,
+    directConversationId,
+  }) => {
     const socket = await openSocket(baseUrl, sender);
     const id = randomUUID();
 
-    const frame = await socket.sendMessage(directId, { id, body: 'a'.repeat(2001) });
+    const frame = await socket.sendMessage(directConversationId, { id, body: 'a'.repeat(2001) });
 
     expect(frame).toMatchObject({ type: 'error', code: 'invalid_input', messageId: id });
   });
 
-  test('acknowledges a repeated message', async ({ baseUrl, sender, directId }) => {
+  test('acknowledges a repeated message', async ({ baseUrl, sender, directConversationId }) => {
     const socket = await openSocket(baseUrl, sender);
-    const frame = await socket.sendMessage(directId);
+    const frame = await socket.sendMessage(directConversationId);
 
-    expect(await socket.sendMessage(directId, { id: frame.message.id })).toEqual(frame);
+    expect(await socket.sendMessage(directConversationId, { id: frame.message.id })).toEqual(frame);
   });
 
   test('stores unacknowledged messages in the order of their frames', async ({
     baseUrl,
     sender,
-    directId,
+    directConversationId,
   }) => {
     const socket = await openSocket(baseUrl, sender);
     const bodies = range(40).map(String);
@@ -110,7 +126,7 @@ describe('frames', () => {
     for (const body of bodies) {
       socket.sendFrame({
         type: 'message.send',
-        room: `conv:${directId}`,
+        room: `conv:${directConversationId}`,
         message: { id: randomUUID(), body },
       });
     }
@@ -119,7 +135,7 @@ describe('frames', () => {
     expect(socket.messages.map((message) => message.body)).toEqual(bodies);
   });
 
-  test('answers each malformed frame with invalid_input', async ({ baseUrl, sender, directId }) => {
+  test('sends invalid_input for each malformed frame', async ({ baseUrl, sender, directConversationId }) => {
     const socket = await openSocket(baseUrl, sender);
     const message = { id: randomUUID(), body: 'Hello' };
     const frames = [
@@ -133,7 +149,7 @@ describe('frames', () => {
       JSON.stringify({ type: 'message.send', room: 'conv:1', message }),
       JSON.stringify({
         type: 'message.send',
-        room: `conv:${directId}`,
+        room: `conv:${directConversationId}`,
         message: { ...message, body: 'a\0' },
       }),
     ];
@@ -154,17 +170,17 @@ describe('frames', () => {
 });
 
 describe('liveness', () => {
-  test('drops only the socket that does not answer the heartbeat', async ({ baseUrl, sender }) => {
+  test('drops only the socket that sends no pong', async ({ baseUrl, sender }) => {
     useFakeTimers(['setInterval', 'clearInterval']);
     const liveSocket = await openSocket(baseUrl, sender);
-    const silentSocket = await openSocket(baseUrl, sender, { autoPong: false });
+    const unresponsiveSocket = await openSocket(baseUrl, sender, { autoPong: false });
 
     vi.advanceTimersByTime(30_000);
     await once(liveSocket.webSocket, 'ping');
     await liveSocket.exchangePing();
     vi.advanceTimersByTime(30_000);
 
-    expect(await silentSocket.closeCode).toBe(1006);
+    expect(await unresponsiveSocket.closeCode).toBe(1006);
     await liveSocket.exchangePing();
   });
 

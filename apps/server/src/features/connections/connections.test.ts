@@ -3,26 +3,41 @@ import {
   connectUsers,
   getConnectionStatus,
   postMessage,
-  readMessages,
-  sendRequest,
+  requestConnection,
   test,
 } from '../../../test/chat-fixtures.ts';
 import { suspendUser } from '../../../test/factories.ts';
 
-test('makes the direct conversation read-only after a removal', async ({ sender, recipient, directId }) => {
-  await postMessage(sender, directId);
+test('rejects a direct message after the connection is deleted', async ({
+  sender,
+  recipient,
+  directConversationId,
+}) => {
+  await recipient.client.deleteConnection({ params: { userId: sender.id } });
+
+  await expect(postMessage(sender, directConversationId)).rejects.toMatchObject({ code: 'not_connected' });
+});
+
+test('lists the conversation as read-only after the connection is deleted', async ({
+  sender,
+  recipient,
+  directConversationId,
+}) => {
+  const lastMessage = await postMessage(sender, directConversationId);
 
   await recipient.client.deleteConnection({ params: { userId: sender.id } });
 
-  await expect(postMessage(sender, directId)).rejects.toMatchObject({ code: 'not_connected' });
-  expect(await readMessages(sender, directId)).toHaveLength(1);
-  expect((await sender.client.listConversations()).items).toMatchObject([{ isReadOnly: true }]);
+  expect((await sender.client.listConversations()).items).toMatchObject([{ isReadOnly: true, lastMessage }]);
 });
 
-test('reuses the conversation when the pair connects again', async ({ sender, recipient, directId }) => {
+test('reuses the conversation when the pair connects again', async ({
+  sender,
+  recipient,
+  directConversationId,
+}) => {
   await sender.client.deleteConnection({ params: { userId: recipient.id } });
 
-  expect(await connectUsers(recipient, sender)).toBe(directId);
+  expect(await connectUsers(recipient, sender)).toBe(directConversationId);
 });
 
 test('does not restore a connection after an unblock', async ({ sender, recipient }) => {
@@ -35,7 +50,7 @@ test('does not restore a connection after an unblock', async ({ sender, recipien
 });
 
 test('cancels a pending request on a block, even after an unblock', async ({ sender, recipient }) => {
-  await sendRequest(sender, recipient);
+  await requestConnection(sender, recipient);
 
   await recipient.client.blockUser({ params: { userId: sender.id } });
   await recipient.client.unblockUser({ params: { userId: sender.id } });
@@ -56,7 +71,7 @@ test('keeps a newer request when a removal is repeated', async ({ sender, recipi
   const params = { userId: recipient.id };
   await connectUsers(sender, recipient);
   await sender.client.deleteConnection({ params });
-  await sendRequest(recipient, sender);
+  await requestConnection(recipient, sender);
 
   await sender.client.deleteConnection({ params });
 

@@ -14,7 +14,7 @@ const test = baseTest.extend({
 });
 
 /** `burstsMs` and `fullPlaysMs` hold the `listenedMs` of each play, in order. */
-async function runScript(
+async function simulateListener(
   dependencies,
   { viewerId, trackId },
   { burstsMs = [], fullPlaysMs = [], isLiked, isInTop8 },
@@ -34,10 +34,11 @@ async function runScript(
   if (isInTop8) await setTop8(dependencies, { viewerId, trackIds: [trackId] });
 }
 
-/** Runs `script` for each of `listenerCount` new users, and returns those users. */
-async function addListeners(dependencies, track, listenerCount, script) {
+/** Runs `activity` for each of `listenerCount` new users, and returns those users. */
+async function addListeners(dependencies, track, listenerCount, activity) {
   const users = await Promise.all(range(listenerCount).map(() => createUser(dependencies.database)));
-  for (const user of users) await runScript(dependencies, { viewerId: user.id, trackId: track.id }, script);
+  for (const user of users)
+    await simulateListener(dependencies, { viewerId: user.id, trackId: track.id }, activity);
   return users;
 }
 
@@ -75,10 +76,10 @@ test('hides the curve until the tenth listener', async ({ dependencies, getInsig
 });
 
 test('excludes the artist', async ({ artist, dependencies, getInsights, track }) => {
-  const script = { burstsMs: [15_000], fullPlaysMs: [30_000], isLiked: true, isInTop8: true };
-  await addListeners(dependencies, track, 1, script);
+  const activity = { burstsMs: [15_000], fullPlaysMs: [30_000], isLiked: true, isInTop8: true };
+  await addListeners(dependencies, track, 1, activity);
 
-  await runScript(dependencies, { viewerId: artist.id, trackId: track.id }, script);
+  await simulateListener(dependencies, { viewerId: artist.id, trackId: track.id }, activity);
 
   expect(await getInsights()).toMatchObject({
     listenerCount: 1,
@@ -95,9 +96,9 @@ test('starts a new curve and keeps the totals when the Burst moves', async ({
   const [returningListener] = await addListeners(dependencies, track, 10, { burstsMs: [2000] });
   await database.updateTable('tracks').set({ burstStartMs: 90_000, servedBurstStartMs: 90_000 }).execute();
 
-  const script = { burstsMs: [15_000] };
-  await addListeners(dependencies, track, 9, script);
-  await runScript(dependencies, { viewerId: returningListener.id, trackId: track.id }, script);
+  const activity = { burstsMs: [15_000] };
+  await addListeners(dependencies, track, 9, activity);
+  await simulateListener(dependencies, { viewerId: returningListener.id, trackId: track.id }, activity);
 
   expect(await getInsights()).toMatchObject({
     listenerCount: 19,
@@ -113,7 +114,11 @@ test('counts a like and a Top 8 entry that precede the first Burst', async ({
 }) => {
   const [listener] = await addListeners(dependencies, track, 1, { isLiked: true, isInTop8: true });
 
-  await runScript(dependencies, { viewerId: listener.id, trackId: track.id }, { burstsMs: [1000, 15_000] });
+  await simulateListener(
+    dependencies,
+    { viewerId: listener.id, trackId: track.id },
+    { burstsMs: [1000, 15_000] },
+  );
 
   expect(await getInsights()).toMatchObject({ funnel: { burstCount: 1, likeCount: 1, top8Count: 1 } });
 });
@@ -121,8 +126,8 @@ test('counts a like and a Top 8 entry that precede the first Burst', async ({
 test('excludes a deleted account', async ({ dependencies, getInsights, track }) => {
   await addListeners(dependencies, track, 10, { burstsMs: [15_000], isLiked: true });
   const expectedInsights = await getInsights();
-  const script = { burstsMs: [2000, 15_000], fullPlaysMs: [30_000], isLiked: true, isInTop8: true };
-  const [listener] = await addListeners(dependencies, track, 1, script);
+  const activity = { burstsMs: [2000, 15_000], fullPlaysMs: [30_000], isLiked: true, isInTop8: true };
+  const [listener] = await addListeners(dependencies, track, 1, activity);
 
   await deleteAccount(dependencies, listener.id);
 
@@ -140,13 +145,17 @@ test('resumes the earlier curve when the Burst moves back', async ({
 
   for (const burstStartMs of [90_000, track.burstStartMs]) {
     await database.updateTable('tracks').set({ burstStartMs, servedBurstStartMs: burstStartMs }).execute();
-    await runScript(dependencies, { viewerId: listener.id, trackId: track.id }, { burstsMs: [15_000] });
+    await simulateListener(
+      dependencies,
+      { viewerId: listener.id, trackId: track.id },
+      { burstsMs: [15_000] },
+    );
   }
 
   expect(await getInsights()).toEqual(expectedInsights);
 });
 
-test('refuses a user who is not the artist', async ({ createSignedInUser, track }) => {
+test('rejects a user who is not the artist', async ({ createSignedInUser, track }) => {
   const { client } = await createSignedInUser();
 
   await expect(client.getTrackInsights({ params: { trackId: track.id } })).rejects.toMatchObject({

@@ -37,7 +37,7 @@ test.for([
   },
 );
 
-test('refuses expired URLs', async ({ clock, getDistinctStatuses, signedUrls }) => {
+test('rejects expired URLs', async ({ clock, getDistinctStatuses, signedUrls }) => {
   clock.advanceTime({ hours: 24 });
 
   expect(await getDistinctStatuses(signedUrls)).toEqual([403]);
@@ -102,13 +102,22 @@ test.for([
   ]);
 });
 
+test.for(['bytes=9-1', 'bytes=0-1,4-5', 'lines=0-1'])(
+  'serves the whole file for the range %s',
+  async (range, { fetch, track }) => {
+    const response = await fetch(track.audioUrl, { headers: { range } });
+
+    expect([response.status, response.headers.get('content-length')]).toEqual([200, '55']);
+  },
+);
+
 test('returns 416 for a range past the end', async ({ fetch, track }) => {
   const response = await fetch(track.audioUrl, { headers: { range: 'bytes=55-' } });
 
   expect([response.status, response.headers.get('content-range')]).toEqual([416, 'bytes */55']);
 });
 
-test("answers HEAD with the file's headers", async ({ fetch, track }) => {
+test("responds to HEAD with the file's headers", async ({ fetch, track }) => {
   const response = await fetch(track.audioUrl, { method: 'HEAD' });
 
   expect(Object.fromEntries(response.headers)).toMatchObject({

@@ -9,7 +9,7 @@ const test = baseTest.extend({
 
 const playId = crypto.randomUUID();
 
-/** Reports a new Burst of 6 s unless `overrides` says otherwise. */
+/** Reports a new Burst of 6 s by default. */
 function reportPlay(listener, track, { playId = crypto.randomUUID(), ...overrides } = {}) {
   const body = { trackId: track.id, kind: 'burst', listenedMs: 6000, skipped: false, ...overrides };
   return listener.client.recordPlay({ params: { playId }, body });

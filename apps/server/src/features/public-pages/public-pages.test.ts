@@ -70,7 +70,7 @@ describe('the track page', () => {
     expect(headers.get('content-security-policy')).toMatch(/^default-src 'none';(?!.*script-src)/);
   });
 
-  test('says that a removed track was removed, without its title', async ({ database, fetch }) => {
+  test('returns 410 without the title for a removed track', async ({ database, fetch }) => {
     const track = await createTrack(database, { state: 'removed', title: 'Old title' });
 
     const { status, html } = await getPage(fetch, `/t/${track.id}`);
@@ -93,7 +93,7 @@ describe('the track page', () => {
     expect((await fetch(`/t/${track.id}`)).status).toBe(404);
   });
 
-  test('answers a truncated link with a page', async ({ fetch }) => {
+  test('returns an HTML 404 page for a malformed id', async ({ fetch }) => {
     expect(await getPage(fetch, '/t/0b5c')).toMatchObject({
       status: 404,
       html: expect.stringContaining('We can’t find this song'),
@@ -102,7 +102,7 @@ describe('the track page', () => {
 });
 
 describe('the profile page', () => {
-  test('opens the profile in the app, however the handle is typed', async ({ database, fetch }) => {
+  test('opens the profile in the app, for a handle with @ and capitals', async ({ database, fetch }) => {
     await createUser(database, { handle: 'odile' });
 
     const { html } = await getPage(fetch, '/u/@Odile');

@@ -15,11 +15,15 @@ const test = chatTest.extend({
   },
 });
 
-test("shows a direct message under the sender's name", async ({ directId, getNotification, sender }) => {
-  expect(await getNotification(directId, { body: 'Hello' })).toMatchObject({
+test("shows a direct message under the sender's name", async ({
+  directConversationId,
+  getNotification,
+  sender,
+}) => {
+  expect(await getNotification(directConversationId, { body: 'Hello' })).toMatchObject({
     title: sender.displayName,
     body: 'Hello',
-    payload: { targetId: directId },
+    payload: { targetId: directConversationId },
   });
 });
 
@@ -30,31 +34,34 @@ test("shows a group message under the group's name", async ({ getNotification, g
   });
 });
 
-test('describes a song card without text', async ({ database, directId, getNotification }) => {
+test('describes a song card without text', async ({ database, directConversationId, getNotification }) => {
   const track = await createTrack(database);
 
-  expect(await getNotification(directId, { body: undefined, trackId: track.id })).toMatchObject({
+  expect(await getNotification(directConversationId, { body: undefined, trackId: track.id })).toMatchObject({
     body: 'Sent a song',
   });
 });
 
-test('cuts a 2,000-emoji message to 200 whole emoji', async ({ directId, getNotification }) => {
-  const { body } = await getNotification(directId, { body: '🎶'.repeat(2000) });
+test('truncates a 2,000-emoji message to 200 whole emoji', async ({
+  directConversationId,
+  getNotification,
+}) => {
+  const { body } = await getNotification(directConversationId, { body: '🎶'.repeat(2000) });
 
   expect(body).toBe(`${'🎶'.repeat(200)}…`);
 });
 
 test('drops the push of a message that was erased meanwhile', async ({
   database,
-  directId,
+  directConversationId,
   pushSender,
   recipient,
   runJobs,
   sender,
 }) => {
   await createPushToken(database, recipient.id);
-  const erasedMessage = await postMessage(sender, directId, { body: 'Erased' });
-  await postMessage(sender, directId, { body: 'Kept' });
+  const erasedMessage = await postMessage(sender, directConversationId, { body: 'Erased' });
+  await postMessage(sender, directConversationId, { body: 'Kept' });
 
   await eraseMessage(database, erasedMessage.id);
   await runJobs();

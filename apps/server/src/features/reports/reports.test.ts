@@ -37,11 +37,11 @@ test('rejects a report with two targets', async ({ artist, reporter, trackId }) 
 });
 
 test('returns not_found for a message that the reporter cannot read', async ({
-  directId,
+  directConversationId,
   reporter,
   sender,
 }) => {
-  const message = await postMessage(sender, directId);
+  const message = await postMessage(sender, directConversationId);
 
   await expect(sendReport(reporter, { messageId: message.id })).rejects.toMatchObject({ code: 'not_found' });
 });
@@ -82,9 +82,14 @@ test('shows the curator a track whose artist blocked them', async ({
   ]);
 });
 
-test('shows the curator only the reported message', async ({ curator, directId, recipient, sender }) => {
-  const message = await postMessage(sender, directId, { body: 'Reported' });
-  await postMessage(sender, directId, { body: 'Private' });
+test('shows the curator only the reported message', async ({
+  curator,
+  directConversationId,
+  recipient,
+  sender,
+}) => {
+  const message = await postMessage(sender, directConversationId, { body: 'Reported' });
+  await postMessage(sender, directConversationId, { body: 'Private' });
 
   await sendReport(recipient, { messageId: message.id });
 
@@ -92,12 +97,7 @@ test('shows the curator only the reported message', async ({ curator, directId, 
   expect(reports.map(({ content }) => content)).toEqual([{ kind: 'message', body: 'Reported', track: null }]);
 });
 
-test('upholding removes the track and tells its artist why', async ({
-  artist,
-  curator,
-  reporter,
-  trackId,
-}) => {
+test('upholding removes the track and sets removalReason', async ({ artist, curator, reporter, trackId }) => {
   await resolveReport(curator, await sendReport(reporter, { trackId, reason: 'copyright' }), 'upheld');
 
   expect((await artist.client.listOwnTracks()).items).toMatchObject([
@@ -105,13 +105,16 @@ test('upholding removes the track and tells its artist why', async ({
   ]);
 });
 
-test('upholding erases the message', async ({ curator, directId, recipient, sender }) => {
-  const message = await postMessage(sender, directId, { body: 'Reported' });
-  await postMessage(sender, directId, { body: 'Kept' });
+test('upholding erases the message', async ({ curator, directConversationId, recipient, sender }) => {
+  const message = await postMessage(sender, directConversationId, { body: 'Reported' });
+  await postMessage(sender, directConversationId, { body: 'Kept' });
 
   await resolveReport(curator, await sendReport(recipient, { messageId: message.id }), 'upheld');
 
-  expect(await readMessages(recipient, directId)).toMatchObject([{ body: null }, { body: 'Kept' }]);
+  expect(await readMessages(recipient, directConversationId)).toMatchObject([
+    { body: null },
+    { body: 'Kept' },
+  ]);
 });
 
 test('upholding a profile report signs the user out', async ({ artist, curator, reporter }) => {

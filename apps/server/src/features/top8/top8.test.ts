@@ -94,7 +94,7 @@ describe('with explicit tracks hidden', () => {
   });
 });
 
-test('keeps counts exact while 32 clients replace overlapping lists', async ({
+test('keeps top8Count exact while 32 clients replace overlapping lists', async ({
   createSignedInUser,
   database,
 }) => {

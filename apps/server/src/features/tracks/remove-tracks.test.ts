@@ -28,7 +28,10 @@ test('keeps Top 8 positions contiguous', async ({ createSignedInUser, database }
   ]);
 });
 
-test('keeps counts exact when removals race with Top 8 writes', async ({ createSignedInUser, database }) => {
+test('keeps top8Count exact when removals race with Top 8 writes', async ({
+  createSignedInUser,
+  database,
+}) => {
   const users = await Promise.all(range(8).map(() => createSignedInUser()));
   const trackIds = await createTrackIds(database, 12);
   const top8Arbitrary = fc.shuffledSubarray(trackIds, { minLength: 8, maxLength: 8 });

@@ -47,7 +47,7 @@ test('returns one track to concurrent requests with the same audio upload', asyn
   expect(new Set(tracks.map((track) => track.id)).size).toBe(1);
 });
 
-test('refuses a Burst that ends after the track', async ({ artist, body }) => {
+test('rejects a Burst that ends after the track', async ({ artist, body }) => {
   await expect(artist.client.createTrack({ body: { ...body, burstStartMs: 165_001 } })).rejects.toThrow(
     'burstStartMs must be between 0 and 165000, received 165001',
   );
@@ -59,25 +59,25 @@ test('accepts a title of 80 characters', async ({ artist, body }) => {
   expect(await artist.client.createTrack({ body: { ...body, title } })).toMatchObject({ title });
 });
 
-test.for([0, 81])('refuses a title of %i characters', async (length, { artist, body }) => {
+test.for([0, 81])('rejects a title of %i characters', async (length, { artist, body }) => {
   await expect(
     artist.client.createTrack({ body: { ...body, title: 'a'.repeat(length) } }),
   ).rejects.toMatchObject({ code: 'invalid_input' });
 });
 
-test('refuses an upload that is still processing', async ({ artist, body, database }) => {
+test('rejects an upload that is still processing', async ({ artist, body, database }) => {
   await database.updateTable('uploads').set({ state: 'processing' }).where('kind', '=', 'cover').execute();
 
   await expect(artist.client.createTrack({ body })).rejects.toMatchObject({ code: 'upload_not_ready' });
 });
 
-test("refuses another user's uploads", async ({ body, createSignedInUser }) => {
+test("rejects another user's uploads", async ({ body, createSignedInUser }) => {
   const { client } = await createSignedInUser();
 
   await expect(client.createTrack({ body })).rejects.toMatchObject({ code: 'not_found' });
 });
 
-test("refuses another user's cover in an edit", async ({ body, createSignedInUser, database }) => {
+test("rejects another user's cover in an edit", async ({ body, createSignedInUser, database }) => {
   const { client, id } = await createSignedInUser();
   const params = { trackId: (await createTrack(database, { artistId: id })).id };
 
@@ -135,7 +135,7 @@ test('hides the track of an artist who blocked the viewer', async ({ database, v
   });
 });
 
-test('refuses to publish a track that a curator removed', async ({ artist, database }) => {
+test('rejects to publish a track that a curator removed', async ({ artist, database }) => {
   const track = await createTrack(database, { artistId: artist.id, ...curatorRemovalFields });
 
   await expect(artist.client.publishTrack({ params: { trackId: track.id } })).rejects.toMatchObject({

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { PassThrough, Readable } from 'node:stream';
 import { expect, vi } from 'vitest';
+import { suspendUser } from '../../../test/factories.ts';
 import { generateImage } from '../../../test/media-generators.ts';
 import { test } from '../../../test/publishing-fixtures.ts';
 import { runFinalAttempt } from '../../../test/test-jobs.ts';
@@ -18,7 +19,7 @@ async function createPendingUpload({ client }, fields = {}) {
 test.for([
   ['audio', limits.maxAudioBytes],
   ['cover', limits.maxImageBytes],
-])('refuses an oversized %s upload from sizeBytes', async ([kind, maxBytes], { artist }) => {
+])('rejects an oversized %s upload from sizeBytes', async ([kind, maxBytes], { artist }) => {
   await expect(createPendingUpload(artist, { kind, sizeBytes: maxBytes + 1 })).rejects.toMatchObject({
     code: 'file_too_large',
     status: 413,
@@ -41,7 +42,7 @@ test.for([
   ['a Content-Length under', 400, () => Buffer.alloc(9)],
   ['a chunked body over', 413, () => Readable.from([bytes, bytes])],
   ['a chunked body under', 400, () => Readable.from([bytes.subarray(1)])],
-])('refuses %s sizeBytes with %i', async ([, status, createBody], { artist, fetch, mediaStore }) => {
+])('rejects %s sizeBytes with %i', async ([, status, createBody], { artist, fetch, mediaStore }) => {
   const { uploadUrl } = await createPendingUpload(artist);
 
   const response = await fetch(uploadUrl, { method: 'PUT', body: createBody() });
@@ -49,7 +50,7 @@ test.for([
   expect([response.status, mediaStore.files.size]).toEqual([status, 0]);
 });
 
-test('accepts a retry after the connection is cut halfway', async ({
+test('accepts a retry after the connection is aborted during the body', async ({
   app,
   artist,
   baseUrl,
@@ -58,13 +59,13 @@ test('accepts a retry after the connection is cut halfway', async ({
 }) => {
   const { uploadUrl } = await createPendingUpload(artist);
   const { pathname, search } = new URL(uploadUrl);
-  const cutRequest = request(baseUrl + pathname + search, {
+  const abortedRequest = request(baseUrl + pathname + search, {
     method: 'PUT',
     headers: { 'content-length': bytes.length },
   });
-  cutRequest.write(bytes.subarray(0, 5));
+  abortedRequest.write(bytes.subarray(0, 5));
   await once(app.server, 'request');
-  await once(cutRequest.destroy(), 'error');
+  await once(abortedRequest.destroy(), 'error');
 
   const response = await fetch(uploadUrl, { method: 'PUT', body: bytes });
 
@@ -80,7 +81,7 @@ test('stays pending when the media store fails', async ({ artist, fetch, mediaSt
   expect([response.status, (await getUpload()).state]).toEqual([503, 'pending']);
 });
 
-test('refuses a second PUT', async ({ artist, fetch, mediaStore }) => {
+test('rejects a second PUT', async ({ artist, fetch, mediaStore }) => {
   const { uploadUrl } = await createPendingUpload(artist);
   await fetch(uploadUrl, { method: 'PUT', body: bytes });
 
@@ -102,14 +103,14 @@ test('keeps only the file of the concurrent PUT that ends first', async ({ artis
   expect([(await slowResponse).status, ...mediaStore.files.values()]).toEqual([409, bytes]);
 });
 
-test('refuses an expired upload URL', async ({ artist, clock, fetch }) => {
+test('rejects an expired upload URL', async ({ artist, clock, fetch }) => {
   const { uploadUrl } = await createPendingUpload(artist);
   clock.advanceTime({ hours: 1 });
 
   expect((await fetch(uploadUrl, { method: 'PUT', body: bytes })).status).toBe(403);
 });
 
-test("refuses an upload URL with another upload's signature", async ({ artist, fetch }) => {
+test("rejects an upload URL with another upload's signature", async ({ artist, fetch }) => {
   const upload = await createPendingUpload(artist);
   const otherUpload = await createPendingUpload(artist);
 
@@ -160,7 +161,7 @@ test('rejects an upload once its job has exhausted its retries', async ({
   expect(await getUpload()).toMatchObject({ state: 'rejected', errorCode: 'processing_failed' });
 });
 
-test('keeps a ready upload when an earlier run of its job is given up', async ({
+test('keeps a ready upload when an earlier run of its job is dead-lettered', async ({
   artist,
   jobHandlers,
   uploadFile,
@@ -170,4 +171,11 @@ test('keeps a ready upload when an earlier run of its job is given up', async ({
   await jobHandlers['fail-upload']({ uploadId });
 
   expect((await artist.client.getUpload({ params: { uploadId } })).state).toBe('ready');
+});
+
+test("rejects a suspended user's upload URL", async ({ artist, database, fetch }) => {
+  const { uploadUrl } = await createPendingUpload(artist);
+  await suspendUser(database, artist.id);
+
+  expect((await fetch(uploadUrl, { method: 'PUT', body: bytes })).status).toBe(404);
 });

@@ -46,7 +46,7 @@ test('predicts the tracks of the group whose likes a new user shares', () => {
   expect(isPredicted).toEqual(range(40).map((index) => index < 20));
 });
 
-test('gives a little-known track more confidence than a hit', () => {
+test('gives a rarely liked track more confidence than a popular one', () => {
   const [rareConfidence, hitConfidence] = calculateConfidences([2, 200], 20);
 
   expect(rareConfidence).toBeGreaterThan(hitConfidence);

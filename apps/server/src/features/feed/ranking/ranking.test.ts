@@ -21,7 +21,10 @@ async function getFirstCard(viewer) {
 }
 
 describe('without a model', () => {
-  test('ranks a favourite genre above a hit of another genre', async ({ database, createSignedInUser }) => {
+  test('ranks a favourite genre above a popular track of another genre', async ({
+    database,
+    createSignedInUser,
+  }) => {
     const viewer = await createSignedInUser({ genres: ['jazz'] });
     await createOldTracks(database, 30, { genre: 'pop', score: 1_000_000 });
     await createOldTracks(database, 20, { genre: 'jazz' });
@@ -47,7 +50,7 @@ describe('without a model', () => {
     });
   });
 
-  test('does not call a new track popular', async ({ database, createSignedInUser }) => {
+  test('gives a new track the reason new_in_genre', async ({ database, createSignedInUser }) => {
     await createNewTracks(database, 1, { genre: 'jazz' });
 
     const { reason } = await getFirstCard(await createSignedInUser());

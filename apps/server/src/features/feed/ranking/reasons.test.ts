@@ -60,7 +60,7 @@ test('names the liked track that contributes most', () => {
   });
 });
 
-test('credits the followees with the taste that no like accounts for', () => {
+test('attributes the taste score that no like explains to the followees', () => {
   const candidate = createCandidate({ taste: 0.5, similarity: 0.3, followedArtist: 0 });
   candidate.factors[0] = 1;
   const signals = createSignals({ liked: 1 });
@@ -69,7 +69,7 @@ test('credits the followees with the taste that no like accounts for', () => {
   expect(chooseReason(candidate, signals).kind).toBe('liked_by_followees');
 });
 
-test('does not claim a like by followees when none of them likes the track', () => {
+test('does not give liked_by_followees when no followee likes the track', () => {
   const candidate = createCandidate({ taste: 0.5, similarity: 0, followeeLikes: 0, followedArtist: 0 });
 
   expect(chooseReason(candidate, createSignals({})).kind).toBe('popular_in_genre');

@@ -160,7 +160,7 @@ test.each([
   await expect(convertBytes(await createFile())).rejects.toMatchObject({ code });
 });
 
-test('does not blame the file when ffmpeg cannot write its output', async () => {
+test('does not throw InvalidFileError when ffmpeg cannot write its output', async () => {
   const conversion = convertBytes(toneWav, 'missing-directory/stream.m4a');
 
   await expect(conversion).rejects.not.toBeInstanceOf(InvalidFileError);
