@@ -17,7 +17,7 @@ const featuredPlaylistSchema = z.object({
 
 export type FeaturedPlaylist = z.output<typeof featuredPlaylistSchema>;
 
-export const featuredPlaylistInputSchema = z.object({
+const featuredPlaylistInputSchema = z.object({
   title: createNameSchema(limits.maxTitleLength),
   active: z.boolean(),
 });

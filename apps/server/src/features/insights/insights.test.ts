@@ -37,8 +37,9 @@ async function simulateListener(
 /** Runs `activity` for each of `listenerCount` new users, and returns those users. */
 async function addListeners(dependencies, track, listenerCount, activity) {
   const users = await Promise.all(range(listenerCount).map(() => createUser(dependencies.database)));
-  for (const user of users)
+  for (const user of users) {
     await simulateListener(dependencies, { viewerId: user.id, trackId: track.id }, activity);
+  }
   return users;
 }
 

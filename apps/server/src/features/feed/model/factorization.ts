@@ -34,9 +34,9 @@ export interface Column {
 }
 
 /**
- * Returns each column's confidence, given its number of 1s. A like of a little-known track says more about a
- * listener than a like of a hit. Popularity is relative to the typical like's, so the catalogue's size
- * cancels.
+ * Returns each column's confidence, given its number of 1s. A like of a rarely liked track is more
+ * informative than a like of a popular one. Each count is divided by their weighted geometric mean, so
+ * scaling all `counts` has no effect.
  */
 export function calculateConfidences(counts: number[], typicalConfidence: number): number[] {
   const typicalCount = Math.exp(sumBy(counts, (count) => count * Math.log(count)) / sum(counts));

@@ -80,7 +80,7 @@ export async function loadInteractions(database: Database): Promise<Interactions
     }
   }
 
-  // A user counts as their own follower. That ties their column to the tracks that they like.
+  // A user counts as their own follower. That links their column to the tracks that they like.
   for (const user of users) {
     const ownIndex = followeeIndexesById.get(user.id);
     if (ownIndex !== undefined) user.followeeIndexes.push(ownIndex);
