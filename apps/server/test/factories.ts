@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { addDays } from 'date-fns/addDays';
 import { randomBytes } from 'node:crypto';
-import { selectSearchArtist } from '../src/features/explore/search-artist.ts';
+import { selectSearchArtist } from '../src/features/profiles/search-artist.ts';
 import { initialTime } from './fake-clock.ts';
 
 // Factories insert rows directly, so they leave counters such as `likeCount` unchanged.

@@ -1,8 +1,8 @@
 import { ApiError, type Profile, type ProfileInput } from '@music-discovery/contract';
 import { isUniqueViolation, type Database } from '../../database/database.ts';
-import { updateSearchArtist } from '../explore/search-artist.ts';
 import { requireReadyUpload } from '../uploads/get-upload.ts';
 import { getProfile, type UserDependencies } from './load-users.ts';
+import { updateSearchArtist } from './search-artist.ts';
 
 interface ProfileUpdate {
   viewerId: string;

@@ -1,6 +1,6 @@
 import { getDefaultBurstStartMs, type Track, type TrackInput } from '@music-discovery/contract';
-import { selectSearchArtist } from '../explore/search-artist.ts';
 import { calculateBurstPeaks, calculateOverviewPeaks } from '../media/waveform.ts';
+import { selectSearchArtist } from '../profiles/search-artist.ts';
 import { requireReadyUpload } from '../uploads/get-upload.ts';
 import { createTrackNotFoundError } from '../visibility/visibility.ts';
 import { loadTrack, type TrackDependencies } from './load-tracks.ts';
