@@ -1,4 +1,5 @@
 import { omit } from 'es-toolkit';
+import type { PoolConfig } from 'pg';
 import { fromKysely, PgBoss, type Job, type SendOptions } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Database, ProcessRole } from '../database/database.ts';
@@ -22,9 +23,14 @@ export class JobQueue {
     const isWorker = processRole === 'worker';
     this.#logger = logger;
     this.#metrics = metrics;
-    this.#boss = new PgBoss({
+    const poolConfig: PoolConfig = {
       connectionString: databaseUrl,
       max: isWorker ? 4 : 1,
+      // A database host that fails closes no connection, so without this a worker would stop polling.
+      query_timeout: 20_000,
+    };
+    this.#boss = new PgBoss({
+      ...poolConfig,
       migrate: false,
       supervise: isWorker,
       schedule: isWorker,

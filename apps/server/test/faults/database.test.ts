@@ -83,3 +83,20 @@ test('a worker runs jobs again after an outage', async ({ createUpload, deployme
 
   await expect.poll(upload.getState).toBe('ready');
 });
+
+test('a worker polls for jobs again after its connections stop responding', async ({
+  artist,
+  dependencies: { database, jobQueue },
+  deployment,
+}) => {
+  const event = { type: 'follow.new', actorId: artist.id, targetId: artist.id };
+  const selectJobStates = sql`SELECT state FROM pgboss.job WHERE name = 'send-push'`;
+  await deployment.startWorker();
+  deployment.databaseProxy.stallConnections();
+
+  await jobQueue.enqueueJob(database, 'send-push', { event, recipientIds: [], retryCount: 0 });
+
+  await expect
+    .poll(() => selectJobStates.execute(database))
+    .toMatchObject({ rows: [{ state: 'completed' }] });
+});
