@@ -1,5 +1,5 @@
 import { genres, type Genre } from '@music-discovery/contract';
-import { uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/database.ts';
 import { calculateGenreShares, countGenreLikes, type GenreValues } from '../genre-shares.ts';
@@ -59,21 +59,21 @@ export async function loadInteractions(database: Database): Promise<Interactions
     .select(['id', 'genre'])
     .where('state', '=', 'published')
     .execute();
-  const genresByTrackId = new Map(tracks.map((track) => [track.id, track.genre]));
+  const tracksById = new Map(tracks.map((track) => [track.id, track]));
   const trackIndexesById = new Map<string, number>();
   const followeeIndexesById = new Map<string, number>();
   const users: Interactions['users'] = [];
   const genreShareSums: GenreValues = {};
 
   for await (const user of readActiveUsers(database)) {
-    const likedTrackIds = uniq(user.likedTrackIds).filter((id) => genresByTrackId.has(id));
+    const likedTracks = uniq(compact(user.likedTrackIds.map((id) => tracksById.get(id))));
     users.push({
       id: user.id,
-      trackIndexes: likedTrackIds.map((id) => assignIndex(trackIndexesById, id)),
+      trackIndexes: likedTracks.map(({ id }) => assignIndex(trackIndexesById, id)),
       followeeIndexes: user.followeeIds.map((id) => assignIndex(followeeIndexesById, id)),
     });
 
-    const likedGenres = likedTrackIds.flatMap((id) => genresByTrackId.get(id) ?? []);
+    const likedGenres = likedTracks.map((track) => track.genre);
     const shares = calculateGenreShares(countGenreLikes(likedGenres, user.genres));
     for (const genre of genres) {
       if (shares[genre]) genreShareSums[genre] = (genreShareSums[genre] ?? 0) + shares[genre];
