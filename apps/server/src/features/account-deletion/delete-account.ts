@@ -7,6 +7,7 @@ import { updateSearchArtist } from '../profiles/search-artist.ts';
 import { deleteIdentities } from '../social-sign-in/identities.ts';
 import { selectOwnTracks } from '../tracks/own-track.ts';
 import { deleteTracks } from '../tracks/remove-tracks.ts';
+import { deleteFollowerBatches } from './delete-follower-batches.ts';
 import { deleteSocialActivity } from './delete-social-activity.ts';
 
 async function deleteOwnTracks(transaction: Database, userId: string, now: Date): Promise<void> {
@@ -45,6 +46,7 @@ export async function deleteAccount(
   { clock, database, jobQueue }: Pick<Dependencies, 'clock' | 'database' | 'jobQueue'>,
   userId: string,
 ): Promise<void> {
+  await deleteFollowerBatches(database, userId);
   const now = clock.getNow();
   await database.transaction().execute(async (transaction) => {
     // This comes first because it locks every affected user and track, in the order that avoids deadlocks.

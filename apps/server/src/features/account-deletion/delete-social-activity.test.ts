@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { listCounterMismatches } from '../../../test/counters.ts';
 import { createBlock, createTrack, createUser } from '../../../test/factories.ts';
@@ -31,6 +32,26 @@ test('deletes blocks in both directions', async ({ createSignedInUser, database 
   await deletedUser.client.deleteAccount();
 
   expect(await database.selectFrom('blocks').selectAll().execute()).toEqual([]);
+});
+
+test('corrects the counts of more followers than fit in one batch', async ({
+  createSignedInUser,
+  database,
+}) => {
+  const deletedUser = await createSignedInUser({ followerCount: 2100 });
+  await sql`
+    WITH followers AS (
+      INSERT INTO users (email, following_count, created_at)
+      SELECT number || '@example.com', 1, now() FROM generate_series(1, 2100) AS number
+      RETURNING id
+    )
+    INSERT INTO follows (follower_id, followee_id, created_at) SELECT id, ${deletedUser.id}, now() FROM followers
+  `.execute(database);
+
+  await deletedUser.client.deleteAccount();
+
+  expect(await database.selectFrom('follows').selectAll().execute()).toEqual([]);
+  expect(await listCounterMismatches(database)).toEqual([]);
 });
 
 test('leaves no follow when the deletion races with new followers', async ({

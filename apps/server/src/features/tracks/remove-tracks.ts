@@ -1,4 +1,5 @@
 import type { RemovalReason } from '@music-discovery/contract';
+import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { matchAnyId } from '../../database/id-lists.ts';
@@ -11,32 +12,48 @@ interface TrackRemoval {
   removalReason?: RemovalReason;
 }
 
-/** The caller holds the locks of `trackIds`, so `setTop8` cannot change a list that contains one. */
-async function deleteTop8Entries(transaction: Database, trackIds: readonly string[]): Promise<void> {
-  const affectedUserIds = transaction
-    .selectFrom('top8Entries')
-    .select('userId')
-    .where('trackId', '=', matchAnyId(trackIds));
+/** Keeps each statement far below the statement timeout, however many lists contain a track. */
+const top8BatchSize = 1000;
+
+async function deleteFromTop8s(
+  transaction: Database,
+  userIds: string[],
+  trackIds: readonly string[],
+): Promise<void> {
   // The removal of another track can renumber the same lists at the same time.
-  const lockedEntries = await transaction
+  await transaction
     .selectFrom('top8Entries')
-    .select('userId')
-    .where('userId', 'in', affectedUserIds)
+    .select('position')
+    .where('userId', '=', matchAnyId(userIds))
     .orderBy('userId')
     .orderBy('trackId')
     .forUpdate()
     .execute();
-  const userIds = [...new Set(lockedEntries.map((entry) => entry.userId))];
-  if (userIds.length === 0) return;
-
-  await transaction.deleteFrom('top8Entries').where('trackId', '=', matchAnyId(trackIds)).execute();
+  await transaction
+    .deleteFrom('top8Entries')
+    .where('userId', '=', matchAnyId(userIds))
+    .where('trackId', '=', matchAnyId(trackIds))
+    .execute();
+  const newPosition = sql`(
+    SELECT count(*) FROM top8_entries WHERE user_id = entry.user_id AND position <= entry.position
+  )`;
   await sql`
-    UPDATE top8_entries AS entry
-    SET position = (
-      SELECT count(*) FROM top8_entries WHERE user_id = entry.user_id AND position <= entry.position
-    )
-    WHERE user_id = ${matchAnyId(userIds)}
+    UPDATE top8_entries AS entry SET position = ${newPosition}
+    WHERE user_id = ${matchAnyId(userIds)} AND position <> ${newPosition}
   `.execute(transaction);
+}
+
+/** The caller holds the locks of `trackIds`, so `setTop8` cannot change a list that contains one. */
+async function deleteTop8Entries(transaction: Database, trackIds: readonly string[]): Promise<void> {
+  const entries = await transaction
+    .selectFrom('top8Entries')
+    .select('userId')
+    .distinct()
+    .where('trackId', '=', matchAnyId(trackIds))
+    .orderBy('userId')
+    .execute();
+  const userIds = entries.map((entry) => entry.userId);
+  for (const batch of chunk(userIds, top8BatchSize)) await deleteFromTop8s(transaction, batch, trackIds);
 }
 
 /**
