@@ -8,7 +8,7 @@ import {
   generateWav,
   wavDataSizeOffset,
 } from '../../../../test/media-generators.ts';
-import { decodeAudio, measureToneStartMs } from '../../../../test/media-measurements.ts';
+import { decodeAudio, measureLoudness, measureToneStartMs } from '../../../../test/media-measurements.ts';
 import { getDefaultAudio } from '../../../../test/publishing-fixtures.ts';
 import { runInTemporaryDirectory } from '../../media/temporary-directory.ts';
 import { InvalidFileError } from '../invalid-file-error.ts';
@@ -105,6 +105,14 @@ test('adds no high-frequency noise to a solo bass', async () => {
   const outputArguments = ['-af', 'highpass=1000,highpass=1000', '-c:a', 'pcm_f32le'];
   const noiseSamples = await decodeAudio(await convertMedia(stream, 'wav', { outputArguments }));
   expect(Math.max(...noiseSamples.subarray(4000, 12_000))).toBeLessThan(0.0003);
+});
+
+test('limits a float WAV to full scale', async () => {
+  const outputArguments = ['-af', 'volume=6', '-c:a', 'pcm_f32le'];
+
+  const { stream } = await convertBytes(await convertMedia(toneWav, 'wav', { outputArguments }));
+
+  expect((await measureLoudness(stream)).peakDbfs).toBeLessThan(1.5);
 });
 
 test('keeps the packets of stereo AAC unchanged', async () => {

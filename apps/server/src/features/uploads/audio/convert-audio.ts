@@ -12,6 +12,9 @@ const decodeLimitMs = limits.maxAudioDurationMs + 1000;
 /** The AAC encoder attenuates a frame that nears full scale. Up to this peak it takes off under 1 dB. */
 const maxPreservedPeak = 1.05;
 
+/** The encoder's own attenuation skips some frames, so the level of a signal over full scale would jump. */
+const peakLimiterFilter = 'alimiter=limit=1:level=0:latency=1';
+
 const sampleOutputArguments = ['-flush_packets', '0', '-f', 'f32le', 'pipe:1'];
 
 function requireNotTooLong(durationMs: number): void {
@@ -48,7 +51,7 @@ function buildConversionArguments(probe: AudioProbe, originalPath: string, strea
   ].join(',');
   const codecArguments = probe.canCopyPackets
     ? ['-c:a', 'copy']
-    : ['-af', stereoFilter, ...streamEncoderArguments];
+    : ['-af', `${stereoFilter},${peakLimiterFilter}`, ...streamEncoderArguments];
   return [
     ...buildAudioInputArguments(originalPath),
     ...[...selectionArguments, ...codecArguments, ...m4aOutputArguments, streamPath],
