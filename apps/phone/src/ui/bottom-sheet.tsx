@@ -21,7 +21,7 @@ import { color, durationMs, radius, size, spacing, typography } from './tokens.t
 const dismissDistance = 96;
 const dismissVelocity = 800;
 
-/** Tells an ancestor when a sheet is visible, so that it can postpone a change that would unmount the sheet. */
+/** Notifies an ancestor when a sheet is visible, so that it can postpone a change that would unmount the sheet. */
 export const SheetVisibilityContext = createContext<((isVisible: boolean) => void) | null>(null);
 
 interface BottomSheetProps {
