@@ -10,7 +10,7 @@ import { decodeCursor, encodeCursor } from '../../database/pagination.ts';
 import type { MessageRow } from '../../database/tables/chat.ts';
 import { buildAvatarUrl } from '../media/media-urls.ts';
 import { loadTracks, type TrackDependencies } from '../tracks/load-tracks.ts';
-import { selectVisibleTracks } from '../visibility/visibility.ts';
+import { selectAvailableTracks } from '../visibility/visibility.ts';
 import { requireMembership, selectVisibleMessages, type ViewerAndConversation } from './chat-visibility.ts';
 
 export interface MessageWithSender extends MessageRow {
@@ -30,7 +30,7 @@ export const messageWithSenderColumns = [
   'users.avatarUploadId',
 ] as const;
 
-/** Loads the tracks that `rows` refer to and that `viewerId` can see, keyed by id. */
+/** Loads the tracks that `rows` refer to and that `viewerId` may open, keyed by id. */
 export async function loadAttachedTracks(
   dependencies: TrackDependencies,
   viewerId: string,
@@ -38,12 +38,12 @@ export async function loadAttachedTracks(
 ): Promise<Map<string | null, Track>> {
   const trackIds = rows.flatMap((row) => row.trackId ?? []);
   if (trackIds.length === 0) return new Map();
-  const visibleRows = await selectVisibleTracks(dependencies.database, viewerId)
+  const availableRows = await selectAvailableTracks(dependencies.database, viewerId)
     .select('tracks.id')
     .where('tracks.id', '=', matchAnyId(trackIds))
     .execute();
-  const visibleTrackIds = visibleRows.map((row) => row.id);
-  const tracks = await loadTracks(dependencies, viewerId, visibleTrackIds);
+  const availableTrackIds = availableRows.map((row) => row.id);
+  const tracks = await loadTracks(dependencies, viewerId, availableTrackIds);
   return new Map(tracks.map((track) => [track.id, track]));
 }
 

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { matchAnyId } from '../../database/id-lists.ts';
 import { selectIsFollowed } from '../profiles/load-users.ts';
 import { loadTracks, selectIsLiked, type TrackDependencies } from '../tracks/load-tracks.ts';
-import { selectVisibleTracks } from '../visibility/visibility.ts';
+import { selectAvailableTracks } from '../visibility/visibility.ts';
 import { serializeMessage, type MessageWithSender } from './load-messages.ts';
 
 export interface MessageDelivery extends MessageWithSender {
@@ -24,12 +24,12 @@ async function loadTrackViews(
 ): Promise<TrackView[]> {
   const { database } = dependencies;
   const recipientId = sql.ref<string>('recipient.id');
-  const visibleTrack = selectVisibleTracks(database, recipientId)
+  const availableTrack = selectAvailableTracks(database, recipientId)
     .select([selectIsLiked(recipientId), selectIsFollowed(recipientId)])
     .where('tracks.id', '=', trackId);
   const views = await database
     .selectFrom('users as recipient')
-    .leftJoinLateral(visibleTrack.as('view'), (join) => join.onTrue())
+    .leftJoinLateral(availableTrack.as('view'), (join) => join.onTrue())
     .select(['isLiked', 'isFollowed', sql<string[]>`array_agg(recipient.id)`.as('userIds')])
     .where('recipient.id', '=', matchAnyId(userIds))
     .groupBy(['isLiked', 'isFollowed'])

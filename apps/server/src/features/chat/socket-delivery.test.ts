@@ -149,6 +149,22 @@ test('gives each member their own view of a track', async ({
   ]);
 });
 
+test('delivers an explicit track between members who hide explicit tracks', async ({
+  baseUrl,
+  database,
+  sender,
+  recipient,
+  directConversationId,
+}) => {
+  const { id: trackId } = await createTrack(database, { explicit: true });
+  await database.updateTable('users').set({ isExplicitHidden: true }).execute();
+  const socket = await openSocket(baseUrl, recipient);
+
+  const { id } = await postMessage(sender, directConversationId, { trackId });
+
+  expect(await socket.waitForMessage(id)).toMatchObject({ track: { id: trackId } });
+});
+
 test.for([0, 1])(
   'delivers a message whose event was lost before the next one, after %i earlier messages',
   async (earlierCount, { baseUrl, clock, database, sender, recipient, directConversationId }) => {
