@@ -31,14 +31,15 @@ async function exhaustHourlyCodes() {
   for (let codeIndex = 0; codeIndex < 5; codeIndex++) await client.requestEmailCode({ body: { email } });
 }
 
-test('opens Discover for an account with a profile', async () => {
+test('plays the first Burst in Discover for an account with a profile', async () => {
+  await runServerCommand('createTracksWithBurstFiles', 1);
   await runServerCommand('createUser', { email });
   await renderApp();
   const code = await requestCode();
 
   await userEvent.type(screen.getByLabelText('Code'), code);
 
-  expect(await screen.findByRole('tab', { name: 'Discover' })).toBeSelected();
+  expect(await screen.findByRole('button', { name: 'Pause Burst' })).toBeOnTheScreen();
 });
 
 test('extracts the code from a pasted line of the email', async () => {
