@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RemoteImage } from './remote-image.tsx';
 import { Text } from './text.tsx';
 import { avatarColors, color, radius, size } from './tokens.ts';
 
@@ -17,7 +17,12 @@ export function Avatar({ url, name, size: diameter = size.touchTarget }: AvatarP
   return (
     <View aria-hidden style={[styles.circle, { width: diameter, height: diameter }]}>
       {url ? (
-        <Image source={url} recyclingKey={url} cachePolicy="memory-disk" style={StyleSheet.absoluteFill} />
+        <RemoteImage
+          source={url}
+          recyclingKey={url}
+          cachePolicy="memory-disk"
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <Initial name={name} diameter={diameter} />
       )}

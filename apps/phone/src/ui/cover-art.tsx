@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import Music from 'lucide-react-native/icons/music';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { RemoteImage } from './remote-image.tsx';
 import { color, opacity, radius, size } from './tokens.ts';
 import { VinylDisc } from './vinyl-disc.tsx';
 
@@ -60,7 +60,12 @@ export function CoverArt({
         ]}
       >
         {url ? (
-          <Image source={url} recyclingKey={url} cachePolicy="memory-disk" style={StyleSheet.absoluteFill} />
+          <RemoteImage
+            source={url}
+            recyclingKey={url}
+            cachePolicy="memory-disk"
+            style={StyleSheet.absoluteFill}
+          />
         ) : (
           <Music size={coverSize * 0.4} color={color.outline} />
         )}

@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RemoteImage } from './remote-image.tsx';
 import { color, durationMs, getTranslucentBackground } from './tokens.ts';
 
 const blurRadius = 48;
@@ -17,7 +17,12 @@ interface CoverBackdropProps {
 export function CoverBackdrop({ url, height }: CoverBackdropProps): ReactNode {
   return (
     <View aria-hidden style={[styles.backdrop, { height: height ?? '100%' }]}>
-      <Image source={url} blurRadius={blurRadius} transition={durationMs.crossfade} style={styles.image} />
+      <RemoteImage
+        source={url}
+        blurRadius={blurRadius}
+        transition={durationMs.crossfade}
+        style={styles.image}
+      />
       <LinearGradient
         colors={[getTranslucentBackground(0.62), getTranslucentBackground(0.8), color.background]}
         style={StyleSheet.absoluteFill}

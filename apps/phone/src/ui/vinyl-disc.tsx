@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { RemoteImage } from './remote-image.tsx';
 import { color, radius } from './tokens.ts';
 
 const grooveRadii = [23, 26, 29, 32, 35, 38, 41, 44, 47];
@@ -45,7 +45,7 @@ export function VinylDisc({ labelUrl, diameter, isRotating }: VinylDiscProps): R
         ))}
         <Path d={reflectionPath} fill={color.controlFill} />
       </Svg>
-      <Image source={labelUrl} style={styles.label} />
+      <RemoteImage source={labelUrl} style={styles.label} />
       <View style={styles.spindleHole} />
     </Animated.View>
   );

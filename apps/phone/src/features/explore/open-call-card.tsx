@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
+import { RemoteImage } from '../../ui/remote-image.tsx';
 import { Text } from '../../ui/text.tsx';
 import { color, radius, size, spacing } from '../../ui/tokens.ts';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window.ts';
@@ -41,7 +41,7 @@ export function OpenCallCard({ trackId, list }: { trackId: string; list: QueueLi
         aria-valuetext={isPlaying ? 'Playing' : undefined}
         onPress={playOrOpenTrack}
       >
-        <Image
+        <RemoteImage
           source={track.coverUrl}
           recyclingKey={track.coverUrl}
           cachePolicy="memory-disk"
