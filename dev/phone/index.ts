@@ -1,7 +1,7 @@
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
-import { LogBox, Platform } from 'react-native';
+import { BackHandler, LogBox, Platform } from 'react-native';
 import { createDeviceDependencies } from '../../apps/phone/src/adapters/device-dependencies.ts';
 import { registerApp } from '../../apps/phone/src/register-app.tsx';
 import { browserDependencies } from './browser-dependencies.ts';
@@ -24,6 +24,9 @@ if (isRunningInExpoGo()) LogBox.ignoreLogs([/expo-audio playback service|lock sc
 maybeCompleteAuthSession();
 
 if (isBrowser) applyNativeTextLayout();
+
+// A browser has no Back button event. react-native-web's error for each listener would scroll the sign-in code away.
+if (isBrowser) BackHandler.addEventListener = () => ({ remove: () => undefined });
 
 registerApp({
   ...createDeviceDependencies(`http://${apiHost}:${apiPort}`),
