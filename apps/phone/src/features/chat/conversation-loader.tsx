@@ -63,7 +63,7 @@ function UnavailableConversation({ conversationId }: { conversationId: string })
 
   return (
     <ScrollView contentContainerStyle={styles.unavailable}>
-      <EmptyState title="Chat unavailable" message="You're no longer in this chat." />
+      <EmptyState title="Chat unavailable" message="This chat has ended, or you're no longer in it." />
       {unsentMessages.map((message) => (
         <UnsentMessage key={message.id} message={message} />
       ))}
