@@ -7,10 +7,9 @@ import { appendMessage } from '../chat/append-message.ts';
 import { enqueuePush } from '../push/enqueue-push.ts';
 import { publishEvent } from '../socket/events.ts';
 
-type RequestRow = Pick<
-  Selectable<Tables['connectionRequests']>,
-  'id' | 'fromId' | 'toId' | 'note' | 'trackId'
->;
+export const requestColumns = ['id', 'fromId', 'toId', 'state', 'note', 'trackId'] as const;
+
+type RequestRow = Pick<Selectable<Tables['connectionRequests']>, (typeof requestColumns)[number]>;
 
 /** A pair keeps its conversation when the connection is removed and made again. */
 async function findOrCreateDirectConversationId(

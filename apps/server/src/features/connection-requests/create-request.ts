@@ -19,7 +19,7 @@ import {
   type ViewerAndTrack,
   type ViewerAndUser,
 } from '../visibility/visibility.ts';
-import { acceptRequest, appendRequestMessage } from './accept-request.ts';
+import { acceptRequest, appendRequestMessage, requestColumns } from './accept-request.ts';
 
 type RequestDependencies = Pick<Dependencies, 'clock' | 'database' | 'jobQueue' | 'rateLimiter'>;
 
@@ -116,7 +116,7 @@ export async function createConnectionRequest(
     if (acceptedRequest) return acceptedRequest;
 
     const pendingRequest = await selectPairRequests(transaction, pair)
-      .selectAll()
+      .select(requestColumns)
       .where('state', '=', 'pending')
       .executeTakeFirst();
     if (pendingRequest?.fromId === viewerId) {

@@ -8,7 +8,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { findConnectedConversationId } from '../connections/connections.ts';
 import { publishUpdate } from '../socket/events.ts';
 import { requireVisibleUser } from '../visibility/visibility.ts';
-import { acceptRequest } from './accept-request.ts';
+import { acceptRequest, requestColumns } from './accept-request.ts';
 
 interface Resolution {
   viewerId: string;
@@ -27,7 +27,7 @@ export function resolveConnectionRequest(
   return database.transaction().execute(async (transaction) => {
     const requestQuery = transaction
       .selectFrom('connectionRequests')
-      .select(['id', 'fromId', 'toId', 'state', 'note', 'trackId'])
+      .select(requestColumns)
       .where('id', '=', requestId)
       .where((eb) => eb.or({ fromId: viewerId, toId: viewerId }));
     const { fromId, toId } = await requestQuery.executeTakeFirstOrThrow(createNotFoundError);

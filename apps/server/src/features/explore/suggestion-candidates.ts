@@ -1,6 +1,8 @@
 import { genres, type Genre, type Role, type SuggestionReason } from '@music-discovery/contract';
+import { orderBy, uniqBy } from 'es-toolkit';
 import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { matchAnyId } from '../../database/id-lists.ts';
 import type { Tables } from '../../database/tables.ts';
 import { selectChartTracks } from '../genres/list-genre-tracks.ts';
 import { selectIsFollowed } from '../profiles/load-users.ts';
@@ -150,8 +152,14 @@ function selectNewestUsers(
   )`;
 }
 
+async function loadSource(database: Database, source: RawBuilder<Candidate>): Promise<Candidate[]> {
+  const { rows } =
+    await sql<Candidate>`SELECT * FROM (${source}) AS source (user_id, weight, reason)`.execute(database);
+  return rows;
+}
+
 /** Returns each candidate once, best first. */
-export function listSuggestionCandidates(
+export async function listSuggestionCandidates(
   database: Database,
   request: CandidateRequest,
 ): Promise<Candidate[]> {
@@ -163,16 +171,17 @@ export function listSuggestionCandidates(
     selectChartArtists(database, viewerId, favouriteGenres),
     selectNewestUsers(database, request),
   ];
-  const candidates = sql<Candidate>`(
-    SELECT DISTINCT ON (user_id) *
-    FROM (${sql.join(sources, sql` UNION ALL `)}) AS sources (user_id, weight, reason)
-    ORDER BY user_id, weight DESC, reason
-  )`;
-  return selectSuggestibleUsers(database, viewerId, role)
-    .innerJoin(candidates.as('candidates'), 'candidates.userId', 'users.id')
-    .select(['candidates.userId', 'candidates.weight', 'candidates.reason'])
-    .orderBy('candidates.weight', 'desc')
+  const results = await Promise.all(sources.map((source) => loadSource(database, source)));
+  const candidates = uniqBy(orderBy(results.flat(), ['weight'], ['desc']), ({ userId }) => userId);
+  const candidatesByUserId = new Map(candidates.map((candidate) => [candidate.userId, candidate]));
+
+  const users = await selectSuggestibleUsers(database, viewerId, role)
+    .select('users.id')
+    .where('users.id', '=', matchAnyId([...candidatesByUserId.keys()]))
     .orderBy('users.followerCount', 'desc')
     .orderBy('users.id')
     .execute();
+  // The sort is stable, so followers break ties.
+  const suggestions = users.flatMap((user) => candidatesByUserId.get(user.id) ?? []);
+  return orderBy(suggestions, ['weight'], ['desc']);
 }

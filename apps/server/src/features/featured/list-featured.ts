@@ -10,7 +10,7 @@ import type { Database } from '../../database/database.ts';
 import { matchAnyId, orderByIds } from '../../database/id-lists.ts';
 import { selectIdPage } from '../../database/pagination.ts';
 import type { Tables } from '../../database/tables.ts';
-import { buildTrackMediaUrls } from '../media/media-urls.ts';
+import { buildCoverUrl } from '../media/media-urls.ts';
 import { loadTrackPage, type TrackDependencies } from '../tracks/load-tracks.ts';
 import { selectVisibleTracks } from '../visibility/visibility.ts';
 
@@ -57,7 +57,7 @@ async function loadPlaylists(
     const tracks = entries.filter((entry) => entry.playlistId === playlist.id);
     const thumbnailUrls = tracks
       .slice(0, thumbnailCount)
-      .map((track) => buildTrackMediaUrls(dependencies, track).thumbnailUrl);
+      .map((track) => buildCoverUrl(dependencies, track, 'thumbnail'));
     return { ...playlist, trackCount: tracks.length, thumbnailUrls };
   });
 }

@@ -24,7 +24,11 @@ function buildAudioUrl(dependencies: UrlDependencies, path: string): string {
   return createSignedUrl(dependencies, path, addHours(dependencies.clock.getNow(), signedUrlLifetimeHours));
 }
 
-function buildCoverUrl(dependencies: UrlDependencies, track: TrackMedia, variant: ImageVariant): string {
+export function buildCoverUrl(
+  dependencies: UrlDependencies,
+  track: TrackMedia,
+  variant: ImageVariant,
+): string {
   const path = `/media/tracks/${track.id}/covers/${track.coverUploadId}/${variant}.jpg`;
   const wasPublished = track.servedBurstStartMs !== null;
   if (wasPublished) return dependencies.config.PUBLIC_BASE_URL + path;
