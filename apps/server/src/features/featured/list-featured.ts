@@ -5,7 +5,7 @@ import {
   type PageQuery,
   type Track,
 } from '@music-discovery/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { matchAnyId, orderByIds } from '../../database/id-lists.ts';
 import { selectIdPage } from '../../database/pagination.ts';
@@ -46,8 +46,15 @@ async function loadPlaylists(
     .select(['id', 'title', 'active'])
     .where('id', '=', matchAnyId(playlistIds))
     .execute();
-  const entries = await selectVisibleEntries(dependencies.database, viewerId)
-    .select(['featuredEntries.playlistId', 'tracks.id', 'tracks.coverUploadId', 'tracks.servedBurstStartMs'])
+  // LIMIT 1 makes this one lookup per entry. With a plain join, the planner can scan all users instead.
+  const visibleTrack = selectVisibleTracks(dependencies.database, viewerId)
+    .select(['tracks.id', 'tracks.coverUploadId', 'tracks.servedBurstStartMs'])
+    .where('tracks.id', '=', sql.ref<string>('featuredEntries.trackId'))
+    .limit(1);
+  const entries = await dependencies.database
+    .selectFrom('featuredEntries')
+    .crossJoinLateral(visibleTrack.as('track'))
+    .select(['featuredEntries.playlistId', 'track.id', 'track.coverUploadId', 'track.servedBurstStartMs'])
     .where('featuredEntries.playlistId', '=', matchAnyId(playlistIds))
     .orderBy('featuredEntries.addedAt', 'desc')
     .orderBy('featuredEntries.trackId', 'desc')
