@@ -20,7 +20,7 @@ async function listTop8Titles({ callEndpoint, user }) {
 test('saves a drag of slot 5 to slot 1', async ({ openApp, server, session }) => {
   await createTop8(server, session, ['A', 'B', 'C', 'D', 'E', 'F']);
   const page = await openApp('/top8');
-  const endPoint = await getPoint(page.getByLabel('Number 1,'), dragHandleXFraction);
+  const endPoint = await getPoint(page.getByLabel('Number 1,'), dragHandleXFraction, 0);
   const startPoint = await getPoint(page.getByLabel('Number 5,'), dragHandleXFraction);
 
   const touch = await startTouch(page, startPoint);

@@ -12,19 +12,23 @@ export async function getPoint(locator, xFraction = 0.5, yFraction = 0.5) {
 export async function startTouch(page, startPoint) {
   const cdpSession = await page.context().newCDPSession(page);
   let currentPoint = startPoint;
-  await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [currentPoint] });
 
+  /** A touch screen sends one event per frame, and the app's animations react on the following frame. */
+  async function dispatchTouchEvent(type, touchPoints) {
+    await cdpSession.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+
+  await dispatchTouchEvent('touchStart', [currentPoint]);
   return {
     async moveBy({ x = 0, y = 0 }) {
       for (let eventIndex = 0; eventIndex < moveEventCount; eventIndex++) {
         currentPoint = { x: currentPoint.x + x / moveEventCount, y: currentPoint.y + y / moveEventCount };
-        await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [currentPoint] });
+        await dispatchTouchEvent('touchMove', [currentPoint]);
       }
     },
 
-    async end() {
-      await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-    },
+    end: () => dispatchTouchEvent('touchEnd', []),
   };
 }
 
