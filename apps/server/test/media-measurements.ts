@@ -15,6 +15,14 @@ export function measureDurationMs(samples) {
   return samples.length / samplesPerMs;
 }
 
+/** 1 if `samples` differs from the start of `referenceSamples` only in its level. */
+export function measureCorrelation(samples, referenceSamples) {
+  const sumProducts = (first, second) =>
+    samples.reduce((sum, _, index) => sum + first[index] * second[index], 0);
+  const energyProduct = sumProducts(samples, samples) * sumProducts(referenceSamples, referenceSamples);
+  return sumProducts(samples, referenceSamples) / Math.sqrt(energyProduct);
+}
+
 /** The strongest of the tone's frequencies in the `durationMs` that follow `startMs`. */
 function measureFrequencyHz(samples, { startMs = 0, durationMs = 50 } = {}) {
   const windowSamples = samples.subarray(startMs * samplesPerMs, (startMs + durationMs) * samplesPerMs);

@@ -9,9 +9,11 @@ export interface BlockLevel {
   power: number;
   /** The largest absolute sample. Full scale is 1. */
   peak: number;
+  /** The unweighted root mean square of the louder channel. */
+  rms: number;
 }
 
-const bytesPerBlock = 8;
+const bytesPerBlock = 12;
 const targetLoudnessLufs = -14;
 /** Includes headroom for the AAC encoder's overshoot, so that decoded peaks stay under -1 dBFS. */
 const maxPeakDbfs = -1.5;
@@ -24,9 +26,10 @@ const relativeGateLu = -10;
 
 export function encodeLoudnessProfile(levels: BlockLevel[]): Buffer {
   const bytes = Buffer.alloc(levels.length * bytesPerBlock);
-  levels.forEach(({ power, peak }, index) => {
+  levels.forEach(({ power, peak, rms }, index) => {
     bytes.writeFloatLE(power, index * bytesPerBlock);
     bytes.writeFloatLE(peak, index * bytesPerBlock + 4);
+    bytes.writeFloatLE(rms, index * bytesPerBlock + 8);
   });
   return bytes;
 }
@@ -35,6 +38,7 @@ export function decodeLoudnessProfile(bytes: Buffer): BlockLevel[] {
   return range(0, bytes.length, bytesPerBlock).map((offset) => ({
     power: bytes.readFloatLE(offset),
     peak: bytes.readFloatLE(offset + 4),
+    rms: bytes.readFloatLE(offset + 8),
   }));
 }
 
@@ -52,12 +56,15 @@ function calculateIntegratedLufs(levels: BlockLevel[]): number | null {
   return convertToLufs(mean(audiblePowers.filter((power) => convertToLufs(power) > relativeGateLufs)));
 }
 
-/** The gain that brings the Burst to `targetLoudnessLufs`, or as near as its peaks allow. */
-export function calculateBurstGainDb(trackLevels: BlockLevel[], burstStartMs: number): number {
-  const levels = trackLevels.slice(
+export function sliceBurstLevels(trackLevels: BlockLevel[], burstStartMs: number): BlockLevel[] {
+  return trackLevels.slice(
     Math.floor(burstStartMs / blockDurationMs),
     Math.ceil((burstStartMs + limits.burstDurationMs) / blockDurationMs),
   );
+}
+
+/** The gain that brings the Burst to `targetLoudnessLufs`, or as near as its peaks allow. */
+export function calculateBurstGainDb(levels: BlockLevel[]): number {
   const loudnessLufs = calculateIntegratedLufs(levels);
   if (loudnessLufs === null) return 0;
   const peakDbfs = 20 * Math.log10(Math.max(...levels.map((level) => level.peak)));

@@ -5,10 +5,15 @@ import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { JobPayloads } from '../../jobs/queues.ts';
-import { burstEncoderArguments, m4aOutputArguments } from '../media/audio-encoding.ts';
+import { buildBurstEncoderArguments, m4aOutputArguments } from '../media/audio-encoding.ts';
 import { buildAudioInputArguments, runFfmpeg } from '../media/ffmpeg.ts';
 import { copyFromMediaStore, copyToMediaStore } from '../media/local-files.ts';
-import { calculateBurstGainDb, decodeLoudnessProfile } from '../media/loudness-profile.ts';
+import {
+  calculateBurstGainDb,
+  decodeLoudnessProfile,
+  sliceBurstLevels,
+  type BlockLevel,
+} from '../media/loudness-profile.ts';
 import { buildBurstKey, buildStreamKey } from '../media/media-keys.ts';
 import { runInTemporaryDirectory } from '../media/temporary-directory.ts';
 import { calculateBurstPeaks } from '../media/waveform.ts';
@@ -23,10 +28,12 @@ interface BurstEncoding {
   streamPath: string;
   burstPath: string;
   burstStartMs: number;
-  gainDb: number;
+  levels: BlockLevel[];
 }
 
-async function encodeBurst({ streamPath, burstPath, burstStartMs, gainDb }: BurstEncoding): Promise<void> {
+async function encodeBurst({ streamPath, burstPath, burstStartMs, levels }: BurstEncoding): Promise<void> {
+  const gainDb = calculateBurstGainDb(levels);
+  const maxRms = 10 ** (gainDb / 20) * Math.max(0, ...levels.map((level) => level.rms));
   const filters = [
     `volume=${gainDb.toFixed(2)}dB`,
     // A track's duration can include encoder padding, so a Burst at its very end can lack a few samples.
@@ -38,7 +45,7 @@ async function encodeBurst({ streamPath, burstPath, burstStartMs, gainDb }: Burs
     [
       ...['-ss', `${burstStartMs}ms`, ...buildAudioInputArguments(streamPath)],
       ...['-t', `${limits.burstDurationMs}ms`, '-af', filters.join(',')],
-      ...[...burstEncoderArguments, ...m4aOutputArguments, burstPath],
+      ...[...buildBurstEncoderArguments(maxRms), ...m4aOutputArguments, burstPath],
     ],
     { timeoutMs: encodingTimeoutMs },
   );
@@ -69,12 +76,12 @@ export async function cutBurst(
     .executeTakeFirst();
   if (!analysis) return;
 
-  const gainDb = calculateBurstGainDb(decodeLoudnessProfile(analysis.loudnessProfile), burstStartMs);
+  const levels = sliceBurstLevels(decodeLoudnessProfile(analysis.loudnessProfile), burstStartMs);
   await runInTemporaryDirectory(async (directoryPath) => {
     const streamPath = path.join(directoryPath, 'stream.m4a');
     const burstPath = path.join(directoryPath, 'burst.m4a');
     await copyFromMediaStore(mediaStore, buildStreamKey(analysis.uploadId), streamPath);
-    await encodeBurst({ streamPath, burstPath, burstStartMs, gainDb });
+    await encodeBurst({ streamPath, burstPath, burstStartMs, levels });
     await copyToMediaStore(mediaStore, burstPath, buildBurstKey(trackId, burstStartMs));
   });
 

@@ -3,6 +3,7 @@ import { expect, vi } from 'vitest';
 import { convertMedia, generateToneWav, generateWav, getToneSample } from '../../../test/media-generators.ts';
 import {
   decodeAudio,
+  measureCorrelation,
   measureDurationMs,
   measureLoudness,
   measureToneStartMs,
@@ -68,6 +69,17 @@ test('brings a noise-free float WAV above full scale to -14 LUFS', async ({
   const { lufs } = await measureLoudness(await downloadFile(track.burstUrl));
 
   expect(lufs).toBeCloseTo(-14, 0);
+});
+
+test('does not distort a Burst of loud solo bass', async ({ createPublishedTrack, downloadFile }) => {
+  // K-weighting discounts 20 Hz, so this tone stays near full scale after the gain.
+  const getSample = (seconds) => 0.9 * Math.sin(2 * Math.PI * 20 * seconds);
+  const audio = generateWav({ durationSeconds: 30, getSample });
+  const track = await createPublishedTrack({ audio, burstStartMs: 0 });
+
+  const samples = await decodeAudio(await downloadFile(track.burstUrl));
+
+  expect(measureCorrelation(samples.subarray(0, 80_000), await decodeAudio(audio))).toBeGreaterThan(0.995);
 });
 
 test('stops raising a Burst when its peaks near -1 dBFS', async ({ createPublishedTrack, downloadFile }) => {

@@ -67,13 +67,13 @@ test.each([44_100, 48_000])('raises the EBU reference tone by 9 dB at %i Hz', (s
 
   const { loudnessProfile } = analyzeChunks(repeatSecond(referenceTone, 30), sampleRate);
 
-  expect(calculateBurstGainDb(decodeLoudnessProfile(loudnessProfile), 0)).toBeCloseTo(9, 1);
+  expect(calculateBurstGainDb(decodeLoudnessProfile(loudnessProfile))).toBeCloseTo(9, 1);
 });
 
 test('applies no gain to silence', () => {
   const { loudnessProfile } = analyzeChunks(repeatSecond(generateChord([440], 0), 30));
 
-  expect(calculateBurstGainDb(decodeLoudnessProfile(loudnessProfile), 0)).toBe(0);
+  expect(calculateBurstGainDb(decodeLoudnessProfile(loudnessProfile))).toBe(0);
 });
 
 test('gives the same result when a chunk ends inside a sample', () => {

@@ -37,14 +37,19 @@ export class LoudnessMeter {
   measureBlock(samples: Float32Array): BlockLevel {
     const left = this.#measureChannel(samples, 0);
     const right = this.#measureChannel(samples, 1);
-    return { power: left.power + right.power, peak: Math.max(left.peak, right.peak) };
+    return {
+      power: left.power + right.power,
+      peak: Math.max(left.peak, right.peak),
+      rms: Math.max(left.rms, right.rms),
+    };
   }
 
   /** Both filters are biquads in transposed direct form II. */
   #measureChannel(samples: Float32Array, channelIndex: 0 | 1): BlockLevel {
     const { shelf, highPass } = coefficients[this.#sampleRate];
     let [shelf1, shelf2, highPass1, highPass2] = this.#filterStates[channelIndex];
-    let sumOfSquares = 0;
+    let weightedEnergy = 0;
+    let energy = 0;
     let peak = 0;
     for (let index = channelIndex; index < samples.length; index += 2) {
       const sample = (samples[index] ?? 0) + subnormalGuard;
@@ -54,10 +59,12 @@ export class LoudnessMeter {
       const weighted = shelved + highPass1;
       highPass1 = -2 * shelved + highPass2 - highPass.a1 * weighted;
       highPass2 = shelved - highPass.a2 * weighted;
-      sumOfSquares += weighted * weighted;
+      weightedEnergy += weighted * weighted;
+      energy += sample * sample;
       if (Math.abs(sample) > peak) peak = Math.abs(sample);
     }
     this.#filterStates[channelIndex] = [shelf1, shelf2, highPass1, highPass2];
-    return { power: sumOfSquares / (samples.length / 2), peak };
+    const sampleCount = samples.length / 2;
+    return { power: weightedEnergy / sampleCount, peak, rms: Math.sqrt(energy / sampleCount) };
   }
 }
