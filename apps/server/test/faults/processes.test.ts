@@ -6,6 +6,7 @@ import path from 'node:path';
 import { describe, expect } from 'vitest';
 import { openSocket } from '../chat-fixtures.ts';
 import { generateToneWav } from '../media-generators.ts';
+import { getDefaultAudio } from '../publishing-fixtures.ts';
 import { openRequest, test } from './fixtures.ts';
 
 const audio = generateToneWav(31);
@@ -89,7 +90,8 @@ describe('after SIGTERM', () => {
 
   test('a worker finishes a running job and exits with 0', async ({ createUpload, deployment }) => {
     const stoppedWorker = await deployment.startWorker();
-    const upload = await createUpload('audio', audio);
+    // AAC is copied and not encoded, so the job needs only a small part of `drainTimeoutMs`.
+    const upload = await createUpload('audio', await getDefaultAudio());
     const resumePath = path.join(deployment.directory, 'resume');
     await deployment.interceptNextFfmpeg(`until [ -e '${resumePath}' ]; do sleep 0.1; done`);
     await upload.sendFile();
